@@ -1,0 +1,77 @@
+/** Prints what src/lib computes, one JSON line for each key and scale. docs/music-rules.md has the format. */
+import { parseArgs } from 'node:util';
+
+import { LIMITS } from '@/constants/limits';
+import { INSTRUMENTS } from '@/data/instruments';
+import { KEYS } from '@/data/keys';
+import { SCALES, type Scale } from '@/data/scales';
+import { BUILT_IN_TUNINGS } from '@/data/tunings';
+import { studyOf } from '@/lib/study';
+import { harmonise } from '@/lib/theory/chords';
+import { engrave, pitchMidi, tidyNote } from '@/lib/theory/notes';
+import { searchScales } from '@/lib/theory/scaleSearch';
+
+const USAGE = 'Usage: npm run -s atlas -- [--key F#] [--scale natural-minor] [--tuning 38,45,50,55,59,64]';
+
+function readKey(typed: string): string {
+  const key = tidyNote(typed);
+  if (!KEYS.includes(key)) throw new Error(`Unknown key "${typed}". The keys are ${KEYS.join(' ')}.`);
+  return key;
+}
+
+function readScale(typed: string): Scale {
+  const id = typed.trim().toLowerCase().replace(/\s+/g, '-');
+  const scale = SCALES.find((candidate) => candidate.id === id);
+  if (scale) return scale;
+  const near = searchScales(typed);
+  throw new Error(
+    `Unknown scale "${typed}". Try ${(near.length ? near : SCALES).map((s) => s.id).join(', ')}.`,
+  );
+}
+
+function readTuning(typed: string): number[] {
+  const { min, max } = LIMITS.stringMidi;
+  const parts = typed.trim().split(/\s*,\s*|\s+/);
+  const wrong = parts.find((part) => !/^\d+$/.test(part) || Number(part) < min || Number(part) > max);
+  if (wrong !== undefined)
+    throw new Error(`"${wrong}" in the tuning is not a MIDI number from ${min} to ${max}.`);
+  if (!INSTRUMENTS.some(({ stringCount }) => stringCount === parts.length)) {
+    throw new Error(`A tuning has 4, 6, 7 or 8 strings, and this one has ${parts.length}.`);
+  }
+  return parts.map(Number);
+}
+
+function entry(key: string, scale: Scale, opens: number[]) {
+  const study = studyOf(key, scale, opens);
+  const { triads, sevenths } = harmonise(study);
+  return {
+    key,
+    scaleId: scale.id,
+    tonic: engrave(study.tonic),
+    notes: study.notes.map(engrave),
+    positions: study.offers.flatMap(({ positions }) => positions),
+    chords: [...triads, ...sevenths].map(({ toneDegrees, ...chord }) => chord),
+  };
+}
+
+// A reader such as `head` may close the pipe early.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
+try {
+  const text = { type: 'string' } as const;
+  const { values } = parseArgs({
+    options: { key: text, scale: text, tuning: text, help: { type: 'boolean' } },
+  });
+  const keys = values.key === undefined ? KEYS : [readKey(values.key)];
+  const scales = values.scale === undefined ? SCALES : [readScale(values.scale)];
+  const opens =
+    values.tuning === undefined ? BUILT_IN_TUNINGS[0].strings.map(pitchMidi) : readTuning(values.tuning);
+  if (values.help) console.log(USAGE);
+  else
+    for (const key of keys) for (const scale of scales) console.log(JSON.stringify(entry(key, scale, opens)));
+} catch (error) {
+  console.error(`${(error as Error).message}\n${USAGE}`);
+  process.exitCode = 1;
+}

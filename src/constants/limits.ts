@@ -1,0 +1,19 @@
+/** The ranges that the controls, the forms and the stored data all share. Both ends are included. */
+
+export interface Range {
+  min: number;
+  max: number;
+}
+
+export const LIMITS = {
+  bpm: { min: 30, max: 300 },
+  beatsPerBar: { min: 1, max: 12 },
+  perBeat: { min: 1, max: 4 },
+  frets: { min: 12, max: 24 },
+  stringMidi: { min: 16, max: 88 },
+  nameLength: { min: 1, max: 40 },
+  lightDelayMs: { min: 0, max: 400 },
+  trainerStep: { min: 1, max: 20 },
+  trainerBars: { min: 1, max: 32 },
+  silentBars: { min: 1, max: 8 },
+} satisfies Record<string, Range>;

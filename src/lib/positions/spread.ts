@@ -1,0 +1,60 @@
+/**
+ * Spreads hand positions over the octave in any tuning: find the easiest shape that starts on each of the
+ * twelve frets, then choose among them, in order up the neck, those nearest to where they belong.
+ */
+import { LIMITS } from '@/constants/limits';
+import { cheapest, countTo, wrap } from '@/lib/numbers';
+
+import { fingerWindow, STRETCHED_HAND, type Fingering } from './fingering';
+import { fretRange, gapsBetween, type Layout, type Shape } from './position';
+
+interface Candidate extends Fingering {
+  middle: number;
+}
+
+/** What it costs to sit one fret from where a shape belongs, against the effort of playing it. */
+const STRAY_EFFORT = 12;
+
+/** The easiest shape with a root in the narrowest window that starts on this fret. */
+function startingOn(layout: Layout, fret: number, widest: number): Candidate[] {
+  const { root, opens } = layout;
+  const isRoot = (pitch: number) => wrap(pitch - root, 12) === 0;
+  const furthest = Math.min(fret + widest - 1, LIMITS.frets.max);
+  for (let last = fret + STRETCHED_HAND - 1; last <= furthest; last++) {
+    const fingering = fingerWindow(layout, fret, last, []);
+    if (!fingering?.shape.some((pitches) => pitches.some(isRoot))) continue;
+    const { low, high } = fretRange(fingering.shape, opens);
+    return low === fret ? [{ ...fingering, middle: (low + high) / 2 }] : [];
+  }
+  return [];
+}
+
+/** One shape for each of the rising `middles`, or none when the tuning has too few. */
+export function spreadShapes(layout: Layout, middles: number[]): Shape[] {
+  const widest = Math.max(STRETCHED_HAND, ...gapsBetween(layout.opens).map(Math.abs));
+  const ring = countTo(12).flatMap((fret) => startingOn(layout, fret, widest));
+  const spare = ring.length - middles.length;
+  if (spare < 0) return [];
+  const costs = middles.map((wanted) =>
+    ring.map(({ effort, middle }) => effort + STRAY_EFFORT * (wrap(middle - wanted + 6, 12) - 6) ** 2),
+  );
+
+  const choices = ring.map((_, start) => {
+    /** The cheapest picks so far, by how many candidates they may have passed over. */
+    const best = Array(spare + 1).fill({ cost: costs[0][start], picks: [start] }) as {
+      cost: number;
+      picks: number[];
+    }[];
+    for (let slot = 1; slot < middles.length; slot++) {
+      for (let passed = 0; passed <= spare; passed++) {
+        const pick = (start + slot + passed) % ring.length;
+        const cost = best[passed].cost + costs[slot][pick];
+        const fewerPassed = best[passed - 1];
+        best[passed] =
+          fewerPassed?.cost <= cost ? fewerPassed : { cost, picks: [...best[passed].picks, pick] };
+      }
+    }
+    return best[spare];
+  });
+  return cheapest(choices, ({ cost }) => cost).picks.map((pick) => ring[pick].shape);
+}

@@ -1,0 +1,15 @@
+/** Everything that follows from a key, a scale and a tuning: the spelling and every position. */
+import type { Scale } from '@/data/scales';
+import { offerSystems, type SystemOffer } from '@/lib/positions/systems';
+import { spellScale, type SpelledScale } from '@/lib/theory/spelling';
+
+export interface Study extends SpelledScale {
+  /** MIDI numbers of the open strings, lowest string first. */
+  opens: number[];
+  offers: SystemOffer[];
+}
+
+export function studyOf(key: string, scale: Scale, opens: number[]): Study {
+  const spelled = spellScale(key, scale);
+  return { ...spelled, opens, offers: offerSystems({ root: spelled.root, scale, opens }) };
+}

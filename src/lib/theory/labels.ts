@@ -1,0 +1,52 @@
+/** What is written on each dot of the neck, in each of the five label modes. */
+import { get as readNote } from '@tonaljs/note';
+
+import { engrave, intervalOf } from './notes';
+import type { SpelledScale } from './spelling';
+
+export const LABEL_MODES = ['note', 'interval', 'degree', 'solfege', 'sargam'] as const;
+export type LabelMode = (typeof LABEL_MODES)[number];
+
+export const SOLFEGE_MODES = ['movable', 'fixed'] as const;
+export type SolfegeMode = (typeof SOLFEGE_MODES)[number];
+
+export const LABEL_MODE_NAMES: Record<LabelMode, string> = {
+  note: 'Notes',
+  interval: 'Intervals',
+  degree: 'Degrees',
+  solfege: 'Solfège',
+  sargam: 'Sargam',
+};
+
+const FIXED = 'Do Re Mi Fa Sol La Si'.split(' ');
+const RAISED = 'Do Di Re Ri Mi Fa Fi Sol Si La Li Ti'.split(' ');
+const LOWERED = 'Do Ra Re Me Mi Fa Se Sol Le La Te Ti'.split(' ');
+const SARGAM = 'Sa re Re ga Ga Ma Ma♯ Pa dha Dha ni Ni'.split(' ');
+
+function intervalLabel(degree: string): string {
+  const { number, quality } = intervalOf(degree);
+  return degree === '1' ? 'R' : `${quality}${number}`;
+}
+
+function fixedDo(note: string): string {
+  const { step, acc } = readNote(note);
+  return FIXED[step] + engrave(acc);
+}
+
+/** One label for each note of the scale. */
+export function labelScale({ scale, notes }: SpelledScale, mode: LabelMode, solfege: SolfegeMode): string[] {
+  switch (mode) {
+    case 'note':
+      return notes.map(engrave);
+    case 'interval':
+      return scale.degreeNames.map(intervalLabel);
+    case 'degree':
+      return scale.degreeNames;
+    case 'sargam':
+      return scale.intervals.map((semitones) => SARGAM[semitones]);
+    case 'solfege':
+      return solfege === 'fixed'
+        ? notes.map(fixedDo)
+        : scale.degreeNames.map((degree, i) => (degree[0] === '#' ? RAISED : LOWERED)[scale.intervals[i]]);
+  }
+}

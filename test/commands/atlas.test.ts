@@ -1,0 +1,43 @@
+import { spawnSync } from 'node:child_process';
+
+const atlas = (...args) =>
+  spawnSync(process.execPath, ['--import', 'tsx', 'scripts/atlas.ts', ...args], {
+    encoding: 'utf8',
+    maxBuffer: 2 ** 26,
+  });
+
+test('one key and scale is one JSON line', () => {
+  const entry = JSON.parse(atlas('--key', ' d♯', '--scale', 'Major').stdout);
+  expect(entry).toMatchObject({
+    key: 'D#',
+    scaleId: 'major',
+    tonic: 'E♭',
+    notes: 'E♭ F G A♭ B♭ C D'.split(' '),
+  });
+  expect(entry.positions[0]).toMatchObject({ system: 'caged', index: 1, fretMin: 3, fretMax: 6 });
+  expect(entry.positions[0].cells[0]).toEqual({ string: 6, fret: 3, midi: 43, degree: 3 });
+  expect(entry.chords[0]).toEqual({
+    degree: 1,
+    numeral: 'I',
+    name: 'E♭ major',
+    tones: ['E♭', 'G', 'B♭'],
+    formula: '1–3–5',
+  });
+});
+
+test('without a key or a scale it covers them all', () => {
+  expect(atlas('--tuning', '28, 33, 38, 43').stdout.trim().split('\n')).toHaveLength(17 * 69);
+});
+
+test.each([
+  ['--key', 'H', 'Unknown key "H"'],
+  ['--scale', 'aeolian', 'Try natural-minor'],
+  ['--tuning', '40,45,50,55,59,99', '"99" in the tuning is not a MIDI number from 16 to 88'],
+  ['--tuning', '40,45,50', 'this one has 3'],
+])('%s %s is refused with the cause', (option, value, message) => {
+  expect(atlas(option, value)).toMatchObject({
+    status: 1,
+    stdout: '',
+    stderr: expect.stringContaining(message),
+  });
+});

@@ -17,3 +17,6 @@ export const LIMITS = {
   trainerBars: { min: 1, max: 32 },
   silentBars: { min: 1, max: 8 },
 } satisfies Record<string, Range>;
+
+/** How many clicks or notes a beat can hold. */
+export const PER_BEAT = [1, 2, 3, 4];

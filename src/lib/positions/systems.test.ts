@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { scaleById } from '@/data/scales';
 import { BUILT_IN_TUNINGS } from '@/data/tunings';

@@ -1,0 +1,46 @@
+/** The rules for a custom tuning: a name, and a typed pitch for each string. */
+import { fromMidi, fromMidiSharps, get as readNote } from '@tonaljs/note';
+import * as z from 'zod/mini';
+
+import { LIMITS } from '@/constants/limits';
+import type { StringPitch } from '@/data/tunings';
+import { clamp } from '@/lib/numbers';
+import { engrave, pitchMidi, tidyNote } from '@/lib/theory/notes';
+
+import { nameField } from './name';
+
+const { min, max } = LIMITS.stringMidi;
+
+export const stringPitch = z
+  .object({ letter: z.enum([...'ABCDEFG']), accidental: z.literal([-1, 0, 1]), octave: z.int() })
+  .check(
+    z.refine(
+      (pitch) => pitchMidi(pitch) >= min && pitchMidi(pitch) <= max,
+      `Use a pitch from ${fromMidi(min)} to ${fromMidi(max)} (MIDI ${min} to ${max})`,
+    ),
+  );
+
+export const pitchField = z.pipe(
+  z.pipe(
+    z
+      .string()
+      .check(
+        z.overwrite(tidyNote),
+        z.regex(/^[A-G][b#]?-?\d{1,2}$/, 'Type a note and its octave, such as E2 or B♭1'),
+      ),
+    z.transform((text) => {
+      const { letter, alt, oct } = readNote(text);
+      return { letter, accidental: alt, octave: oct } as StringPitch;
+    }),
+  ),
+  stringPitch,
+);
+
+export const tuningForm = (takenNames: string[]) =>
+  z.object({ name: nameField(takenNames), strings: z.array(pitchField) });
+
+/** The pitch some semitones away, in sharps going up and flats going down. */
+export const nudgePitch = (pitch: StringPitch, semitones: number): string =>
+  engrave(
+    (semitones > 0 ? fromMidiSharps : fromMidi)(clamp(pitchMidi(pitch) + semitones, LIMITS.stringMidi)),
+  );

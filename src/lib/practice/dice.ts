@@ -1,0 +1,43 @@
+/** Picks a key, a scale and a drill that can be played together on the current tuning. */
+import { KEYS } from '@/data/keys';
+import { SCALES } from '@/data/scales';
+import type { PositionSystem } from '@/lib/positions/position';
+import { studyOf } from '@/lib/study';
+
+import { DRILL_TYPES, offerDrill, type DrillType } from './drills';
+
+export interface Roll {
+  /** As it is written, so that twins such as D♯ and E♭ major never pass for different results. */
+  keyName: string;
+  scaleId: string;
+  drillType: DrillType;
+}
+
+/** Every item, starting from a random one. */
+function fromRandom<T>(items: readonly T[], random: () => number): T[] {
+  const start = Math.floor(random() * items.length);
+  return [...items.slice(start), ...items.slice(0, start)];
+}
+
+/** Never the previous roll. Undefined when the tuning allows no other drill at all. */
+export function rollDice(
+  opens: number[],
+  system: PositionSystem | null,
+  previous?: Roll,
+  random = Math.random,
+): Roll | undefined {
+  // Whether a shape fits hardly depends on the key, so two keys are enough to tell that none does.
+  for (const key of fromRandom(KEYS, random).slice(0, 2)) {
+    for (const scale of fromRandom(SCALES, random)) {
+      const study = studyOf(key, scale, opens);
+      const repeated =
+        previous?.keyName === study.tonic && previous.scaleId === scale.id ? previous.drillType : undefined;
+      const drills = DRILL_TYPES.filter(
+        (type) => type !== repeated && !offerDrill(type, study, system).reason,
+      );
+      if (drills.length > 0)
+        return { keyName: study.tonic, scaleId: scale.id, drillType: fromRandom(drills, random)[0] };
+    }
+  }
+  return undefined;
+}

@@ -1,0 +1,30 @@
+/** The order in which a position or a chord is played. */
+import { LIMITS } from '@/constants/limits';
+import { cheapest, wrap } from '@/lib/numbers';
+import type { Position, Spot } from '@/lib/positions/position';
+import type { Run } from '@/lib/rhythm/noteScores';
+import type { Study } from '@/lib/study';
+import type { Chord } from '@/lib/theory/chords';
+
+/** Up, then down, without repeating the top note. */
+export const upAndDown = <T>(notes: T[]): T[] => [...notes, ...notes.slice(0, -1).reverse()];
+
+export const positionRun = (position: Position): Run => ({ position, spots: upAndDown(position.cells) });
+
+/** One octave of the chord from its root on the lowest string, each tone as near to that fret as it can be. */
+function closeVoicing({ root, scale, opens }: Study, chord: Chord): Spot[] {
+  const pitchClasses = chord.toneDegrees.map((degree) => root + scale.intervals[degree - 1]);
+  const rootFret = wrap(pitchClasses[0] - opens[0], 12);
+  return [...pitchClasses.map((pitch) => wrap(pitch - pitchClasses[0], 12)), 12].map((above) => {
+    const midi = opens[0] + rootFret + above;
+    const spots = opens
+      .map((open, i) => ({ string: opens.length - i, fret: midi - open, midi }))
+      .filter(({ fret }) => fret >= 0);
+    return cheapest(spots, ({ fret }) => Math.abs(fret - rootFret) + (fret > LIMITS.frets.min ? 100 : 0));
+  });
+}
+
+export function arpeggio(study: Study, chord: Chord, position?: Position): Run {
+  const within = position?.cells.filter(({ degree }) => chord.toneDegrees.includes(degree));
+  return { spots: upAndDown(within?.length ? within : closeVoicing(study, chord)) };
+}

@@ -1,0 +1,107 @@
+/**
+ * Plays a score on the engine. It keeps a few seconds of passages scheduled, and reports what the audio
+ * clock says is sounding. Its timers only prepare and watch; none of them triggers a sound.
+ */
+import debounce from 'es-toolkit/compat/debounce';
+import { shallow } from 'zustand/shallow';
+
+import { planHandover } from '@/lib/rhythm/handover';
+import { beatAtTime, passageAfter, planPassage, type Passage } from '@/lib/rhythm/passage';
+import type { Cue, Score } from '@/lib/rhythm/score';
+
+import type { AudioEngine } from './types';
+
+export interface TimedCue extends Cue {
+  /** Whole seconds since the first beat. */
+  seconds: number;
+}
+
+export interface Audience {
+  /** Seconds by which the screen should trail the sound. */
+  delay(): number;
+  onCue(cue: TimedCue): void;
+  /** The score has played to its end. */
+  onEnd(): void;
+}
+
+export interface Performance<S extends Score> {
+  /** Swaps the score on the next beat. Of a burst of changes, such as a slider's, only a few are played. */
+  revise(change: (score: S, beat: number) => S): void;
+  stop(): void;
+}
+
+/** Seconds of sound to keep scheduled. */
+const HORIZON = 3;
+const TEND_EVERY_MS = 100;
+const SETTLE_MS = 90;
+const LONGEST_UNSETTLED_MS = 800;
+
+export function perform<S extends Score>(engine: AudioEngine, score: S, audience: Audience): Performance<S> {
+  let passages: Passage<S>[] = [];
+  let shown: TimedCue | undefined;
+  let stopped = false;
+
+  function schedule(passage: Passage<S> | undefined): void {
+    if (!passage || stopped) return;
+    passages = [...passages.filter(({ start }) => start < passage.start - 1e-6), passage];
+    engine.phrase(passage, () => {
+      for (const sound of passage.sounds) {
+        const when = passage.start + sound.when;
+        if (sound.kind === 'note') engine.playNote(sound.midi, when, sound.duration);
+        else engine.playClick(sound.sound, sound.accent, when);
+      }
+    });
+  }
+
+  const passageAt = (time: number) => passages.filter(({ start }) => start <= time).pop();
+  const scheduledUntil = () => {
+    const { loop, start, seconds } = passages[passages.length - 1];
+    return loop ? Infinity : start + seconds;
+  };
+
+  function tend(): void {
+    const time = engine.now();
+    if (stopped) return;
+    while (passages.length > 1 && passages[1].start < time - HORIZON) passages.shift();
+    const until = scheduledUntil();
+    if (until > time + HORIZON) return;
+    const next = passageAfter(passages[passages.length - 1]);
+    if (next) schedule(next);
+    else if (time - audience.delay() >= until) audience.onEnd();
+  }
+
+  function show(): void {
+    frame = requestAnimationFrame(show);
+    const time = engine.now() - audience.delay();
+    const passage = passageAt(time);
+    if (!passage || stopped) return;
+    const cue = { ...passage.score.cueAt(beatAtTime(passage, time)), seconds: Math.floor(time - firstBeat) };
+    if (!shallow(cue, shown)) audience.onCue((shown = cue));
+  }
+
+  const revise = debounce(
+    (change: (score: S, beat: number) => S) => {
+      const earliest = Math.max(firstBeat, engine.earliestStart());
+      schedule(planHandover(passageAt(earliest)!, earliest, change));
+    },
+    SETTLE_MS,
+    { maxWait: LONGEST_UNSETTLED_MS },
+  );
+
+  engine.stopAll();
+  const firstBeat = engine.earliestStart();
+  schedule(planPassage(score, 0, firstBeat, true));
+  const tending = setInterval(tend, TEND_EVERY_MS);
+  let frame = requestAnimationFrame(show);
+
+  return {
+    revise,
+    stop() {
+      stopped = true;
+      revise.cancel();
+      clearInterval(tending);
+      cancelAnimationFrame(frame);
+      engine.stopAll();
+    },
+  };
+}

@@ -1,0 +1,33 @@
+/** Saved setups. */
+import { presetsFormat, type Preset } from '@/repositories/presetsFormat';
+import { changeWhere, removeById } from '@/repositories/records';
+
+import { createRecordStore } from './recordStore';
+import { changeSettings, useSettings } from './settingsStore';
+
+export type { Preset };
+
+export const presetRecords = createRecordStore(presetsFormat);
+export const usePresets = presetRecords.useItems;
+
+const setupOf = ({
+  keyName,
+  scaleId,
+  instrumentId,
+  tuningId,
+  labelMode,
+}: Omit<Preset, 'id' | 'name' | 'createdAt'>) => ({
+  keyName,
+  scaleId,
+  instrumentId,
+  tuningId,
+  labelMode,
+});
+
+export const saveSetupAs = (name: string) => presetRecords.add({ name, ...setupOf(useSettings.getState()) });
+
+export const applyPreset = (preset: Preset) => changeSettings({ ...setupOf(preset), positionIndex: 0 });
+
+export const renamePreset = (id: string, name: string) => presetRecords.edit(changeWhere('id', id, { name }));
+
+export const discardPreset = (id: string) => presetRecords.edit(removeById(id));

@@ -20,7 +20,7 @@ export const GLYPHS = {
   drills: 'stairs-up',
   metronome: 'metronome',
   dice: 'dice-5-outline',
-  instrument: 'guitar-electric',
+  instrument: 'guitar-pick-outline',
   presets: 'bookmark-outline',
   settings: 'cog-outline',
 } as const;

@@ -1,5 +1,5 @@
 /** Shorthand for writing music in tests. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { KEYS } from '@/data/keys';
 import { SCALES, scaleById } from '@/data/scales';

@@ -1,0 +1,36 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { CrashGuard } from '@/components/CrashGuard';
+import { Toast } from '@/components/Toast';
+import { AppStack } from '@/navigation/AppStack';
+import { syncStorage, watchAppState } from '@/stores/lifecycle';
+import { SystemLook, useInks } from '@/theme/look';
+
+/** Waits for what is stored, so that the neck opens as it was left. */
+function Startup() {
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    void syncStorage().then(() => setReady(true));
+    return watchAppState();
+  }, []);
+  return (
+    <View style={{ flex: 1, backgroundColor: useInks().page }}>
+      <StatusBar style="auto" />
+      <CrashGuard>{ready && <AppStack />}</CrashGuard>
+      <Toast />
+    </View>
+  );
+}
+
+export default function App() {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <SystemLook>
+        <Startup />
+      </SystemLook>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,81 @@
+/** Every screen and sheet, and how to reach it, for the screenshots and the checks that look at them all. */
+import type { Page } from '@playwright/test';
+
+import saved from '../../test/fixtures/stored-v1.json';
+
+import { press } from './controls';
+
+interface Scene {
+  stored?: Record<string, unknown>;
+  presses: (string | RegExp)[];
+}
+
+const settings = (fields: object) => ({ settings: fields });
+const SAVED = { tunings: saved.tunings, presets: saved.presets };
+
+export const SCENES: Record<string, Scene> = {
+  fretboard: { presses: [] },
+  position: { stored: settings({ keyName: 'G', positionSystem: '3nps', positionIndex: 1 }), presses: [] },
+  'eight-strings': {
+    stored: settings({
+      instrumentId: 'eight-string',
+      keyName: 'D#',
+      scaleId: 'hungarian-major',
+      labelMode: 'solfege',
+      solfegeMode: 'fixed',
+      leftHanded: true,
+    }),
+    presses: ['Metronome', 'Start', 'Back'],
+  },
+  keys: { presses: [/^Key: /] },
+  positions: { stored: settings({ keyName: 'A', scaleId: 'minor-pentatonic' }), presses: [/^Position: /] },
+  tempo: { presses: [/^Tempo: /] },
+  dice: { presses: ['Dice'] },
+  scales: { presses: [/^Scale: /] },
+  chords: { stored: settings({ scaleId: 'harmonic-minor' }), presses: ['Chords', /^III\+, /] },
+  drills: { stored: settings({ keyName: 'A', scaleId: 'minor-pentatonic' }), presses: ['Drills', 'Start'] },
+  metronome: { presses: ['Metronome', 'Start'] },
+  trainer: {
+    stored: { settings: { ...saved.settings, beatsPerBar: 11 } },
+    presses: ['Metronome', /^Speed trainer/],
+  },
+  instrument: { stored: SAVED, presses: ['Instrument'] },
+  'tuning-form': { presses: ['Instrument', 'New tuning', 'Save'] },
+  presets: { stored: SAVED, presses: ['Presets'] },
+  'preset-name': { presses: ['Presets', 'Save current setup'] },
+  'preset-delete': { stored: SAVED, presses: ['Presets', /^Delete Étude/] },
+  settings: { presses: ['Settings'] },
+};
+
+export const SIZES = [
+  { width: 844, height: 390 },
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
+  { width: 1180, height: 820 },
+];
+
+const SETTLE_MS = 350;
+
+export async function reachScene(page: Page, { presses }: Scene): Promise<void> {
+  await press(page, ...presses);
+  await page.mouse.move(0, 0);
+  await page.waitForTimeout(SETTLE_MS);
+}
+
+/**
+ * A browser has no system text size, so this scales text as a phone would: one-line text in a fixed control
+ * by the theme's limit, the neck's own labels not at all, and the rest fully.
+ */
+export const enlargeText = (page: Page, scale: number, snugScale: number) =>
+  page.evaluate(
+    ([full, snug]) => {
+      for (const text of document.querySelectorAll<HTMLElement>(
+        'div[dir="auto"]:not([aria-hidden]), h1, h2',
+      )) {
+        if (text.closest('[data-testid="neck"]')) continue;
+        const { fontSize, whiteSpace } = getComputedStyle(text);
+        text.style.fontSize = `${parseFloat(fontSize) * (whiteSpace === 'nowrap' ? snug : full)}px`;
+      }
+    },
+    [scale, snugScale],
+  );

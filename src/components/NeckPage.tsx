@@ -1,0 +1,47 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Neck } from '@/components/neck/Neck';
+import { FILL } from '@/components/ui/Line';
+import { Scroller } from '@/components/ui/Scroller';
+import { useRoom } from '@/hooks/useRoom';
+import { scaleTitle } from '@/lib/theory/spelling';
+import { useSetup } from '@/stores/setupStore';
+import { BAR, GAP } from '@/theme/measures';
+
+import { Page, PAGE_HEAD } from './Page';
+
+type Props = Omit<ComponentProps<typeof Page>, 'subtitle'> &
+  Pick<ComponentProps<typeof Neck>, 'fixedPosition' | 'chord'> & {
+    /** One row of controls that stays under the neck. */
+    bar?: ReactNode;
+  };
+
+const SIDE_WIDTH = 312;
+/** The share of the height that the neck and its bar take when the list is under them. */
+const NECK_SHARE = 0.42;
+
+/** A page with the neck always in view, and a scrolling list beside or under it. */
+export function NeckPage({ fixedPosition, chord, bar, children, ...page }: Props) {
+  const { width, height, wide } = useRoom();
+  const subtitle = useSetup(({ study }) => scaleTitle(study.tonic, study.scale));
+  const neckWidth = wide ? width - SIDE_WIDTH : width;
+  const neckHeight =
+    (wide ? height - PAGE_HEAD - GAP.tight : NECK_SHARE * height) - (bar ? BAR + GAP.hair : 0);
+  return (
+    <Page {...page} subtitle={subtitle}>
+      <View style={[FILL, wide && styles.sideBySide]}>
+        <View style={[styles.neck, { width: neckWidth }]}>
+          <Neck width={neckWidth} height={neckHeight} fixedPosition={fixedPosition} chord={chord} />
+          {bar}
+        </View>
+        <Scroller>{children}</Scroller>
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row-reverse' },
+  neck: { gap: GAP.hair, paddingVertical: GAP.hair },
+});

@@ -1,0 +1,24 @@
+import { Snackbar } from 'react-native-paper';
+
+import { showToast, useToast } from '@/stores/toastStore';
+import { BAR, COLUMN } from '@/theme/measures';
+
+const SHOWN_MS = 6000;
+const ABOVE_TOOLBAR = { bottom: BAR, alignSelf: 'center', maxWidth: COLUMN } as const;
+const dismiss = () => showToast(undefined);
+
+export function Toast() {
+  const { message } = useToast();
+  if (!message) return null;
+  return (
+    <Snackbar
+      visible
+      duration={SHOWN_MS}
+      wrapperStyle={ABOVE_TOOLBAR}
+      action={{ label: 'OK', onPress: dismiss }}
+      onDismiss={dismiss}
+    >
+      {message}
+    </Snackbar>
+  );
+}

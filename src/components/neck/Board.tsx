@@ -1,0 +1,80 @@
+import { memo, useId } from 'react';
+import { Circle, Defs, G, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
+
+import { baseline } from '@/lib/neck/dots';
+import { NUMBERS_HEIGHT, type Geometry } from '@/lib/neck/geometry';
+import { countTo } from '@/lib/numbers';
+import { useInks } from '@/theme/look';
+import { FACES } from '@/theme/measures';
+
+import { Canvas } from './Canvas';
+
+const NUT_WIDTH = 6;
+const isMarked = (fret: number) => fret > 0 && [0, 3, 5, 7, 9].includes(fret % 12);
+
+/** The bare neck: wood, nut, frets, inlays, strings and fret numbers. A change of key never redraws it. */
+export const Board = memo(function Board({ geometry }: { geometry: Geometry }) {
+  const inks = useInks();
+  const { opens, frets, width, boardHeight, rowHeight, across, x, y } = geometry;
+  const wood = across(1, frets);
+  const allFrets = countTo(frets + 1);
+  const inlays = allFrets
+    .filter(isMarked)
+    .flatMap((fret) => (fret % 12 === 0 ? [-1, 1] : [0]).map((row) => ({ fret, row })));
+  const paint = `wood-${useId().replace(/\W/g, '')}`;
+  return (
+    <Canvas width={width} height={boardHeight + NUMBERS_HEIGHT}>
+      <Defs>
+        <LinearGradient id={paint} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0" stopColor={inks.woodEdge} />
+          <Stop offset="0.5" stopColor={inks.wood} />
+          <Stop offset="1" stopColor={inks.woodEdge} />
+        </LinearGradient>
+      </Defs>
+      <Rect x={wood.left} width={wood.width} height={boardHeight} fill={`url(#${paint})`} />
+      {inlays.map(({ fret, row }) => (
+        <Circle
+          key={`${fret} ${row}`}
+          cx={x(fret)}
+          cy={(Math.floor(opens.length / 2) + row) * rowHeight}
+          r={rowHeight / 5}
+          fill={inks.inlay}
+        />
+      ))}
+      <Path
+        d={allFrets.map((fret) => `M${x(fret + 0.5)} 0v${boardHeight}`).join('')}
+        stroke={inks.fretWire}
+        strokeWidth={2}
+      />
+      <Rect
+        testID="nut"
+        x={x(0.5) - NUT_WIDTH / 2}
+        width={NUT_WIDTH}
+        height={boardHeight}
+        rx={2}
+        fill={inks.nut}
+      />
+      {opens.map((_, i) => (
+        <Path
+          key={i}
+          d={`M0 ${y(i + 1)}h${width}`}
+          stroke={inks.stringWire}
+          strokeWidth={0.8 + (2 * i) / (opens.length - 1)}
+        />
+      ))}
+      <G fontSize={FACES.small.fontSize}>
+        {allFrets.map((fret) => (
+          <Text
+            key={fret}
+            x={x(fret)}
+            y={baseline(boardHeight + NUMBERS_HEIGHT / 2, FACES.small.fontSize)}
+            fill={isMarked(fret) ? inks.ink : inks.inkSoft}
+            fontWeight={isMarked(fret) ? '800' : '500'}
+          >
+            {String(fret)}
+          </Text>
+        ))}
+      </G>
+    </Canvas>
+  );
+});

@@ -1,0 +1,92 @@
+import { memo, useCallback, useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { Words } from '@/components/ui/Words';
+import type { Geometry } from '@/lib/neck/geometry';
+import type { Spot } from '@/lib/positions/position';
+import { engrave, octaveOf } from '@/lib/theory/notes';
+import { tapNote } from '@/stores/soundStore';
+import { inkedStyles } from '@/theme/look';
+import { CORNER } from '@/theme/measures';
+
+import { Target } from './Target';
+
+const NAME_SHOWN_MS = 900;
+
+interface Tapped extends Spot {
+  pitch: string;
+}
+
+const cellBox = ({ across, rowHeight }: Geometry, { string, fret }: Spot) => ({
+  ...across(fret, fret),
+  top: (string - 1) * rowHeight,
+  height: rowHeight,
+});
+
+interface FretProps {
+  geometry: Geometry;
+  spot: Spot;
+  note: string;
+  onTap: (tapped: Tapped) => void;
+}
+
+const Fret = memo(function Fret({ geometry, spot, note, onTap }: FretProps) {
+  const pitch = `${engrave(note)}${octaveOf(note, spot.midi)}`;
+  return (
+    <Target
+      label={`String ${spot.string}, fret ${spot.fret}, ${pitch}`}
+      box={cellBox(geometry, spot)}
+      onPress={() => onTap({ ...spot, pitch })}
+    />
+  );
+});
+
+/** Every fret as a button that sounds its note and shows its name for a moment. `names` is by pitch class. */
+export const Frets = memo(
+  function Frets({ geometry, names }: { geometry: Geometry; names: string[] }) {
+    const styles = useStyles();
+    const [tapped, setTapped] = useState<Tapped>();
+    const onTap = useCallback((spot: Tapped) => {
+      tapNote(spot.midi);
+      setTapped(spot);
+    }, []);
+    useEffect(() => {
+      if (!tapped) return;
+      const timer = setTimeout(() => setTapped(undefined), NAME_SHOWN_MS);
+      return () => clearTimeout(timer);
+    }, [tapped]);
+
+    return (
+      <>
+        {geometry.spots.map((spot) => (
+          <Fret
+            key={`${spot.string} ${spot.fret}`}
+            geometry={geometry}
+            spot={spot}
+            note={names[spot.midi % 12]}
+            onTap={onTap}
+          />
+        ))}
+        {tapped && (
+          <View testID="tapped" style={[styles.tag, cellBox(geometry, tapped)]}>
+            <Words face="small" ink="page" numberOfLines={1} allowFontScaling={false}>
+              {tapped.pitch}
+            </Words>
+          </View>
+        )}
+      </>
+    );
+  },
+  (before, after) => before.geometry === after.geometry && before.names.join() === after.names.join(),
+);
+
+const useStyles = inkedStyles((inks) => ({
+  tag: {
+    position: 'absolute',
+    pointerEvents: 'none',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CORNER.control,
+    backgroundColor: inks.ink,
+  },
+}));

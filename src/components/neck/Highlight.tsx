@@ -1,0 +1,51 @@
+import { memo } from 'react';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { useCue } from '@/hooks/useCue';
+import type { Geometry } from '@/lib/neck/geometry';
+import { inkedStyles } from '@/theme/look';
+import { CORNER, GAP } from '@/theme/measures';
+
+const POP = 1.25;
+const SETTLE_MS = 140;
+
+/** A ring round the note that is sounding. Shared values move it, so a note renders nothing. */
+export const Highlight = memo(function Highlight({ geometry }: { geometry: Geometry }) {
+  const width = Math.min(geometry.fretWidth, geometry.dotSize + GAP.wide);
+  const height = geometry.dotSize + GAP.snug;
+  const place = useSharedValue({ left: 0, top: 0, opacity: 0 });
+  const scale = useSharedValue(1);
+
+  useCue((cue, before) => {
+    const spot = cue?.spot;
+    if (spot === before?.spot && cue?.step === before?.step) return;
+    if (!spot) return place.set({ left: 0, top: 0, opacity: 0 });
+    place.set({
+      left: geometry.x(spot.fret) - width / 2,
+      top: geometry.y(spot.string) - height / 2,
+      opacity: 1,
+    });
+    scale.set(withSequence(withTiming(POP, { duration: 0 }), withTiming(1, { duration: SETTLE_MS })));
+  });
+
+  const moving = useAnimatedStyle(() => {
+    const { left, top, opacity } = place.get();
+    return { opacity, transform: [{ translateX: left }, { translateY: top }, { scale: scale.get() }] };
+  });
+  return <Animated.View testID="highlight" style={[useStyles().ring, { width, height }, moving]} />;
+});
+
+const useStyles = inkedStyles((inks) => ({
+  ring: {
+    position: 'absolute',
+    pointerEvents: 'none',
+    borderRadius: CORNER.round,
+    borderWidth: GAP.hair + 1,
+    borderColor: inks.glow,
+  },
+}));

@@ -1,0 +1,79 @@
+import { useMemo } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { fitNeck, neckGeometry, NUMBERS_HEIGHT } from '@/lib/neck/geometry';
+import { markScale } from '@/lib/neck/markings';
+import type { Position } from '@/lib/positions/position';
+import type { Chord } from '@/lib/theory/chords';
+import { nameAllPitches } from '@/lib/theory/spelling';
+import { useSettings } from '@/stores/settingsStore';
+import { useSetup } from '@/stores/setupStore';
+import { useSound } from '@/stores/soundStore';
+
+import { Board } from './Board';
+import { Brackets } from './Brackets';
+import { Dots } from './Dots';
+import { Flip } from './Flip';
+import { Frets } from './Frets';
+import { Highlight } from './Highlight';
+import { OPEN_STRINGS_WIDTH, OpenStrings } from './OpenStrings';
+import { useNeckScroll } from './useNeckScroll';
+
+interface Props {
+  /** The room that it may fill. */
+  width: number;
+  height: number;
+  /** Shown in place of the chosen position, and without brackets. */
+  fixedPosition?: Position;
+  chord?: Chord;
+}
+
+/** The current scale on the current tuning: the one neck that every screen shows. */
+export function Neck({ width, height, fixedPosition, chord }: Props) {
+  const { tuning, study, positions, position } = useSetup();
+  const playing = useSound(({ cue }) => cue?.position);
+  const labelMode = useSettings((settings) => settings.labelMode);
+  const solfegeMode = useSettings((settings) => settings.solfegeMode);
+  const fretCount = useSettings((settings) => settings.fretCount);
+  const mirrored = useSettings((settings) => settings.leftHanded);
+
+  const { opens } = study;
+  const shown = fixedPosition ?? playing ?? position;
+  const viewWidth = width - OPEN_STRINGS_WIDTH;
+  const withBrackets = !fixedPosition && positions.length > 0;
+  const { fretWidth, rowHeight, bracketsHeight } = fitNeck(
+    { width: viewWidth, height },
+    opens.length,
+    fretCount,
+    withBrackets,
+  );
+  // A position is never clipped: the neck grows to hold it.
+  const frets = Math.max(fretCount, shown?.fretMax ?? 0);
+  const geometry = useMemo(
+    () => neckGeometry({ opens, frets, fretWidth, rowHeight, mirrored }),
+    [opens, frets, fretWidth, rowHeight, mirrored],
+  );
+  const scrolling = useNeckScroll(geometry, viewWidth, shown);
+
+  return (
+    <Flip mirrored={mirrored}>
+      <OpenStrings tuning={tuning} rowHeight={rowHeight} />
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={{ flexGrow: 0 }} {...scrolling}>
+        <View style={{ width: geometry.width }}>
+          <View style={{ height: geometry.boardHeight + NUMBERS_HEIGHT }}>
+            <Board geometry={geometry} />
+            <Dots
+              geometry={geometry}
+              markings={markScale(study, { labelMode, solfegeMode, position: shown, chord })}
+            />
+            <Frets geometry={geometry} names={nameAllPitches(study)} />
+            <Highlight geometry={geometry} />
+          </View>
+          {withBrackets && (
+            <Brackets geometry={geometry} positions={positions} shown={shown} height={bracketsHeight} />
+          )}
+        </View>
+      </ScrollView>
+    </Flip>
+  );
+}

@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+
+import { inkedStyles } from '@/theme/look';
+import { CORNER, GAP } from '@/theme/measures';
+
+import { Line } from './Line';
+import { Pill } from './Pill';
+import { Words } from './Words';
+
+interface Props<Value> {
+  label: string;
+  options: readonly Value[];
+  nameOf?: (option: Value) => string;
+  /** For a screen reader, when the name shown is too short to stand alone. */
+  spokenNameOf?: (option: Value) => string;
+  isDisabled?: (option: Value) => boolean;
+  value: Value;
+  onChange: (value: Value) => void;
+  /** A few short options joined in one bar, rather than pills that wrap. */
+  joined?: boolean;
+}
+
+export function Choices<Value extends string | number>({
+  label,
+  options,
+  nameOf = String,
+  spokenNameOf = nameOf,
+  isDisabled,
+  value,
+  onChange,
+  joined,
+}: Props<Value>) {
+  const styles = useStyles();
+  return (
+    <View style={styles.field}>
+      <Words>{label}</Words>
+      <Line role="radiogroup" aria-label={label} wraps={!joined} style={joined && styles.bar}>
+        {options.map((option) => (
+          <Pill
+            key={option}
+            text={nameOf(option)}
+            aria-label={spokenNameOf(option)}
+            chosen={option === value}
+            disabled={isDisabled?.(option)}
+            style={joined && styles.segment}
+            onPress={() => onChange(option)}
+          />
+        ))}
+      </Line>
+    </View>
+  );
+}
+
+const useStyles = inkedStyles((inks) => ({
+  field: { gap: GAP.tight },
+  bar: { gap: 0, borderRadius: CORNER.control, backgroundColor: inks.raised },
+  segment: { flex: 1, paddingHorizontal: GAP.hair, borderRadius: CORNER.control },
+}));

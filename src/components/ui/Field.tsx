@@ -1,0 +1,28 @@
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+
+import { Complaint } from './Words';
+
+interface Props extends Omit<TextInputProps, 'error' | 'style'> {
+  label: string;
+  error?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A labelled text field with its error beside it. */
+export function Field({ label, error, style, ...rest }: Props) {
+  return (
+    <View style={style}>
+      <TextInput
+        mode="outlined"
+        label={label}
+        aria-label={label}
+        error={error !== undefined}
+        autoCorrect={false}
+        disableFullscreenUI
+        {...rest}
+      />
+      <Complaint>{error}</Complaint>
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useInks } from '@/theme/look';
+import { COLUMN, GAP } from '@/theme/measures';
+
+import { Panel } from './Panel';
+import { Words } from './Words';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** For a sheet with a text field: it sits clear of the keyboard, and a stray tap outside does not close it. */
+  typing?: boolean;
+  children: ReactNode;
+}
+
+const ENTRANCE_MS = 160;
+
+/** A modal sheet, shown for as long as it is rendered. */
+export function Sheet({ title, onClose, typing, children }: Props) {
+  const { top, bottom } = useSafeAreaInsets();
+  const entrance = useReducedMotion() ? 1 : ENTRANCE_MS;
+  const place = {
+    justifyContent: typing ? 'flex-start' : 'flex-end',
+    paddingTop: top,
+    paddingBottom: bottom,
+  } as const;
+  return (
+    <Modal
+      isVisible
+      aria-label={title}
+      statusBarTranslucent
+      animationIn={typing ? 'fadeIn' : 'fadeInUp'}
+      animationInTiming={entrance}
+      backdropTransitionInTiming={entrance}
+      backdropColor={useInks().scrim}
+      backdropOpacity={1}
+      onBackdropPress={typing ? undefined : onClose}
+      onBackButtonPress={onClose}
+      style={[styles.modal, place]}
+    >
+      <ScrollView style={styles.sheet} keyboardShouldPersistTaps="handled" bounces={false}>
+        <Panel style={styles.panel}>
+          <Words role="heading" aria-level={2} face="heading">
+            {title}
+          </Words>
+          {children}
+        </Panel>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: GAP.tight, alignItems: 'center' },
+  sheet: { flexGrow: 0, width: '100%', maxWidth: 0.75 * COLUMN },
+  panel: { padding: GAP.roomy },
+});

@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Line } from '@/components/ui/Line';
+import { Pill } from '@/components/ui/Pill';
+import { Words } from '@/components/ui/Words';
+import type { PositionSystem } from '@/lib/positions/position';
+import { positionName, SYSTEM_NAMES } from '@/lib/positions/systems';
+import { choosePosition, useSetup } from '@/stores/setupStore';
+import { GAP, TOUCH } from '@/theme/measures';
+
+import { closeOverlay } from './overlay';
+
+function choose(system: PositionSystem | null, index: number): void {
+  closeOverlay();
+  choosePosition({ system, index });
+}
+
+/** All, a system with all its brackets, or one position. A system that does not apply says why. */
+export function PositionPicker() {
+  const { study, positions, position } = useSetup();
+  const current = positions[0]?.system ?? null;
+  return (
+    <>
+      <Pill text="All" chosen={!position} style={styles.name} onPress={() => choose(current, 0)} />
+      {study.offers.map(({ system, positions: own, reason }) => (
+        <Line key={system} wraps>
+          <Pill
+            text={SYSTEM_NAMES[system]}
+            chosen={system === current}
+            disabled={!!reason}
+            style={styles.name}
+            onPress={() => choose(system, 0)}
+          />
+          {reason ? (
+            <View style={styles.reason}>
+              <Words face="small" ink="inkSoft">
+                {reason}
+              </Words>
+            </View>
+          ) : (
+            <Line wraps style={styles.numbers}>
+              {own.map((each) => (
+                <Pill
+                  key={each.index}
+                  text={system === 'caged' ? `${each.index} ${'CAGED'[each.index - 1]}` : String(each.index)}
+                  aria-label={positionName(each)}
+                  chosen={each === position}
+                  onPress={() => choose(system, each.index)}
+                />
+              ))}
+            </Line>
+          )}
+        </Line>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { alignSelf: 'flex-start', minWidth: 3.5 * TOUCH },
+  reason: { flex: 1, minWidth: 2 * TOUCH },
+  numbers: { flexShrink: 1, gap: GAP.hair },
+});

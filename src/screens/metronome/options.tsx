@@ -1,0 +1,83 @@
+/** The metronome's settings, one panel each. */
+import { Choices } from '@/components/ui/Choices';
+import { Fold } from '@/components/ui/Fold';
+import { Panel } from '@/components/ui/Panel';
+import { SlidingStepper } from '@/components/ui/SlidingStepper';
+import { Stepper } from '@/components/ui/Stepper';
+import { Toggle } from '@/components/ui/Toggle';
+import { Words } from '@/components/ui/Words';
+import { LIMITS, PER_BEAT } from '@/constants/limits';
+import { useSetting } from '@/hooks/useSetting';
+import { levelsOf, withLevel } from '@/lib/rhythm/beatLevels';
+import { CLICK_SOUNDS } from '@/lib/sound/sound';
+import { chooseClickSound, switchTrainer } from '@/stores/metronome';
+import { changeSettings, useSettings } from '@/stores/settingsStore';
+
+const SOUND_NAMES = { click: 'Click', wood: 'Wood', beep: 'Beep' };
+
+const bars = (count: number) => (count === 1 ? 'bar' : `${count} bars`);
+
+export function BarOptions() {
+  const sound = useSettings(({ metronomeSound }) => metronomeSound);
+  const accented = useSettings((settings) => levelsOf(settings, 1)[0] === 'accent');
+  const switchAccent = (on: boolean) =>
+    changeSettings(withLevel(useSettings.getState(), 0, on ? 'accent' : 'normal'));
+  return (
+    <Panel>
+      <Choices
+        joined
+        label="Sound"
+        options={CLICK_SOUNDS}
+        nameOf={(option) => SOUND_NAMES[option]}
+        value={sound}
+        onChange={chooseClickSound}
+      />
+      <Stepper label="Beats per bar" range={LIMITS.beatsPerBar} {...useSetting('beatsPerBar')} />
+      <Toggle label="Accent the first beat" value={accented} onChange={switchAccent} />
+      <Choices joined label="Clicks a beat" options={PER_BEAT} {...useSetting('clicksPerBeat')} />
+    </Panel>
+  );
+}
+
+export function TrainerOptions() {
+  const on = useSettings(({ trainerOn }) => trainerOn);
+  const from = useSettings(({ metronomeBpm }) => on && metronomeBpm);
+  const [step, every, target] = [
+    useSetting('trainerStep'),
+    useSetting('trainerBars'),
+    useSetting('trainerTarget'),
+  ];
+  const summary = `${from} to ${target.value} BPM, by ${step.value} every ${bars(every.value)}`;
+  return (
+    <Fold title="Speed trainer" summary={on ? summary : undefined}>
+      <Toggle label="Use the speed trainer" value={on} onChange={switchTrainer} />
+      <Stepper label="Target" unit="BPM" range={LIMITS.bpm} {...target} />
+      <Stepper label="Step" unit="BPM" range={LIMITS.trainerStep} {...step} />
+      <Stepper label="Bars between steps" range={LIMITS.trainerBars} {...every} />
+    </Fold>
+  );
+}
+
+export function SilenceOptions() {
+  const [on, play, rest] = [useSetting('silenceOn'), useSetting('silencePlay'), useSetting('silenceRest')];
+  return (
+    <Fold title="Silent bars" summary={on.value ? `Play ${play.value}, rest ${rest.value}` : undefined}>
+      <Toggle label="Use silent bars" {...on} />
+      <Stepper label="Bars to play" range={LIMITS.silentBars} {...play} />
+      <Stepper label="Bars to rest" range={LIMITS.silentBars} {...rest} />
+    </Fold>
+  );
+}
+
+export function DelayOptions() {
+  const delay = useSetting('lightDelayMs');
+  return (
+    <Fold title="Light delay" summary={delay.value > 0 ? `${delay.value} ms` : undefined}>
+      <Words face="small" ink="inkSoft">
+        Bluetooth speakers sound late. Raise this until the lights and the clicks land together. The neck uses
+        it too.
+      </Words>
+      <SlidingStepper label="Delay" unit="ms" step={10} range={LIMITS.lightDelayMs} {...delay} />
+    </Fold>
+  );
+}

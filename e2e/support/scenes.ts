@@ -1,7 +1,7 @@
 /** Every screen and sheet, and how to reach it, for the screenshots and the checks that look at them all. */
 import type { Page } from '@playwright/test';
 
-import saved from '../../test/fixtures/stored-v1.json';
+import saved from '@test/stored-v1.json';
 
 import { press } from './controls';
 

@@ -20,6 +20,8 @@ function startingOn(layout: Layout, fret: number, widest: number): Candidate[] {
   const { root, opens } = layout;
   const isRoot = (pitch: number) => wrap(pitch - root, 12) === 0;
   const furthest = Math.min(fret + widest - 1, LIMITS.frets.max);
+  // Leaps between strings allow many widths, and one try at the widest can rule them all out.
+  if (widest > 2 * STRETCHED_HAND && !fingerWindow(layout, fret, furthest, [])) return [];
   for (let last = fret + STRETCHED_HAND - 1; last <= furthest; last++) {
     const fingering = fingerWindow(layout, fret, last, []);
     if (!fingering?.shape.some((pitches) => pitches.some(isRoot))) continue;

@@ -3,12 +3,12 @@ import { beatAtTime, planPassage, timeOfBeat, type Passage } from './passage';
 import { secondsPerBeat, type Score } from './score';
 
 /**
- * The opening passage of the changed score, starting no sooner than `earliest`. The next beat keeps its
+ * The opening passage of the changed score, starting between `earliest` and `latest`. The next beat keeps its
  * time unless the new tempo would bring it sooner, so that 30 to 200 BPM does not wait out the old beat.
  */
 export function planHandover<S extends Score>(
   playing: Passage<S>,
-  earliest: number,
+  { earliest, latest }: { earliest: number; latest: number },
   change: (score: S, beat: number) => S,
 ): Passage<S> | undefined {
   const lastBeat = Math.floor(beatAtTime(playing, earliest));
@@ -23,5 +23,5 @@ export function planHandover<S extends Score>(
   // Close behind one of the old beat's subdivisions, it would sound like a doubled click.
   const lastPartTime = lastTime + (Math.ceil((wanted - lastTime) / oldPart - 1e-6) - 1) * oldPart;
   const clear = Math.max(wanted, lastPartTime + Math.min(oldPart, newPart));
-  return planPassage(score, lastBeat + 1, Math.min(clear, timeOfBeat(playing, lastBeat + 1)), true);
+  return planPassage(score, lastBeat + 1, Math.min(clear, latest, timeOfBeat(playing, lastBeat + 1)), true);
 }

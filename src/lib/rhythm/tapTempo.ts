@@ -10,17 +10,18 @@ const BOUNCE = 140;
 /** Longer than a sloppy beat at 30 BPM. */
 const PAUSE = 2600;
 const MOST_TAPS = 16;
-/** How much better, in squared milliseconds, a fit has to get before a tap is blamed. */
-const BLAME = { stray: 50 ** 2, slip: 85 ** 2 };
+/** How much better, in squared milliseconds, a fit has to get before each of these is believed. */
+const BLAME = { strayTap: 2500, slip: 7500, missedTap: 2500, newPace: 2600 };
 
 const gapsOf = (taps: number[]) => taps.slice(1).map((tap, i) => tap - taps[i]);
 
 const lowerMedian = (values: number[]) => [...values].sort((a, b) => a - b)[(values.length - 1) >> 1];
 
 type Point = { beat: number; time: number };
+type Fit = { period: number; error: number };
 
 /** Parallel least-squares lines, one through each group. */
-function fitLines(groups: Point[][]): { period: number; error: number } {
+function fitLines(groups: Point[][], blame: number): Fit {
   let [xx, xy, yy] = [0, 0, 0];
   for (const points of groups) {
     const mean = (key: keyof Point) => points.reduce((sum, point) => sum + point[key], 0) / points.length;
@@ -31,10 +32,10 @@ function fitLines(groups: Point[][]): { period: number; error: number } {
       yy += (time - meanTime) ** 2;
     }
   }
-  return { period: xy / xx, error: yy - (xy * xy) / xx };
+  return { period: xy / xx, error: yy - (xy * xy) / xx + blame };
 }
 
-function periodOf(taps: number[]): number {
+function bestFit(taps: number[]): Fit {
   const usual = lowerMedian(gapsOf(taps));
   let beat = 0;
   const points = taps.map((time, i) => {
@@ -42,42 +43,35 @@ function periodOf(taps: number[]): number {
     if (i > 0) beat += Math.max(1, Math.floor((time - taps[i - 1]) / usual + 0.3));
     return { beat, time };
   });
-  const fits = [{ ...fitLines([points]), blame: 0 }];
+  const missed = (beat + 1 - taps.length) * BLAME.missedTap;
+  const fits = [fitLines([points], missed)];
   for (let i = points.length - 1; i >= 0 && points.length > 2; i--) {
-    fits.push({ ...fitLines([points.filter((_, other) => other !== i)]), blame: BLAME.stray });
-    if (i > 0) fits.push({ ...fitLines([points.slice(0, i), points.slice(i)]), blame: BLAME.slip });
+    fits.push(fitLines([points.filter((_, other) => other !== i)], missed + BLAME.strayTap));
+    if (i > 0) fits.push(fitLines([points.slice(0, i), points.slice(i)], missed + BLAME.slip));
   }
-  return cheapest(fits, ({ error, blame }) => Math.round(error + blame)).period;
+  return cheapest(fits, ({ error }) => Math.round(error));
 }
 
-/** The taps since the pace last changed: since two like gaps, and all after them, left the earlier pace. */
-function atCurrentPace(taps: number[]): number[] {
+/** The fit since the pace last changed. Two like gaps can start a new pace, if two lines explain the taps better than one. */
+function currentFit(taps: number[]): Fit {
   const gaps = gapsOf(taps);
-  let since = 0;
+  let best = { ...bestFit(taps), since: 0 };
   for (let i = 1; i < gaps.length - 1; i++) {
-    const before = lowerMedian(gaps.slice(since, i));
-    const noticeable = Math.max(35, 0.07 * before);
-    const [first, second] = [gaps[i] - before, gaps[i + 1] - before];
-    const leaves = (change: number) => change * Math.sign(first) > noticeable;
-    const alike = Math.abs(first - second) < 0.25 * gaps[i];
-    if (
-      alike &&
-      leaves(first) &&
-      leaves(second) &&
-      leaves(periodOf(taps.slice(i)) - periodOf(taps.slice(since, i + 1)))
-    ) {
-      since = i;
-    }
+    if (Math.abs(gaps[i] - gaps[i + 1]) > 0.15 * gaps[i]) continue;
+    // The sloppier the tapping, the clearer a change has to be.
+    const error = 1.7 * (bestFit(taps.slice(0, i + 1)).error + bestFit(taps.slice(i)).error) + BLAME.newPace;
+    if (error < best.error) best = { ...best, error, since: i };
   }
-  return taps.slice(since);
+  return best.since === 0 ? best : currentFit(taps.slice(best.since));
 }
 
 export function addTap(taps: number[], time: number): number[] {
   const gap = time - (taps.at(-1) ?? -Infinity);
   if (gap < BOUNCE) return taps;
-  return gap > PAUSE ? [time] : [...taps, time].slice(-MOST_TAPS);
+  const missedBeat = taps.length > 1 ? 2.3 * lowerMedian(gapsOf(taps)) : 0;
+  return gap > Math.max(PAUSE, missedBeat) ? [time] : [...taps, time].slice(-MOST_TAPS);
 }
 
 /** Undefined until the second tap. */
 export const tappedTempo = (taps: number[]): number | undefined =>
-  taps.length < 2 ? undefined : clamp(Math.round(60_000 / periodOf(atCurrentPace(taps))), LIMITS.bpm);
+  taps.length < 2 ? undefined : clamp(Math.round(60_000 / currentFit(taps).period), LIMITS.bpm);

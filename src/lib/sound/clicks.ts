@@ -15,7 +15,7 @@ const ROLES = {
 };
 
 /** The accent's squared samples summed over time, in full-scale seconds. */
-const ACCENT_ENERGY = 0.0013;
+const ACCENT_ENERGY = 0.0011;
 
 const sine = (hertz: number, t: number) => Math.sin(2 * Math.PI * hertz * t);
 
@@ -27,19 +27,20 @@ type Wave = (t: number) => number;
 /** A burst of noise through a wide band-pass, too wide to have a pitch. It is squashed to be loud for its peak. */
 function tick(pitch: number): Wave {
   const noise = seededNoise(20_231);
-  const tuning = 2 * Math.sin((Math.PI * 1750 * pitch) / SAMPLE_RATE);
-  let [low, band, smooth] = [0, 0, 0];
+  const tuning = 2 * Math.sin((Math.PI * 1600 * pitch) / SAMPLE_RATE);
+  let [low, band, smooth, smoother] = [0, 0, 0, 0];
   return (t) => {
     low += tuning * band;
     band += tuning * (noise() - low - 0.7 * band);
     smooth += 0.75 * (Math.tanh(5 * band) - smooth);
-    return smooth * ease(t / 0.0002) * Math.exp(-t / 0.02 - (t / 0.0075) ** 2);
+    smoother += 0.7 * (smooth - smoother);
+    return smoother * ease(t / 0.0002) * Math.exp(-t / 0.02 - (t / 0.0075) ** 2);
   };
 }
 
 /** A struck block: frequency against the lowest mode, strength, and seconds to fall by 1/e. */
 const BLOCK_MODES = [
-  [1, 1, 0.0095],
+  [1, 1, 0.0085],
   [1.58, 0.3, 0.005],
   [2.71, 0.22, 0.003],
   [3.83, 0.1, 0.0015],
@@ -48,7 +49,7 @@ const BLOCK_MODES = [
 const block =
   (pitch: number): Wave =>
   (t) =>
-    ease(t / 0.0002) *
+    ease(t / 0.0001) *
     BLOCK_MODES.reduce(
       (sum, [ratio, strength, decay]) => sum + strength * sine(880 * pitch * ratio, t) * Math.exp(-t / decay),
       0,

@@ -13,7 +13,7 @@ export function Dropdown({ label, children }: { label: string; children: ReactNo
   const styles = useStyles();
   useHotkey('Escape', closeOverlay);
   return (
-    <View role="dialog" aria-label={label} aria-modal style={styles.layer}>
+    <View role="dialog" aria-label={`${label} picker`} aria-modal style={styles.layer}>
       <Pressable role="button" aria-label="Close" style={StyleSheet.absoluteFill} onPress={closeOverlay} />
       <ScrollView style={styles.holder} keyboardShouldPersistTaps="handled" bounces={false}>
         <Panel style={styles.panel}>{children}</Panel>

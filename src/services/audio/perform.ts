@@ -82,7 +82,9 @@ export function perform<S extends Score>(engine: AudioEngine, score: S, audience
   const revise = debounce(
     (change: (score: S, beat: number) => S) => {
       const earliest = Math.max(firstBeat, engine.earliestStart());
-      schedule(planHandover(passageAt(earliest)!, earliest, change));
+      // An earlier change that is still waiting has already cut the old passage short.
+      const latest = passages.find(({ start }) => start > earliest)?.start ?? Infinity;
+      schedule(planHandover(passageAt(earliest)!, { earliest, latest }, change));
     },
     SETTLE_MS,
     { maxWait: LONGEST_UNSETTLED_MS },

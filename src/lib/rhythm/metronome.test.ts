@@ -1,0 +1,67 @@
+import { bar, plan } from '@test/plans';
+
+import { levelAfter, levelsOf, withLevel } from './beatLevels';
+import { metronomeScore } from './metronome';
+import { clockText, tempoMarking } from './tempo';
+
+const LETTERS = { true: 'A', false: 'n', subdivision: '.' };
+const beats = (score, from, count) => Array.from({ length: count }, (_, i) => score.beatAt(from + i));
+const written = (...range) =>
+  beats(...range)
+    .map(({ sounds }) => sounds.map(({ accent }) => LETTERS[accent]).join('') || '-')
+    .join('');
+const tempos = (...range) =>
+  beats(...range)
+    .map(({ bpm }) => bpm)
+    .join(' ');
+
+test.each([
+  [{ levels: bar('AnnAnn') }, 'AnnAnnAnnAnn'],
+  [{ levels: bar('-n-n'), clicksPerBeat: 2 }, '-n.-n.-n.-n.-n.-n.'],
+  [{ levels: bar('An'), silence: { play: 2, rest: 1 } }, 'AnAn--AnAn--'],
+])('%j plays %s', (change, pattern) => expect(written(metronomeScore(plan(change)), 0, 12)).toBe(pattern));
+
+test('the speed trainer steps every M bars, up or down, and holds at its target', () => {
+  const training = (bpm, target) =>
+    metronomeScore(plan({ bpm, levels: bar('A'), trainer: { step: 8, bars: 2, target } }));
+  expect(tempos(training(80, 100), 0, 9)).toBe('80 80 88 88 96 96 100 100 100');
+  expect(tempos(training(100, 90), 0, 6)).toBe('100 100 92 92 90 90');
+  expect(training(80, 100).repeat.from).toBe(6);
+});
+
+test('a change keeps the place in the bar, and a bar that has become too short ends', () => {
+  const score = metronomeScore(plan());
+  expect(written(score.changedAt(6, plan({ levels: bar('Annnn') })), 6, 6)).toBe('nnnAnn');
+  expect(score.changedAt(7, plan({ levels: bar('Ann') })).cueAt(7)).toMatchObject({ bar: 2, beatInBar: 0 });
+});
+
+test('the trainer carries on through a change of sound, and starts again from a tempo that is set', () => {
+  const training = plan({ bpm: 80, levels: bar('A'), trainer: { step: 5, bars: 2, target: 120 } });
+  const score = metronomeScore(training);
+  expect(tempos(score.changedAt(5, { ...training, sound: 'wood' }), 5, 3)).toBe('90 95 95');
+  expect(tempos(score.changedAt(5, { ...training, tempoEdits: 1 }), 5, 3)).toBe('80 80 85');
+  expect(tempos(score.changedAt(5, { ...training, trainer: { step: 1, bars: 1, target: 91 } }), 5, 3)).toBe(
+    '90 91 91',
+  );
+});
+
+test("the first beat's light and the accent switch agree", () => {
+  let accents = { accent: true, beatLevels: [] };
+  const seen = [0, 1, 2].map(() => {
+    accents = withLevel(accents, 0, levelAfter(levelsOf(accents, 4)[0]));
+    return `${levelsOf(accents, 4)[0]} ${accents.accent}`;
+  });
+  expect(seen).toEqual(['normal false', 'silent false', 'accent true']);
+});
+
+test('tempos have Italian names, and times read as on a clock', () => {
+  expect([30, 59, 60, 96, 120, 300].map(tempoMarking)).toEqual([
+    'Grave',
+    'Largo',
+    'Larghetto',
+    'Andante',
+    'Allegro',
+    'Prestissimo',
+  ]);
+  expect([7, 750, 3723].map(clockText)).toEqual(['0:07', '12:30', '1:02:03']);
+});

@@ -1,0 +1,70 @@
+import { gapsOf, onsets, toLevels } from '@test/hearing';
+import { bar, clipOf, plan } from '@test/plans';
+
+import { BREATH, SAMPLE_RATE } from '@/lib/sound/sound';
+
+import { metronomeScore } from './metronome';
+import { passageAfter, planPassage } from './passage';
+
+const opening = (change) => planPassage(metronomeScore(plan(change)), 0, 0, true);
+
+/** The sample on which each beep starts: it rises from exact silence, one sample after its time. */
+function startsIn(samples) {
+  const starts = [];
+  for (let i = 0; i < samples.length; i++) {
+    if (samples[i] === 0) continue;
+    starts.push(i - 1);
+    i += 900;
+  }
+  return starts;
+}
+
+test('8. Metronome, in the rendered samples', () => {
+  const { samples, loop } = clipOf(opening({ sound: 'wood' }));
+  const clicks = onsets(toLevels(Int16Array.from([...samples, ...samples])), SAMPLE_RATE);
+  expect([loop, clicks.length]).toEqual([true, 16]);
+  for (const gap of gapsOf(clicks.map(({ at }) => at)))
+    expect(Math.abs(gap - 0.5) * SAMPLE_RATE).toBeLessThan(1.01);
+  expect(clicks.map(({ energy }) => energy > 1.5 * clicks[1].energy)).toEqual(
+    clicks.map((_, i) => i % 4 === 0),
+  );
+});
+
+test.each([1, 2, 3, 4])(
+  'with %i clicks a beat, at every tempo, each click is within one sample, across the seam too',
+  (clicksPerBeat) => {
+    for (let bpm = 30; bpm <= 300; bpm++) {
+      const passage = opening({ bpm, clicksPerBeat, sound: 'beep' });
+      const { samples } = clipOf(passage);
+      const starts = startsIn(samples);
+      const errors = [...starts, ...starts.map((start) => start + samples.length)].map((start, i) =>
+        Math.abs(start - (BREATH + (i * 60) / bpm / clicksPerBeat) * SAMPLE_RATE),
+      );
+      expect([bpm, starts.length, Math.max(...errors) <= 1]).toEqual([
+        bpm,
+        passage.offsets.length * clicksPerBeat,
+        true,
+      ]);
+    }
+  },
+);
+
+test('every tempo and bar length is one loop of whole bars that drifts under 10 ms an hour', () => {
+  for (let bpm = 30; bpm <= 300; bpm++) {
+    for (let beats = 1; beats <= 12; beats++) {
+      const { loop, offsets, seconds } = opening({ bpm, levels: bar('n'.repeat(beats)) });
+      const drift =
+        Math.abs(Math.round(seconds * SAMPLE_RATE) / SAMPLE_RATE / ((offsets.length * 60) / bpm) - 1) *
+        3_600_000;
+      expect([bpm, beats, loop, offsets.length % beats, drift < 10]).toEqual([bpm, beats, true, 0, true]);
+    }
+  }
+});
+
+test('the longest pattern is a chain of clips under 4 MB that meet exactly', () => {
+  let passage = opening({ bpm: 30, levels: bar('A'.repeat(12)), silence: { play: 8, rest: 8 } });
+  for (let link = 0; link < 30; link++, passage = passageAfter(passage)) {
+    expect(passage.start).toBe(2 * passage.firstBeat);
+    expect(clipOf(passage).samples.byteLength).toBeLessThan(4_000_000);
+  }
+});

@@ -1,0 +1,57 @@
+import { launch } from '@test/app';
+
+async function open(settings = {}) {
+  const app = await launch({
+    settings: {
+      keyName: 'A',
+      scaleId: 'minor-pentatonic',
+      drillType: 'penta2nps',
+      drillBpm: 120,
+      ...settings,
+    },
+  });
+  await app.press('Drills');
+  return app;
+}
+
+test('it counts in with the metronome’s sound, lights each note, and resumes at the same note', async () => {
+  const app = await open({ metronomeSound: 'wood' });
+  await app.press('Box 2', 'Start');
+  await app.wait(1.9);
+  expect(app.engine.heard().map(({ sound }) => sound)).toEqual(Array(4).fill('wood'));
+  expect(app.getByText('Count-in 4')).toBeTruthy();
+  await app.wait(1);
+  expect([app.notesHeard(), app.isLit({ string: 5, fret: 10 })]).toEqual([[48, 50, 52, 55], true]);
+  await app.press('Pause');
+  await app.wait(5);
+  await app.press('Resume');
+  await app.wait(2.7);
+  expect(app.notesHeard()).toEqual([48, 50, 52, 55, 55, 57]);
+});
+
+test('with note audio off only clicks sound, and a refused wake lock is ignored', async () => {
+  const app = await open();
+  app.keepAwake.activateKeepAwakeAsync.mockRejectedValue(new Error('No wake lock'));
+  await app.flip('Play the notes');
+  await app.press('Start');
+  await app.wait(2.2);
+  expect([app.notesHeard(), app.isLit({ string: 6, fret: 5 })]).toEqual([[], true]);
+});
+
+test('a call pauses it, and with keep-awake off the screen is never held', async () => {
+  const app = await open({ keepAwake: false });
+  await app.press('Start');
+  await app.wait(3);
+  await app.run(app.engine.interrupt);
+  expect(app.getByLabelText('Resume')).toBeTruthy();
+  expect(app.keepAwake.activateKeepAwakeAsync).not.toHaveBeenCalled();
+});
+
+test('a drill that does not suit the scale is disabled with the reason', async () => {
+  const app = await open({ drillType: 'nps3' });
+  expect(app.getByText('3NPS run: Needs a 7-note scale')).toBeTruthy();
+  const disabled = (label) => app.getByLabelText(label).props.accessibilityState.disabled;
+  expect([disabled('3NPS run'), disabled('Start')]).toEqual([true, true]);
+  await app.press('Thirds');
+  expect(disabled('Start')).toBe(false);
+});

@@ -1,0 +1,91 @@
+import { launch } from '@test/app';
+
+async function open(settings = {}) {
+  const app = await launch({ settings });
+  await app.press('Metronome');
+  return { ...app, tempo: () => app.getByLabelText('Tempo').props.value };
+}
+
+test('a typed tempo is taken, or refused with the range', async () => {
+  const app = await open();
+  await app.enter('Tempo', ' 96 ');
+  expect(app.getByText('BPM · Andante')).toBeTruthy();
+  for (const typed of ['abc', '999']) {
+    await app.enter('Tempo', typed);
+    expect([app.tempo(), app.queryAllByText('Enter a whole number from 30 to 300').length]).toEqual([
+      '96',
+      1,
+    ]);
+  }
+  await app.press('Increase tempo');
+  expect([app.tempo(), app.queryByText(/^Enter a whole/)]).toEqual(['97', null]);
+});
+
+test('+ repeats while held, and taps set the tempo', async () => {
+  const app = await open();
+  await app.run(() => app.fireEvent(app.getByLabelText('Increase tempo'), 'longPress'));
+  for (let i = 0; i < 4; i++) await app.wait(0.06);
+  await app.run(() => app.fireEvent(app.getByLabelText('Increase tempo'), 'pressOut'));
+  await app.wait(1);
+  expect(app.tempo()).toBe('125');
+  for (let i = 0; i < 3; i++) {
+    await app.press('Tap tempo');
+    await app.wait(0.75);
+  }
+  expect(app.tempo()).toBe('80');
+});
+
+test('lights cycle, follow the beat, and everything is remembered', async () => {
+  const app = await open();
+  await app.press('Beep', 'Beat 1, accent', 'Beat 1, normal', 'Beat 3, normal', 'Start');
+  expect(app.engine.taps).toMatchObject([{ kind: 'click', sound: 'beep' }]);
+  await app.wait(2.7);
+  expect(app.engine.heard().map(({ when, accent }) => [when, accent])).toEqual([
+    [0.55, false],
+    [1.55, false],
+    [2.55, false],
+  ]);
+  expect([0, 1, 2, 3].map((beat) => app.animatedStyle(`glow-${beat}`).opacity)).toEqual([0, 1, 0, 0]);
+  expect(app.getByText('Bar 2 · 0:02')).toBeTruthy();
+  const again = await app.restart();
+  await again.press('Metronome');
+  expect(again.getAllByLabelText(/^Beat \d, silent/)).toHaveLength(2);
+  expect(again.getByLabelText('Accent the first beat').props.value).toBe(false);
+});
+
+test('the trainer shows the tempo it has reached, and leaves it there when switched off', async () => {
+  const app = await open({ metronomeBpm: 80, trainerOn: true, trainerBars: 1, trainerStep: 10 });
+  await app.press('Start', /^Speed trainer: 80 to 160 BPM/);
+  await app.wait(6);
+  expect(app.tempo()).toBe('100');
+  await app.press('Decrease tempo');
+  expect(app.tempo()).toBe('99');
+  await app.wait(3);
+  await app.flip('Use the speed trainer');
+  await app.wait(9);
+  expect(app.tempo()).toBe('109');
+});
+
+test('it keeps going behind the fretboard until playback takes over', async () => {
+  const app = await open();
+  await app.press('Start', 'Back', /^Key: /, 'G', 'String 6, fret 3, G2');
+  await app.wait(2);
+  expect([app.engine.heard().length, app.engine.taps.length, app.isAwake()]).toEqual([4, 1, true]);
+  expect(app.getByLabelText('Stop metronome, 120 BPM')).toBeTruthy();
+  await app.press('Play position');
+  await app.wait(2);
+  expect(app.engine.heard().filter(({ kind }) => kind === 'click')).toHaveLength(4);
+  expect(app.queryByLabelText(/^Stop metronome/)).toBeNull();
+});
+
+test('after a call or the background it is stopped, on screen too', async () => {
+  const app = await open();
+  for (const interruption of [() => app.run(app.engine.interrupt), () => app.moveTo('background')]) {
+    await app.press('Start');
+    await app.wait(1);
+    await interruption();
+    await app.moveTo('active');
+    expect(app.engine.heard(99)).toEqual(app.engine.heard());
+    expect([app.queryByLabelText('Stop'), app.isAwake()]).toEqual([null, false]);
+  }
+});

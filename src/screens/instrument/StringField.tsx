@@ -29,7 +29,6 @@ export function StringField({ string, value, error, onChange }: Props) {
       <Line>
         <Field
           label={`String ${string}`}
-          dense
           autoCapitalize="none"
           style={FILL}
           value={value}

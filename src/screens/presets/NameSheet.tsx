@@ -27,7 +27,6 @@ export function NameSheet({ title, initial, onSave, onClose }: Props) {
     <Sheet typing title={title} onClose={onClose}>
       <Field
         label="Name"
-        dense
         autoFocus
         selectTextOnFocus
         returnKeyType="done"

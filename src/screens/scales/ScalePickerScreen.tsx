@@ -41,8 +41,7 @@ export function ScalePickerScreen() {
     <Page title="Scales" glyph="scales">
       <Field
         label="Search scales"
-        dense
-        inputMode="search"
+        returnKeyType="search"
         autoCapitalize="none"
         value={query}
         onChangeText={search}

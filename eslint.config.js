@@ -29,4 +29,6 @@ module.exports = defineConfig([
   { ignores: ['dist', 'dist-phones', '.expo', '.cache', 'android', 'ios', 'test-results'] },
   expo,
   ...layerRules,
+  // Playwright reads a fixture's needs from its first parameter, so `{}` means none.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
 ]);

@@ -1,14 +1,18 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useSound, type TimedCue } from '@/stores/soundStore';
 
 /** Follows the audio clock without rendering: the listener is meant to set a shared value or to scroll. */
 export function useCue(listener: (cue: TimedCue | undefined, before: TimedCue | undefined) => void): void {
-  const hear = useEffectEvent(listener);
+  // Not useEffectEvent: inside memo(), React 19.2 keeps calling the first render's listener.
+  const latest = useRef(listener);
   useEffect(() => {
-    hear(useSound.getState().cue, undefined);
+    latest.current = listener;
+  });
+  useEffect(() => {
+    latest.current(useSound.getState().cue, undefined);
     return useSound.subscribe(({ cue }, before) => {
-      if (cue !== before.cue) hear(cue, before.cue);
+      if (cue !== before.cue) latest.current(cue, before.cue);
     });
   }, []);
 }

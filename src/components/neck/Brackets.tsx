@@ -15,7 +15,6 @@ import { Target } from './Target';
 
 interface Props {
   geometry: Geometry;
-  positions: Position[];
   shown?: Position;
   height: number;
 }
@@ -27,8 +26,9 @@ const toggle = (position: Position) =>
   choosePosition(useSetup.getState().position === position ? { ...position, index: 0 } : position);
 
 /** A band under the neck for each position, stacked where they overlap. */
-export function Brackets({ geometry, positions, shown, height }: Props) {
+export function Brackets({ geometry, shown, height }: Props) {
   const inks = useInks();
+  const positions = useSetup((setup) => setup.positions);
   const lanes = assignLanes(positions);
   const laneHeight = Math.min(TOUCH, height / (Math.max(...lanes) + 1));
   const bandHeight = Math.min(TALLEST_BAND, laneHeight - 2);

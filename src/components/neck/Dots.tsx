@@ -1,13 +1,17 @@
 import { memo } from 'react';
-import { G, Path, Text } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
 import { baseline, boxAroundPen, dotFor } from '@/lib/neck/dots';
 import type { Geometry } from '@/lib/neck/geometry';
-import type { Marking } from '@/lib/neck/markings';
-import type { Spot } from '@/lib/positions/position';
+import { markScale, type Marking } from '@/lib/neck/markings';
+import type { Position, Spot } from '@/lib/positions/position';
+import type { Chord } from '@/lib/theory/chords';
+import { useSettings } from '@/stores/settingsStore';
+import { useSetup } from '@/stores/setupStore';
 import { useInks } from '@/theme/look';
 
 import { Canvas } from './Canvas';
+import { Stamps } from './Stamps';
 
 const ROOT_CORNER = 4;
 const placeOf = ({ string, fret }: Spot) => `[${string} ${fret}]`;
@@ -36,27 +40,39 @@ const PitchDots = memo(function PitchDots({ geometry, pitchClass, label, isRoot,
             d={spots.map(({ string, fret }) => `M${x(fret)} ${y(string)}${outline}`).join('')}
             fill={isBright ? (isRoot ? inks.mint : inks.action) : inks.dimDot}
           />
-          {spots.map(({ string, fret }, i) => (
-            <Text key={i} x={x(fret)} y={baseline(y(string), fontSize)}>
-              {label}
-            </Text>
-          ))}
+          <Stamps
+            text={label}
+            points={spots.map(({ string, fret }) => [x(fret), baseline(y(string), fontSize)])}
+          />
         </G>
       )
     );
   });
 });
 
+interface Props {
+  geometry: Geometry;
+  position?: Position;
+  chord?: Chord;
+}
+
+function ScaleDots({ geometry, position, chord }: Props) {
+  const study = useSetup((setup) => setup.study);
+  const labelMode = useSettings((settings) => settings.labelMode);
+  const solfegeMode = useSettings((settings) => settings.solfegeMode);
+  return markScale(study, { labelMode, solfegeMode, position, chord }).map(({ bright, ...marking }) => (
+    <PitchDots
+      key={marking.pitchClass}
+      geometry={geometry}
+      {...marking}
+      bright={bright?.map(placeOf).join('')}
+    />
+  ));
+}
+
 /** The scale on the neck. Roots are square as well as mint. */
-export const Dots = ({ geometry, markings }: { geometry: Geometry; markings: Marking[] }) => (
-  <Canvas testID="dots" width={geometry.width} height={geometry.boardHeight}>
-    {markings.map(({ bright, ...marking }) => (
-      <PitchDots
-        key={marking.pitchClass}
-        geometry={geometry}
-        {...marking}
-        bright={bright?.map(placeOf).join('')}
-      />
-    ))}
+export const Dots = (props: Props) => (
+  <Canvas testID="dots" width={props.geometry.width} height={props.geometry.boardHeight}>
+    <ScaleDots {...props} />
   </Canvas>
 );

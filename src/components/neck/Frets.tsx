@@ -1,10 +1,13 @@
-import { memo, useCallback, useEffect, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/shallow';
 
 import { Words } from '@/components/ui/Words';
 import type { Geometry } from '@/lib/neck/geometry';
 import type { Spot } from '@/lib/positions/position';
 import { engrave, octaveOf } from '@/lib/theory/notes';
+import { nameAllPitches } from '@/lib/theory/spelling';
+import { useSetup } from '@/stores/setupStore';
 import { tapNote } from '@/stores/soundStore';
 import { inkedStyles } from '@/theme/look';
 import { CORNER } from '@/theme/measures';
@@ -41,44 +44,53 @@ const Fret = memo(function Fret({ geometry, spot, note, onTap }: FretProps) {
   );
 });
 
-/** Every fret as a button that sounds its note and shows its name for a moment. `names` is by pitch class. */
-export const Frets = memo(
-  function Frets({ geometry, names }: { geometry: Geometry; names: string[] }) {
-    const styles = useStyles();
-    const [tapped, setTapped] = useState<Tapped>();
-    const onTap = useCallback((spot: Tapped) => {
-      tapNote(spot.midi);
-      setTapped(spot);
-    }, []);
-    useEffect(() => {
-      if (!tapped) return;
-      const timer = setTimeout(() => setTapped(undefined), NAME_SHOWN_MS);
-      return () => clearTimeout(timer);
-    }, [tapped]);
+/** Every fret as a button that sounds its note and shows its name for a moment. */
+export const Frets = memo(function Frets({ geometry }: { geometry: Geometry }) {
+  // The buttons cannot be seen, so they are built and renamed just after the picture is drawn.
+  const names = useDeferredValue<string[] | null>(
+    useSetup(useShallow(({ study }) => nameAllPitches(study))),
+    null,
+  );
+  const styles = useStyles();
+  const [tapped, setTapped] = useState<Tapped>();
+  const onTap = useCallback((spot: Tapped) => {
+    tapNote(spot.midi);
+    setTapped(spot);
+  }, []);
+  useEffect(() => {
+    if (!tapped) return;
+    const timer = setTimeout(() => setTapped(undefined), NAME_SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [tapped]);
 
-    return (
-      <>
-        {geometry.spots.map((spot) => (
-          <Fret
-            key={`${spot.string} ${spot.fret}`}
-            geometry={geometry}
-            spot={spot}
-            note={names[spot.midi % 12]}
-            onTap={onTap}
-          />
-        ))}
-        {tapped && (
-          <View testID="tapped" style={[styles.tag, cellBox(geometry, tapped)]}>
-            <Words face="small" ink="page" numberOfLines={1} allowFontScaling={false}>
-              {tapped.pitch}
-            </Words>
-          </View>
-        )}
-      </>
-    );
-  },
-  (before, after) => before.geometry === after.geometry && before.names.join() === after.names.join(),
-);
+  const frets = useMemo(
+    () =>
+      names &&
+      geometry.spots.map((spot) => (
+        <Fret
+          key={`${spot.string} ${spot.fret}`}
+          geometry={geometry}
+          spot={spot}
+          note={names[spot.midi % 12]}
+          onTap={onTap}
+        />
+      )),
+    [geometry, names, onTap],
+  );
+
+  return (
+    <>
+      {frets}
+      {tapped && (
+        <View testID="tapped" style={[styles.tag, cellBox(geometry, tapped)]}>
+          <Words face="small" ink="page" numberOfLines={1} allowFontScaling={false}>
+            {tapped.pitch}
+          </Words>
+        </View>
+      )}
+    </>
+  );
+});
 
 const useStyles = inkedStyles((inks) => ({
   tag: {

@@ -2,13 +2,10 @@ import { useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { fitNeck, neckGeometry, NUMBERS_HEIGHT } from '@/lib/neck/geometry';
-import { markScale } from '@/lib/neck/markings';
 import type { Position } from '@/lib/positions/position';
 import type { Chord } from '@/lib/theory/chords';
-import { nameAllPitches } from '@/lib/theory/spelling';
 import { useSettings } from '@/stores/settingsStore';
 import { useSetup } from '@/stores/setupStore';
-import { useSound } from '@/stores/soundStore';
 
 import { Board } from './Board';
 import { Brackets } from './Brackets';
@@ -18,6 +15,7 @@ import { Frets } from './Frets';
 import { Highlight } from './Highlight';
 import { OPEN_STRINGS_WIDTH, OpenStrings } from './OpenStrings';
 import { useNeckScroll } from './useNeckScroll';
+import { useShown } from './useShown';
 
 interface Props {
   /** The room that it may fill. */
@@ -30,17 +28,15 @@ interface Props {
 
 /** The current scale on the current tuning: the one neck that every screen shows. */
 export function Neck({ width, height, fixedPosition, chord }: Props) {
-  const { tuning, study, positions, position } = useSetup();
-  const playing = useSound(({ cue }) => cue?.position);
-  const labelMode = useSettings((settings) => settings.labelMode);
-  const solfegeMode = useSettings((settings) => settings.solfegeMode);
+  // The layers watch the scale themselves, so that a change of key redraws only them.
+  const tuning = useSetup((setup) => setup.tuning);
+  const opens = useSetup(({ study }) => study.opens);
+  const withBrackets = useSetup(({ positions }) => !fixedPosition && positions.length > 0);
+  const shown = useShown(fixedPosition);
   const fretCount = useSettings((settings) => settings.fretCount);
   const mirrored = useSettings((settings) => settings.leftHanded);
 
-  const { opens } = study;
-  const shown = fixedPosition ?? playing ?? position;
   const viewWidth = width - OPEN_STRINGS_WIDTH;
-  const withBrackets = !fixedPosition && positions.length > 0;
   const { fretWidth, rowHeight, bracketsHeight } = fitNeck(
     { width: viewWidth, height },
     opens.length,
@@ -62,16 +58,11 @@ export function Neck({ width, height, fixedPosition, chord }: Props) {
         <View style={{ width: geometry.width }}>
           <View style={{ height: geometry.boardHeight + NUMBERS_HEIGHT }}>
             <Board geometry={geometry} />
-            <Dots
-              geometry={geometry}
-              markings={markScale(study, { labelMode, solfegeMode, position: shown, chord })}
-            />
-            <Frets geometry={geometry} names={nameAllPitches(study)} />
+            <Dots geometry={geometry} position={shown} chord={chord} />
+            <Frets geometry={geometry} />
             <Highlight geometry={geometry} />
           </View>
-          {withBrackets && (
-            <Brackets geometry={geometry} positions={positions} shown={shown} height={bracketsHeight} />
-          )}
+          {withBrackets && <Brackets geometry={geometry} shown={shown} height={bracketsHeight} />}
         </View>
       </ScrollView>
     </Flip>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import type { Range } from '@/constants/limits';
@@ -22,23 +22,41 @@ export interface StepperProps {
   onChange: (value: number) => void;
   /** The number alone, large enough to read from across a room. */
   giant?: boolean;
+  /** The value moves without the user, which must not interrupt typing. */
+  changesByItself?: boolean;
 }
 
 /** A whole number that can be typed, or stepped with − and +, which repeat when held. */
-export function Stepper({ label, unit, range, step = 1, value, onChange, giant }: StepperProps) {
+export function Stepper({
+  label,
+  unit,
+  range,
+  step = 1,
+  value,
+  onChange,
+  giant,
+  changesByItself,
+}: StepperProps) {
   const styles = useStyles();
-  const [draft, setDraft] = useState<string>();
+  /** What is being typed over a value. A slider or a tap that changes the value ends it. */
+  const [typing, setTyping] = useState<{ text: string; over: number }>();
+  const draft = typing && (typing.over === value || changesByItself) ? typing.text : undefined;
+  const typed = draft === undefined ? undefined : readWholeNumber(draft, range);
   /** The value that was kept when typing was refused; the message stands until it changes. */
   const [keptValue, setKeptValue] = useState<number>();
 
   function settle(next: number | undefined): void {
-    setDraft(undefined);
+    setTyping(undefined);
     setKeptValue(next === undefined ? value : undefined);
     if (next !== undefined) onChange(next);
   }
-  const finishTyping = () => draft !== undefined && settle(readWholeNumber(draft, range));
-  const down = useHoldRepeat(() => settle(clamp(value - step, range)));
-  const up = useHoldRepeat(() => settle(clamp(value + step, range)));
+  const finishTyping = () => (draft === undefined ? setTyping(undefined) : settle(typed));
+  const down = useHoldRepeat(() => settle(clamp((typed ?? value) - step, range)));
+  const up = useHoldRepeat(() => settle(clamp((typed ?? value) + step, range)));
+
+  // On a phone, a field that is closed while it has the keyboard never hears that it lost it.
+  const keepTyped = useEffectEvent(() => typed !== undefined && onChange(typed));
+  useEffect(() => () => void keepTyped(), []);
 
   const buttonStyle = giant && styles.giantButton;
   return (
@@ -61,7 +79,7 @@ export function Stepper({ label, unit, range, step = 1, value, onChange, giant }
           maxFontSizeMultiplier={giant ? 1 : SNUG_TEXT_SCALE}
           style={[styles.number, giant && styles.giantNumber]}
           value={draft ?? String(value)}
-          onChangeText={setDraft}
+          onChangeText={(text) => setTyping({ text, over: value })}
           onSubmitEditing={finishTyping}
           onBlur={finishTyping}
         />

@@ -20,7 +20,7 @@ export function Toggle({ label, value, onChange }: Props) {
       <Pressable accessible={false} tabIndex={-1} style={styles.label} onPress={() => onChange(!value)}>
         <Words>{label}</Words>
       </Pressable>
-      <Switch aria-label={label} color={useInks().action} value={value} onValueChange={onChange} />
+      <Switch accessibilityLabel={label} color={useInks().action} value={value} onValueChange={onChange} />
     </Line>
   );
 }

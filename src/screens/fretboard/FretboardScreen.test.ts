@@ -91,3 +91,20 @@ test('unreadable storage gives the default neck and a toast', async () => {
   expect(app.getByLabelText('Key: C')).toBeTruthy();
   expect(app.getByText(/^Couldn’t read or save/)).toBeTruthy();
 });
+
+test('the highlight follows the neck after it is mirrored and resized', async () => {
+  const app = await launch({ settings: A_PENTATONIC });
+  await app.press('Settings');
+  await app.flip('Left-handed mode');
+  await app.press('Back', 'Instrument', 'Bass', 'Back', 'Play position');
+  await app.wait(0.2);
+  expect(app.isLit({ string: 4, fret: 5 })).toBe(true);
+});
+
+test('a tempo that is typed counts even when the picker is closed with the keyboard still up', async () => {
+  const app = await launch();
+  await app.press(/^Tempo: /);
+  await app.run(() => app.fireEvent.changeText(app.getByLabelText('Tempo'), '140'));
+  await app.press('Close');
+  expect(app.getByLabelText('Tempo: 140')).toBeTruthy();
+});

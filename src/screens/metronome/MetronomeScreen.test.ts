@@ -89,3 +89,15 @@ test('after a call or the background it is stopped, on screen too', async () => 
     expect([app.queryByLabelText('Stop'), app.isAwake()]).toEqual([null, false]);
   }
 });
+
+test('with the keyboard still up, + steps from what was typed, and the slider replaces it', async () => {
+  const app = await open();
+  const type = (text) => app.run(() => app.fireEvent.changeText(app.getByLabelText('Tempo'), text));
+  await type('140');
+  await app.press('Increase tempo');
+  expect(app.tempo()).toBe('141');
+  await type('60');
+  await app.run(() => app.fireEvent(app.getByLabelText('Tempo slider'), 'valueChange', 200));
+  await app.run(() => app.fireEvent(app.getByLabelText('Tempo'), 'blur'));
+  expect(app.tempo()).toBe('200');
+});

@@ -29,9 +29,11 @@ function Count() {
 
 function Tempo() {
   const bpm = useShownTempo();
+  const training = useSound(({ cue }) => cue?.tempoEdits !== undefined);
   return (
     <SlidingStepper
       giant
+      changesByItself={training}
       label="Tempo"
       caption={`BPM · ${tempoMarking(bpm)}`}
       range={LIMITS.bpm}

@@ -7,8 +7,10 @@ import { createTrackClock, PATIENCE, type Booking } from './trackClock';
 import type { AudioEngine, EngineEvent, Output } from './types';
 
 interface Booked extends Booking {
-  /** Times count from `start`. */
+  /** In order. Times count from `start`. */
   sounds: Sound[];
+  /** The first sound that is no longer wanted. */
+  nextSound: number;
 }
 
 export function createClipEngine(output: Output): AudioEngine {
@@ -55,11 +57,14 @@ export function createClipEngine(output: Output): AudioEngine {
   function endBefore(booking: Booked, time: number): void {
     const { start, lap, sounds } = booking;
     const lapStart = start + (lap ? Math.floor((time - start) / lap) * lap : 0);
-    const ends = sounds
-      .filter(({ when }) => lapStart + when < time)
-      .map((sound) => lapStart + sound.when + voiceOf(sound, state.noteVolume).length / SAMPLE_RATE);
+    const wanted = sounds.filter(({ when }) => lapStart + when < time);
+    const ends = wanted.map(
+      (sound) => lapStart + sound.when + voiceOf(sound, state.noteVolume).length / SAMPLE_RATE,
+    );
+    const nextSound = lapStart + (sounds[wanted.length]?.when ?? (lap ?? Infinity) + sounds[0].when);
     booking.end = Math.min(booking.end, time, Math.max(lapStart, ...ends));
-    booking.track.stopAt(booking.end);
+    booking.nextSound = Math.min(booking.nextSound, nextSound);
+    booking.track.stopAt(booking.end, booking.nextSound);
   }
 
   function tap(sound: Sound): void {
@@ -120,7 +125,14 @@ export function createClipEngine(output: Output): AudioEngine {
       try {
         const lap = loop ? seconds : undefined;
         const clip = renderClip(sounds, state.noteVolume, lap);
-        const booking = { sounds, start, end: Infinity, lap, track: output.play(clip, start, now) };
+        const booking = {
+          sounds,
+          start,
+          end: Infinity,
+          nextSound: Infinity,
+          lap,
+          track: output.play(clip, start, now),
+        };
         booked.push(booking);
         if (!loop) endBefore(booking, start + clip.samples.length / SAMPLE_RATE);
       } catch {

@@ -207,3 +207,20 @@ test('taps sound over the metronome, reuse their players, and keep the pool smal
   expect(phone.live()).toEqual([phone.players[0]]);
   expect(phone.players[0].playing).toBe(true);
 });
+
+test('a replaced clip is stopped well before its own next note, and at once if it has gone quiet', () => {
+  const notes = (bpm) => runScore([{ spots: Array(40).fill({ midi: 50 }) }], { bpm, notesPerBeat: 2 });
+  const run = play(notes(100));
+  wait(1);
+  run.revise(() => notes(90));
+  wait(2);
+  const [{ from, to }] = phone.players[0].spans;
+  expect(0.3 - ((to - from - 0.015) % 0.3)).toBeGreaterThan(0.03);
+  run.stop();
+
+  const { change } = metronome({ bpm: 30 });
+  wait(1);
+  change({ bpm: 31 });
+  wait(0.09);
+  expect(phone.live()).toEqual([phone.players.at(-1)]);
+});

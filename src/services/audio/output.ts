@@ -12,6 +12,8 @@ import type { Output } from './types';
 
 /** Seconds to render, encode and load a usual clip. */
 const LOADING = 0.15;
+/** Seconds by which a stop can be late: timers fire on display frames, and Android pauses on its UI thread. */
+const STOPPING = 0.04;
 const FIRST_GUESS = 0.1;
 /** Seconds. A start that took longer was held up by something else, and teaches nothing. */
 const PLAUSIBLE_LATENCY = { min: 0, max: 0.5 };
@@ -96,9 +98,12 @@ export function createOutput(): Output {
         },
         isHeld: () => player.paused && !player.isBuffering,
         hasFailed: () => failed,
-        stopAt(time) {
+        stopAt(time, nextSound) {
           cancelStop?.();
-          if (!closed) cancelStop = whenDue(() => time - now(), stop);
+          const remaining = () => Math.min(time, nextSound - STOPPING) - now();
+          // The next clip is about to be rendered, and no timer can fire meanwhile.
+          if (remaining() <= 0) stop();
+          if (!closed) cancelStop = whenDue(remaining, stop);
         },
         stop,
       };

@@ -38,8 +38,8 @@ export interface Track {
   /** Paused by something outside the app, such as a call. */
   isHeld(): boolean;
   hasFailed(): boolean;
-  /** Stops at a time on the engine's clock. */
-  stopAt(time: number): void;
+  /** Stops at a time on the engine's clock, and at all costs before `nextSound`, the first one that is no longer wanted. */
+  stopAt(time: number, nextSound: number): void;
   stop(): void;
 }
 

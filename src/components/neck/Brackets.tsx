@@ -1,7 +1,8 @@
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
-import { G, Rect, Text } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
-import { baseline } from '@/lib/neck/dots';
+import { baseline, boxAroundPen } from '@/lib/neck/dots';
 import type { Geometry } from '@/lib/neck/geometry';
 import { assignLanes } from '@/lib/positions/lanes';
 import type { Position } from '@/lib/positions/position';
@@ -11,6 +12,7 @@ import { useInks } from '@/theme/look';
 import { FACES, GAP, TOUCH } from '@/theme/measures';
 
 import { Canvas } from './Canvas';
+import { Stamps } from './Stamps';
 import { Target } from './Target';
 
 interface Props {
@@ -25,15 +27,10 @@ const TALLEST_BAND = 28;
 const toggle = (position: Position) =>
   choosePosition(useSetup.getState().position === position ? { ...position, index: 0 } : position);
 
-/** A band under the neck for each position, stacked where they overlap. */
-export function Brackets({ geometry, shown, height }: Props) {
-  const inks = useInks();
-  const positions = useSetup((setup) => setup.positions);
+function bandsOf(positions: Position[], { geometry, height }: Props) {
   const lanes = assignLanes(positions);
   const laneHeight = Math.min(TOUCH, height / (Math.max(...lanes) + 1));
-  const bandHeight = Math.min(TALLEST_BAND, laneHeight - 2);
-  const { fontSize } = bandHeight > GAP.roomy ? FACES.small : FACES.tiny;
-  const bands = positions.map((position, i) => ({
+  return positions.map((position, i) => ({
     position,
     box: {
       ...geometry.across(position.fretMin, Math.min(position.fretMax, geometry.frets)),
@@ -41,39 +38,64 @@ export function Brackets({ geometry, shown, height }: Props) {
       height: laneHeight,
     },
   }));
+}
+
+function Bands(props: Props) {
+  const inks = useInks();
+  const bands = bandsOf(
+    useSetup(({ positions }) => positions),
+    props,
+  );
+  return [false, true].map((isShown) => {
+    const alike = bands.filter(({ position }) => (position === props.shown) === isShown);
+    if (alike.length === 0) return null;
+    const height = Math.min(TALLEST_BAND, alike[0].box.height - 2);
+    const { fontSize } = height > GAP.roomy ? FACES.small : FACES.tiny;
+    const middles = alike.map(({ box }) => [box.left + box.width / 2, box.top + box.height / 2]);
+    const outlines = alike.map(
+      ({ box }, i) =>
+        `M${middles[i].join(' ')}${boxAroundPen(box.width - GAP.hair, height, Math.min(GAP.tight, height / 2))}`,
+    );
+    return (
+      <G key={String(isShown)} fontSize={fontSize} fill={isShown ? inks.onFill : inks.action}>
+        <Path d={outlines.join('')} fill={isShown ? inks.action : inks.actionTint} />
+        {alike.map(({ position }, i) => (
+          <Stamps
+            key={position.index}
+            text={positionName(position)}
+            points={[[middles[i][0], baseline(middles[i][1], fontSize)]]}
+          />
+        ))}
+      </G>
+    );
+  });
+}
+
+const BandTargets = memo(function BandTargets({ positions, ...props }: Props & { positions: Position[] }) {
+  return bandsOf(positions, props).map(({ position, box }) => (
+    <Target
+      key={position.index}
+      label={`${positionName(position)}, frets ${position.fretMin} to ${position.fretMax}`}
+      box={box}
+      selected={position === props.shown}
+      onPress={() => toggle(position)}
+    />
+  ));
+});
+
+/** The buttons cannot be seen, so they move just after the bands have been drawn. */
+function LaterBandTargets(props: Props) {
+  return <BandTargets {...props} positions={useDeferredValue(useSetup(({ positions }) => positions))} />;
+}
+
+/** A band under the neck for each position, stacked where they overlap. */
+export function Brackets({ geometry, shown, height }: Props) {
   return (
     <View style={{ height }}>
       <Canvas width={geometry.width} height={height}>
-        {bands.map(({ position, box }) => (
-          <G key={position.index}>
-            <Rect
-              x={box.left + 2}
-              y={box.top + (laneHeight - bandHeight) / 2}
-              width={box.width - GAP.hair}
-              height={bandHeight}
-              rx={Math.min(GAP.tight, bandHeight / 2)}
-              fill={position === shown ? inks.action : inks.actionTint}
-            />
-            <Text
-              x={box.left + box.width / 2}
-              y={baseline(box.top + laneHeight / 2, fontSize)}
-              fontSize={fontSize}
-              fill={position === shown ? inks.onFill : inks.action}
-            >
-              {positionName(position)}
-            </Text>
-          </G>
-        ))}
+        <Bands geometry={geometry} shown={shown} height={height} />
       </Canvas>
-      {bands.map(({ position, box }) => (
-        <Target
-          key={position.index}
-          label={`${positionName(position)}, frets ${position.fretMin} to ${position.fretMax}`}
-          box={box}
-          selected={position === shown}
-          onPress={() => toggle(position)}
-        />
-      ))}
+      <LaterBandTargets geometry={geometry} shown={shown} height={height} />
     </View>
   );
 }

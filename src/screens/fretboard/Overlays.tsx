@@ -1,3 +1,6 @@
+import { useDeferredValue, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import { Choices } from '@/components/ui/Choices';
 import { SlidingStepper } from '@/components/ui/SlidingStepper';
 import { LIMITS } from '@/constants/limits';
@@ -5,26 +8,24 @@ import { KEYS } from '@/data/keys';
 import { useSetting } from '@/hooks/useSetting';
 import { LABEL_MODE_NAMES, LABEL_MODES } from '@/lib/theory/labels';
 import { engrave } from '@/lib/theory/notes';
+import { changeSettings, useSettings, type Settings } from '@/stores/settingsStore';
 
 import { DiceSheet } from './DiceSheet';
 import { Dropdown } from './Dropdown';
 import { closeOverlay, useOverlay } from './overlay';
 import { PositionPicker } from './PositionPicker';
 
-/** A setting whose picker closes once it is chosen. */
-function usePickedOnce<Field extends 'keyName' | 'labelMode'>(field: Field) {
-  const { value, onChange } = useSetting(field);
-  return {
-    value,
-    onChange(picked: typeof value) {
-      closeOverlay();
-      onChange(picked);
-    },
-  };
-}
+/** A setting whose picker closes once it is chosen, and so has no need to watch it. */
+const pickedOnce = <Field extends 'keyName' | 'labelMode'>(field: Field) => ({
+  value: useSettings.getState()[field],
+  onChange(picked: Settings[Field]) {
+    closeOverlay();
+    changeSettings({ [field]: picked });
+  },
+});
 
 function KeyPicker() {
-  return <Choices label="Key" options={KEYS} nameOf={engrave} {...usePickedOnce('keyName')} />;
+  return <Choices label="Key" options={KEYS} nameOf={engrave} {...pickedOnce('keyName')} />;
 }
 
 function LabelsPicker() {
@@ -33,7 +34,7 @@ function LabelsPicker() {
       label="Labels"
       options={LABEL_MODES}
       nameOf={(mode) => LABEL_MODE_NAMES[mode]}
-      {...usePickedOnce('labelMode')}
+      {...pickedOnce('labelMode')}
     />
   );
 }
@@ -53,12 +54,20 @@ const PICKERS = { Key: KeyPicker, Labels: LabelsPicker, Position: PositionPicker
 
 export function Overlays() {
   const { open } = useOverlay();
-  if (!open) return null;
+  // A picker that closes is hidden at once, and taken apart after the neck has been drawn.
+  const lingering = useDeferredValue(open);
+  const name = open ?? lingering;
+  const picker = useMemo(() => {
+    if (!name || name === 'Dice') return null;
+    const Picker = PICKERS[name];
+    return (
+      <Dropdown label={name}>
+        <Picker />
+      </Dropdown>
+    );
+  }, [name]);
   if (open === 'Dice') return <DiceSheet />;
-  const Picker = PICKERS[open];
-  return (
-    <Dropdown label={open}>
-      <Picker />
-    </Dropdown>
-  );
+  return picker && <View style={[StyleSheet.absoluteFill, !open && styles.hidden]}>{picker}</View>;
 }
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

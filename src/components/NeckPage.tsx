@@ -2,6 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Neck } from '@/components/neck/Neck';
+import { Later } from '@/components/ui/Later';
 import { FILL } from '@/components/ui/Line';
 import { Scroller } from '@/components/ui/Scroller';
 import { useRoom } from '@/hooks/useRoom';
@@ -35,7 +36,9 @@ export function NeckPage({ fixedPosition, chord, bar, children, ...page }: Props
           <Neck width={neckWidth} height={neckHeight} fixedPosition={fixedPosition} chord={chord} />
           {bar}
         </View>
-        <Scroller>{children}</Scroller>
+        <Scroller>
+          <Later>{children}</Later>
+        </Scroller>
       </View>
     </Page>
   );

@@ -1,7 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { warmUp } from '@/components/ui/warmUp';
 import type { Routes } from '@/constants/routes';
 import { ChordsScreen } from '@/screens/chords/ChordsScreen';
 import { DrillsScreen } from '@/screens/drills/DrillsScreen';
@@ -19,6 +21,7 @@ const { Navigator, Screen } = createNativeStackNavigator<Routes>();
 const KEEP_TAB_TITLE = { enabled: false };
 
 export function AppStack() {
+  useEffect(() => warmUp(), []);
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <NavigationContainer theme={navigatorLook(useInks())} documentTitle={KEEP_TAB_TITLE}>

@@ -2,7 +2,8 @@
 import { DarkTheme, DefaultTheme, type Theme as NavigatorLook } from '@react-navigation/native';
 import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider as PaperLook } from 'react-native-paper';
+// Importing Paper's MD3 themes by name would pull the whole library into the bundle.
+import { DefaultTheme as PAPER_BASE, ThemeProvider as PaperLook } from 'react-native-paper';
 
 import { DAY, NIGHT, type Inks } from './inks';
 import { CORNER } from './measures';
@@ -21,11 +22,14 @@ export function inkedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   };
 }
 
-const paperLook = (base: typeof MD3DarkTheme, inks: Inks) => ({
-  ...base,
+const paperLook = (inks: Inks) => ({
+  ...PAPER_BASE,
+  dark: inks === NIGHT,
   roundness: CORNER.control,
   colors: {
-    ...base.colors,
+    ...PAPER_BASE.colors,
+    surfaceDisabled: inks.raised,
+    onSurfaceDisabled: inks.outline,
     primary: inks.action,
     onPrimary: inks.onFill,
     background: inks.panel,
@@ -40,7 +44,7 @@ const paperLook = (base: typeof MD3DarkTheme, inks: Inks) => ({
   },
 });
 
-const PAPER = { night: paperLook(MD3DarkTheme, NIGHT), day: paperLook(MD3LightTheme, DAY) };
+const PAPER = { night: paperLook(NIGHT), day: paperLook(DAY) };
 
 export function navigatorLook(inks: Inks): NavigatorLook {
   const base = inks === DAY ? DefaultTheme : DarkTheme;

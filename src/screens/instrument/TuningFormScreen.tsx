@@ -6,6 +6,7 @@ import { Page } from '@/components/Page';
 import { Action } from '@/components/ui/Action';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Field } from '@/components/ui/Field';
+import { Later } from '@/components/ui/Later';
 import { GroupName, Panel } from '@/components/ui/Panel';
 import { Scroller } from '@/components/ui/Scroller';
 import { Complaint } from '@/components/ui/Words';
@@ -57,33 +58,35 @@ export function TuningFormScreen({ navigation, route }: NativeStackScreenProps<R
   return (
     <Page title={edited ? 'Edit tuning' : 'New tuning'} glyph="instrument">
       <Scroller>
-        <Panel>
-          <Field
-            label="Name"
-            value={draft.name}
-            error={errorAt('name')}
-            onChangeText={(name) => setDraft({ ...draft, name })}
-          />
-          <GroupName>Note and octave, lowest string first</GroupName>
-          {draft.strings.map((value, i) => (
-            <StringField
-              key={i}
-              string={draft.strings.length - i}
-              value={value}
-              error={errorAt('strings', i)}
-              onChange={(typed) =>
-                setDraft({
-                  ...draft,
-                  strings: draft.strings.map((old, place) => (place === i ? typed : old)),
-                })
-              }
+        <Later>
+          <Panel>
+            <Field
+              label="Name"
+              value={draft.name}
+              error={errorAt('name')}
+              onChangeText={(name) => setDraft({ ...draft, name })}
             />
-          ))}
-        </Panel>
-        {stage === 'refused' && error && (
-          <Complaint>{`Not saved yet. ${error.issues[0].message}.`}</Complaint>
-        )}
-        <Action label="Save" onPress={save} />
+            <GroupName>Note and octave, lowest string first</GroupName>
+            {draft.strings.map((value, i) => (
+              <StringField
+                key={i}
+                string={draft.strings.length - i}
+                value={value}
+                error={errorAt('strings', i)}
+                onChange={(typed) =>
+                  setDraft({
+                    ...draft,
+                    strings: draft.strings.map((old, place) => (place === i ? typed : old)),
+                  })
+                }
+              />
+            ))}
+          </Panel>
+          {stage === 'refused' && error && (
+            <Complaint>{`Not saved yet. ${error.issues[0].message}.`}</Complaint>
+          )}
+          <Action label="Save" onPress={save} />
+        </Later>
       </Scroller>
       {askingToLeave && (
         <ConfirmSheet

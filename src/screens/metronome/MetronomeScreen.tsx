@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Page } from '@/components/Page';
+import { Later } from '@/components/ui/Later';
 import { Scroller } from '@/components/ui/Scroller';
 import { useHotkey } from '@/hooks/useHotkey';
 import { useRoom } from '@/hooks/useRoom';
@@ -24,10 +25,12 @@ export function MetronomeScreen() {
         {wide && <Scroller>{pulse}</Scroller>}
         <Scroller>
           {!wide && pulse}
-          <BarOptions />
-          <TrainerOptions />
-          <SilenceOptions />
-          <DelayOptions />
+          <Later>
+            <BarOptions />
+            <TrainerOptions />
+            <SilenceOptions />
+            <DelayOptions />
+          </Later>
         </Scroller>
       </View>
     </Page>

@@ -46,5 +46,5 @@ export function NeckPage({ fixedPosition, chord, bar, children, ...page }: Props
 
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row-reverse' },
-  neck: { gap: GAP.hair, paddingVertical: GAP.hair },
+  neck: { justifyContent: 'center', gap: GAP.hair, paddingVertical: GAP.hair },
 });

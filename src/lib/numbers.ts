@@ -3,7 +3,7 @@ import type { Range } from '@/constants/limits';
 /** The remainder, never negative. */
 export const wrap = (value: number, size: number): number => ((value % size) + size) % size;
 
-export const clamp = (value: number, { min, max }: Range): number => Math.min(max, Math.max(min, value));
+export const confine = (value: number, { min, max }: Range): number => Math.min(max, Math.max(min, value));
 
 /** 0, 1 … count − 1. */
 export const countTo = (count: number): number[] => Array.from({ length: count }, (_, index) => index);

@@ -46,6 +46,9 @@ export async function launch(stored: Record<string, unknown> = {}, storage = cre
   const animatedStyle = (testID: string) =>
     jest.requireActual('react-native-reanimated').getAnimatedStyle(view.getByTestId(testID));
   const boxOf = (label: string | RegExp) => StyleSheet.flatten(view.getByLabelText(label).props.style);
+  // Android's switch calls its value `on`.
+  const isOn = (label: string) =>
+    view.getByLabelText(label).props.value ?? view.getByLabelText(label).props.on;
   const textsIn = (testID: string): string[] =>
     view
       .getAllByTestId(testID, { includeHiddenElements: true })
@@ -62,6 +65,7 @@ export async function launch(stored: Record<string, unknown> = {}, storage = cre
     fireEvent,
     run,
     boxOf,
+    isOn,
     animatedStyle,
     restart: () => launch({}, storage),
     /** Presses the controls with these names in turn; of two with one name, the one on top. */
@@ -72,10 +76,7 @@ export async function launch(stored: Record<string, unknown> = {}, storage = cre
       await run(() => fireEvent.changeText(view.getByLabelText(label), text));
       await run(() => fireEvent(view.getByLabelText(label), 'blur'));
     },
-    flip: (label: string) =>
-      run(() =>
-        fireEvent(view.getByLabelText(label), 'valueChange', !view.getByLabelText(label).props.value),
-      ),
+    flip: (label: string) => run(() => fireEvent(view.getByLabelText(label), 'valueChange', !isOn(label))),
     wait: (seconds: number) => run(() => engine.advance(seconds)),
     moveTo: (state: string) => run(() => appStateListeners.forEach((listener) => listener(state))),
     /** The labels on the neck's dots: all of them, or the undimmed ones. */

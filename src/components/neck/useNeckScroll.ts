@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useCue } from '@/hooks/useCue';
 import type { Geometry } from '@/lib/neck/geometry';
-import { clamp } from '@/lib/numbers';
+import { confine } from '@/lib/numbers';
 import type { Position } from '@/lib/positions/position';
 
 /** Props for the neck's scroll view: it goes to the position shown, or the nut, and follows the playing note. */
@@ -15,7 +15,7 @@ export function useNeckScroll(geometry: Geometry, viewWidth: number, shown?: Pos
   const { fretMin = 0, fretMax = 0 } = shown ?? {};
 
   function scrollTo(x: number, animated: boolean): void {
-    offset.current = clamp(x, { min: 0, max: Math.max(0, geometry.width - viewWidth) });
+    offset.current = confine(x, { min: 0, max: Math.max(0, geometry.width - viewWidth) });
     ref.current?.scrollTo({ x: offset.current, animated });
   }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,6 +29,15 @@ export function Sheet({ title, onClose, typing, children }: Props) {
     paddingTop: top,
     paddingBottom: bottom,
   } as const;
+  // The library's own backdrop logs an error under React 19 in a browser.
+  const backdrop = (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      style={{ flex: 1, backgroundColor: useInks().scrim }}
+      onPress={typing ? undefined : onClose}
+    />
+  );
   return (
     <Modal
       isVisible
@@ -37,9 +46,8 @@ export function Sheet({ title, onClose, typing, children }: Props) {
       animationIn={typing ? 'fadeIn' : 'fadeInUp'}
       animationInTiming={entrance}
       backdropTransitionInTiming={entrance}
-      backdropColor={useInks().scrim}
+      customBackdrop={backdrop}
       backdropOpacity={1}
-      onBackdropPress={typing ? undefined : onClose}
       onBackButtonPress={onClose}
       style={[styles.modal, place]}
     >

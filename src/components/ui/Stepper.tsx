@@ -4,7 +4,7 @@ import { TextInput, View } from 'react-native';
 import type { Range } from '@/constants/limits';
 import { useHoldRepeat } from '@/hooks/useHoldRepeat';
 import { readWholeNumber } from '@/lib/forms/wholeNumber';
-import { clamp } from '@/lib/numbers';
+import { confine } from '@/lib/numbers';
 import { inkedStyles } from '@/theme/look';
 import { FACES, GAP, SNUG_TEXT_SCALE, TOUCH } from '@/theme/measures';
 
@@ -51,8 +51,8 @@ export function Stepper({
     if (next !== undefined) onChange(next);
   }
   const finishTyping = () => (draft === undefined ? setTyping(undefined) : settle(typed));
-  const down = useHoldRepeat(() => settle(clamp((typed ?? value) - step, range)));
-  const up = useHoldRepeat(() => settle(clamp((typed ?? value) + step, range)));
+  const down = useHoldRepeat(() => settle(confine((typed ?? value) - step, range)));
+  const up = useHoldRepeat(() => settle(confine((typed ?? value) + step, range)));
 
   // On a phone, a field that is closed while it has the keyboard never hears that it lost it.
   const keepTyped = useEffectEvent(() => typed !== undefined && onChange(typed));

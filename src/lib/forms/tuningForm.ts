@@ -4,7 +4,7 @@ import * as z from 'zod/mini';
 
 import { LIMITS } from '@/constants/limits';
 import type { StringPitch } from '@/data/tunings';
-import { clamp } from '@/lib/numbers';
+import { confine } from '@/lib/numbers';
 import { engrave, pitchMidi, tidyNote } from '@/lib/theory/notes';
 
 import { nameField } from './name';
@@ -42,5 +42,5 @@ export const tuningForm = (takenNames: string[]) =>
 /** The pitch some semitones away, in sharps going up and flats going down. */
 export const nudgePitch = (pitch: StringPitch, semitones: number): string =>
   engrave(
-    (semitones > 0 ? fromMidiSharps : fromMidi)(clamp(pitchMidi(pitch) + semitones, LIMITS.stringMidi)),
+    (semitones > 0 ? fromMidiSharps : fromMidi)(confine(pitchMidi(pitch) + semitones, LIMITS.stringMidi)),
   );

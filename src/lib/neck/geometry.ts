@@ -1,5 +1,5 @@
 /** Where everything on the neck is, in points. Left-handed play mirrors these numbers and nothing else. */
-import { clamp, countTo } from '@/lib/numbers';
+import { confine, countTo } from '@/lib/numbers';
 import type { Spot } from '@/lib/positions/position';
 
 export interface NeckSize {
@@ -27,7 +27,7 @@ export interface Geometry extends NeckSize {
 /** The strip of fret numbers under the board. */
 export const NUMBERS_HEIGHT = 18;
 
-const FRET_WIDTH = { min: 48, max: 96 };
+const FRET_WIDTH = { min: 45, max: 96 };
 const ROW_HEIGHT = { min: 20, max: 56 };
 const BRACKETS_HEIGHT = { min: 56, max: 132 };
 
@@ -39,12 +39,12 @@ export function fitNeck(
   withBrackets: boolean,
 ) {
   const usable = room.height - NUMBERS_HEIGHT;
-  const wanted = withBrackets ? clamp((usable * 2.4) / (strings + 2.4), BRACKETS_HEIGHT) : 0;
-  const rowHeight = Math.floor(clamp((usable - wanted) / strings, ROW_HEIGHT));
+  const wanted = withBrackets ? confine((usable * 2.4) / (strings + 2.4), BRACKETS_HEIGHT) : 0;
+  const rowHeight = Math.floor(confine((usable - wanted) / strings, ROW_HEIGHT));
   return {
-    fretWidth: Math.floor(clamp(room.width / (frets + 1), FRET_WIDTH)),
+    fretWidth: Math.floor(confine(room.width / (frets + 1), FRET_WIDTH)),
     rowHeight,
-    bracketsHeight: withBrackets ? clamp(usable - strings * rowHeight, BRACKETS_HEIGHT) : 0,
+    bracketsHeight: withBrackets ? confine(usable - strings * rowHeight, BRACKETS_HEIGHT) : 0,
   };
 }
 

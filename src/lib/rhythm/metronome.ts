@@ -1,5 +1,5 @@
 /** The metronome as a score: the bar, its subdivisions, the speed trainer and silent bars. */
-import { clamp, countTo } from '@/lib/numbers';
+import { confine, countTo } from '@/lib/numbers';
 import type { ClickSound } from '@/lib/sound/sound';
 
 import type { BeatLevel } from './beatLevels';
@@ -53,7 +53,7 @@ function scoreFrom(plan: MetronomePlan, origin: Origin): MetronomeScore {
     return {
       bar,
       beatInBar: sinceDownbeat % levels.length,
-      bpm: origin.rampBpm + clamp(distance, { min: -reach, max: reach }),
+      bpm: origin.rampBpm + confine(distance, { min: -reach, max: reach }),
       waiting: silence !== undefined && (bar - origin.silenceBar) % cycleBars >= silence.play,
     };
   }

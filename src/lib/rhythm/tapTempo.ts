@@ -4,7 +4,7 @@
  * Times are milliseconds.
  */
 import { LIMITS } from '@/constants/limits';
-import { cheapest, clamp } from '@/lib/numbers';
+import { cheapest, confine } from '@/lib/numbers';
 
 const BOUNCE = 140;
 /** Longer than a sloppy beat at 30 BPM. */
@@ -74,4 +74,4 @@ export function addTap(taps: number[], time: number): number[] {
 
 /** Undefined until the second tap. */
 export const tappedTempo = (taps: number[]): number | undefined =>
-  taps.length < 2 ? undefined : clamp(Math.round(60_000 / currentFit(taps).period), LIMITS.bpm);
+  taps.length < 2 ? undefined : confine(Math.round(60_000 / currentFit(taps).period), LIMITS.bpm);

@@ -24,6 +24,7 @@ interface Room {
 
 /** From this height on, a wide layout has room for the scale's card too. */
 const TALL = 640;
+const NARROW = 380;
 const CARD_HEIGHT = 132;
 /** Upright, the neck's share of the height, and the least that it is given. */
 const NECK_SHARE = 0.47;
@@ -62,7 +63,13 @@ function UprightLayout({ width, height }: Room) {
   return (
     <>
       <Line style={[styles.bar, styles.top]}>
-        <Words role="heading" aria-level={1} face="title" snug style={styles.title}>
+        <Words
+          role="heading"
+          aria-level={1}
+          face={width < NARROW ? 'heading' : 'title'}
+          snug
+          style={styles.title}
+        >
           Fretboard
         </Words>
         <Shortcuts group="setup" />
@@ -85,7 +92,7 @@ function UprightLayout({ width, height }: Room) {
         <Line style={styles.row}>
           <PlayButtons grow />
         </Line>
-        <Line style={styles.bar}>
+        <Line style={[styles.bar, styles.packed]}>
           <Shortcuts group="practice" spread />
           <RunningMetronome />
         </Line>
@@ -108,6 +115,7 @@ const useStyles = inkedStyles((inks) => ({
   bar: { height: BAR, paddingHorizontal: GAP.tight },
   top: { paddingTop: GAP.hair },
   bottom: { paddingBottom: GAP.hair },
+  packed: { gap: 0, paddingBottom: GAP.hair },
   centred: { justifyContent: 'center', gap: GAP.tight },
   title: { flex: 1, paddingLeft: GAP.hair },
   middle: { gap: GAP.tight, paddingVertical: GAP.tight },

@@ -43,7 +43,8 @@ function TempoPicker() {
   return (
     <SlidingStepper
       label="Tempo"
-      unit="BPM, two notes a beat"
+      unit="BPM"
+      caption="Two notes a beat"
       range={LIMITS.bpm}
       {...useSetting('playBpm')}
     />

@@ -50,7 +50,7 @@ test('lights cycle, follow the beat, and everything is remembered', async () => 
   const again = await app.restart();
   await again.press('Metronome');
   expect(again.getAllByLabelText(/^Beat \d, silent/)).toHaveLength(2);
-  expect(again.getByLabelText('Accent the first beat').props.value).toBe(false);
+  expect(again.isOn('Accent the first beat')).toBe(false);
 });
 
 test('the trainer shows the tempo it has reached, and leaves it there when switched off', async () => {

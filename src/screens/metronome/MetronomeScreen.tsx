@@ -5,7 +5,7 @@ import { Later } from '@/components/ui/Later';
 import { Scroller } from '@/components/ui/Scroller';
 import { useHotkey } from '@/hooks/useHotkey';
 import { useRoom } from '@/hooks/useRoom';
-import { clamp } from '@/lib/numbers';
+import { confine } from '@/lib/numbers';
 import { toggleMetronome } from '@/stores/metronome';
 import { GAP, TOUCH } from '@/theme/measures';
 
@@ -18,7 +18,7 @@ const LIGHTS_HEIGHT = { min: 2 * TOUCH + GAP.hair, max: 6 * TOUCH };
 export function MetronomeScreen() {
   const { height, wide } = useRoom();
   useHotkey('Space', toggleMetronome);
-  const pulse = <Pulse lightsHeight={clamp(height * (wide ? 0.25 : 0.16), LIGHTS_HEIGHT)} />;
+  const pulse = <Pulse lightsHeight={confine(height * (wide ? 0.25 : 0.16), LIGHTS_HEIGHT)} />;
   return (
     <Page title="Metronome" glyph="metronome">
       <View style={styles.columns}>

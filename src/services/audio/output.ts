@@ -4,7 +4,7 @@
  */
 import { setAudioModeAsync } from 'expo-audio';
 
-import { clamp } from '@/lib/numbers';
+import { confine } from '@/lib/numbers';
 
 import { openPlayer } from './players';
 import { createTapPool } from './tapPool';
@@ -91,7 +91,7 @@ export function createOutput(): Output {
           const position = closed ? NaN : player.currentTime;
           if (position > 0 && calledAt !== undefined) {
             const measured = (performance.now() - calledAt) / 1000 - position;
-            latencies = [...latencies, clamp(measured, PLAUSIBLE_LATENCY)].slice(-REMEMBERED_STARTS);
+            latencies = [...latencies, confine(measured, PLAUSIBLE_LATENCY)].slice(-REMEMBERED_STARTS);
             calledAt = undefined;
           }
           return position;

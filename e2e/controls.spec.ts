@@ -1,0 +1,68 @@
+/** Controls whose browser form differs from the one that Jest sees. */
+import { button, enter, field, press } from '@e2e/controls';
+import { expect, test } from '@e2e/fixtures';
+
+test('the tempo slider drags end to end, and + repeats while held', async ({ page, open }) => {
+  await open();
+  await press(page, 'Metronome');
+  const { x, y, width, height } = await page.getByRole('slider', { name: 'Tempo slider' }).boundingBox();
+  await page.mouse.move(x + width / 3, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width, y + height / 2, { steps: 10 });
+  await expect(field(page, 'Tempo')).toHaveValue('300');
+  await page.mouse.move(x, y + height / 2, { steps: 10 });
+  await page.mouse.up();
+  await expect(field(page, 'Tempo')).toHaveValue('30');
+
+  await button(page, 'Increase tempo').hover();
+  await page.mouse.down();
+  await expect(field(page, 'Tempo')).toHaveValue(/^[4-9]\d$/);
+  await page.mouse.up();
+  await page.waitForTimeout(200);
+  const reached = await field(page, 'Tempo').inputValue();
+  await page.waitForTimeout(400);
+  await expect(field(page, 'Tempo')).toHaveValue(reached);
+});
+
+test('a typed value between the slider’s steps is kept, and a refused one is explained', async ({
+  page,
+  open,
+}) => {
+  await open();
+  await press(page, 'Settings');
+  await enter(page, 'Note volume', '33');
+  await field(page, 'Fret count').fill('99');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('alert')).toHaveText('Enter a whole number from 12 to 24');
+  await expect(field(page, 'Fret count')).toHaveValue('24');
+  await expect(field(page, 'Note volume')).toHaveValue('33');
+});
+
+test('the last of 1,000 presets can be reached and applied', async ({ page, open }) => {
+  await open({
+    presets: Array.from({ length: 1000 }, (_, i) => ({
+      id: `${i}`,
+      name: `Number ${i}`,
+      keyName: i ? 'C' : 'Ab',
+    })),
+  });
+  await press(page, 'Presets');
+  await page.mouse.move(400, 300);
+  await expect(async () => {
+    await page.mouse.wheel(0, 100_000);
+    await expect(page.getByText('Number 0', { exact: true })).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await press(page, /^Number 0, /);
+  await expect(button(page, 'Key: A♭')).toBeVisible();
+});
+
+test('a tap outside closes a sheet, unless a name is being typed in it', async ({ page, open }) => {
+  await open();
+  await press(page, 'Dice');
+  await page.mouse.click(20, 200);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await press(page, 'Presets', 'Save current setup');
+  await field(page, 'Name').fill('Half typed');
+  await page.mouse.click(20, 200);
+  await expect(field(page, 'Name')).toHaveValue('Half typed');
+});

@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { CrashGuard } from '@/components/CrashGuard';
 import { Toast } from '@/components/Toast';
+import { TapShield } from '@/components/ui/TapShield';
 import { AppStack } from '@/navigation/AppStack';
 import { syncStorage, watchAppState } from '@/stores/lifecycle';
 import { SystemLook, useInks } from '@/theme/look';
@@ -20,6 +21,7 @@ function Startup() {
     <View style={{ flex: 1, backgroundColor: useInks().page }}>
       <StatusBar style="auto" />
       <CrashGuard>{ready && <AppStack />}</CrashGuard>
+      <TapShield />
       <Toast />
     </View>
   );

@@ -5,6 +5,7 @@ import { expect, test } from '@e2e/fixtures';
 test('the tempo slider drags end to end, and + repeats while held', async ({ page, open }) => {
   await open();
   await press(page, 'Metronome');
+  await page.getByRole('slider').hover();
   const { x, y, width, height } = await page.getByRole('slider', { name: 'Tempo slider' }).boundingBox();
   await page.mouse.move(x + width / 3, y + height / 2);
   await page.mouse.down();
@@ -58,11 +59,42 @@ test('the last of 1,000 presets can be reached and applied', async ({ page, open
 
 test('a tap outside closes a sheet, unless a name is being typed in it', async ({ page, open }) => {
   await open();
-  await press(page, 'Dice');
+  await press(page, 'Dice', 'Reroll');
   await page.mouse.click(20, 200);
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await press(page, 'Presets', 'Save current setup');
+  await field(page, 'Name').click();
   await field(page, 'Name').fill('Half typed');
   await page.mouse.click(20, 200);
   await expect(field(page, 'Name')).toHaveValue('Half typed');
+});
+
+test.describe('upright', () => {
+  test.use({ viewport: { width: 390, height: 844 } });
+
+  test('the second half of a double tap does nothing to what appears under it', async ({ page, open }) => {
+    await open();
+    await press(page, 'Instrument', 'New tuning');
+    await enter(page, 'Name', 'Mine');
+    await button(page, 'Save').dblclick({ delay: 30 });
+    await press(page, 'Back');
+    await button(page, 'Dice').dblclick({ delay: 30 });
+    await press(page, 'Cancel');
+    await expect(page.getByText('Guitar · Mine')).toBeVisible();
+  });
+
+  test('the neck stays where it was scrolled to, and a sheet’s backdrop follows a rotation', async ({
+    page,
+    open,
+  }) => {
+    await open();
+    const high = button(page, /^String 3, fret 17,/);
+    await high.click();
+    await press(page, 'Metronome', 'Back', 'Dice', 'Reroll');
+    await expect(page.getByLabel(/^String 3, fret 17,/)).toBeInViewport();
+    await page.setViewportSize({ width: 844, height: 390 });
+    await press(page, 'Reroll');
+    await page.mouse.click(820, 100);
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  });
 });

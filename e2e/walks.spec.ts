@@ -84,7 +84,7 @@ test('on a 12-fret neck in DADGAD, play all of E♭ Dorian', async ({ page, open
   await press(page, 'Settings');
   await enter(page, 'Fret count', '12');
   await press(page, 'Back', 'Instrument');
-  await page.mouse.move(400, 300);
+  await choice(page, /^Standard/).hover();
   await page.mouse.wheel(0, 600);
   await press(page, /DADGAD/, 'Back');
   await pickScale(page, 'E♭', 'Dorian');

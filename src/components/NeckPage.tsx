@@ -13,7 +13,7 @@ import { BAR, GAP } from '@/theme/measures';
 import { Page, PAGE_HEAD } from './Page';
 
 type Props = Omit<ComponentProps<typeof Page>, 'subtitle'> &
-  Pick<ComponentProps<typeof Neck>, 'fixedPosition' | 'chord'> & {
+  Pick<ComponentProps<typeof Neck>, 'focus' | 'chord'> & {
     /** One row of controls that stays under the neck. */
     bar?: ReactNode;
   };
@@ -23,7 +23,7 @@ const SIDE_WIDTH = 312;
 const NECK_SHARE = 0.42;
 
 /** A page with the neck always in view, and a scrolling list beside or under it. */
-export function NeckPage({ fixedPosition, chord, bar, children, ...page }: Props) {
+export function NeckPage({ focus, chord, bar, children, ...page }: Props) {
   const { width, height, wide } = useRoom();
   const subtitle = useSetup(({ study }) => scaleTitle(study.tonic, study.scale));
   const neckWidth = wide ? width - SIDE_WIDTH : width;
@@ -33,7 +33,7 @@ export function NeckPage({ fixedPosition, chord, bar, children, ...page }: Props
     <Page {...page} subtitle={subtitle}>
       <View style={[FILL, wide && styles.sideBySide]}>
         <View style={[styles.neck, { width: neckWidth }]}>
-          <Neck width={neckWidth} height={neckHeight} fixedPosition={fixedPosition} chord={chord} />
+          <Neck width={neckWidth} height={neckHeight} focus={focus} chord={chord} />
           {bar}
         </View>
         <Scroller>

@@ -2,8 +2,14 @@ import { useEffect, useRef } from 'react';
 
 import { useSound, type TimedCue } from '@/stores/soundStore';
 
-/** Follows the audio clock without rendering: the listener is meant to set a shared value or to scroll. */
-export function useCue(listener: (cue: TimedCue | undefined, before: TimedCue | undefined) => void): void {
+/**
+ * Follows the audio clock without rendering: the listener is meant to set a shared value or to scroll. When
+ * `context` changes, it hears the current cue again.
+ */
+export function useCue(
+  listener: (cue: TimedCue | undefined, before: TimedCue | undefined) => void,
+  context?: unknown,
+): void {
   // Not useEffectEvent: inside memo(), React 19.2 keeps calling the first render's listener.
   const latest = useRef(listener);
   useEffect(() => {
@@ -14,5 +20,5 @@ export function useCue(listener: (cue: TimedCue | undefined, before: TimedCue | 
     return useSound.subscribe(({ cue }, before) => {
       if (cue !== before.cue) latest.current(cue, before.cue);
     });
-  }, []);
+  }, [context]);
 }

@@ -14,6 +14,7 @@ import { MetronomeScreen } from '@/screens/metronome/MetronomeScreen';
 import { PresetsScreen } from '@/screens/presets/PresetsScreen';
 import { ScalePickerScreen } from '@/screens/scales/ScalePickerScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { noteSceneChange } from '@/stores/sceneStore';
 import { navigatorLook, useInks } from '@/theme/look';
 
 const { Navigator, Screen } = createNativeStackNavigator<Routes>();
@@ -24,7 +25,11 @@ export function AppStack() {
   useEffect(() => warmUp(), []);
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
-    <NavigationContainer theme={navigatorLook(useInks())} documentTitle={KEEP_TAB_TITLE}>
+    <NavigationContainer
+      theme={navigatorLook(useInks())}
+      documentTitle={KEEP_TAB_TITLE}
+      onStateChange={noteSceneChange}
+    >
       {/* Pages draw their own one-row head, which leaves a phone on its side more room. */}
       {/* iOS's swipe back from anywhere would fight the sliders and the neck, so it starts at the edge only. */}
       <Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false, animation }}>

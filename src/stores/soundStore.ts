@@ -33,11 +33,12 @@ export function stopSound(): void {
   useSound.setState({ activity: undefined, cue: undefined, pausedStep: undefined });
 }
 
-/** Stops everything; a drill keeps its place. */
+/** Stops everything; a drill keeps its place, and its note stays lit. */
 export function pauseSound(): void {
   const { activity, cue, pausedStep } = useSound.getState();
   stopSound();
-  useSound.setState({ pausedStep: activity === 'drill' ? (cue?.step ?? pausedStep ?? 0) : pausedStep });
+  if (activity === 'drill' || pausedStep !== undefined)
+    useSound.setState({ cue, pausedStep: cue?.step ?? pausedStep ?? 0 });
 }
 
 /** Stops every note, and leaves the metronome running. */

@@ -4,6 +4,7 @@ import { G, Path } from 'react-native-svg';
 
 import { baseline, boxAroundPen } from '@/lib/neck/dots';
 import type { Geometry } from '@/lib/neck/geometry';
+import type { Focus } from '@/lib/neck/markings';
 import { assignLanes } from '@/lib/positions/lanes';
 import type { Position } from '@/lib/positions/position';
 import { positionName } from '@/lib/positions/systems';
@@ -17,7 +18,7 @@ import { Target } from './Target';
 
 interface Props {
   geometry: Geometry;
-  shown?: Position;
+  shown?: Focus;
   height: number;
 }
 

@@ -3,8 +3,8 @@ import { G, Path } from 'react-native-svg';
 
 import { baseline, boxAroundPen, dotFor } from '@/lib/neck/dots';
 import type { Geometry } from '@/lib/neck/geometry';
-import { markScale, type Marking } from '@/lib/neck/markings';
-import type { Position, Spot } from '@/lib/positions/position';
+import { markScale, type Focus, type Marking } from '@/lib/neck/markings';
+import type { Spot } from '@/lib/positions/position';
 import type { Chord } from '@/lib/theory/chords';
 import { useSettings } from '@/stores/settingsStore';
 import { useSetup } from '@/stores/setupStore';
@@ -52,15 +52,15 @@ const PitchDots = memo(function PitchDots({ geometry, pitchClass, label, isRoot,
 
 interface Props {
   geometry: Geometry;
-  position?: Position;
+  focus?: Focus;
   chord?: Chord;
 }
 
-function ScaleDots({ geometry, position, chord }: Props) {
+function ScaleDots({ geometry, focus, chord }: Props) {
   const study = useSetup((setup) => setup.study);
   const labelMode = useSettings((settings) => settings.labelMode);
   const solfegeMode = useSettings((settings) => settings.solfegeMode);
-  return markScale(study, { labelMode, solfegeMode, position, chord }).map(({ bright, ...marking }) => (
+  return markScale(study, { labelMode, solfegeMode, focus, chord }).map(({ bright, ...marking }) => (
     <PitchDots
       key={marking.pitchClass}
       geometry={geometry}

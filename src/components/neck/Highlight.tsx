@@ -23,7 +23,7 @@ export const Highlight = memo(function Highlight({ geometry }: { geometry: Geome
 
   useCue((cue, before) => {
     const spot = cue?.spot;
-    if (spot === before?.spot && cue?.step === before?.step) return;
+    if (before && spot === before.spot && cue?.step === before.step) return;
     if (!spot) return place.set({ left: 0, top: 0, opacity: 0 });
     place.set({
       left: geometry.x(spot.fret) - width / 2,
@@ -31,7 +31,7 @@ export const Highlight = memo(function Highlight({ geometry }: { geometry: Geome
       opacity: 1,
     });
     scale.set(withSequence(withTiming(POP, { duration: 0 }), withTiming(1, { duration: SETTLE_MS })));
-  });
+  }, geometry);
 
   const moving = useAnimatedStyle(() => {
     const { left, top, opacity } = place.get();

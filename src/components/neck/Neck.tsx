@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { fitNeck, neckGeometry, NUMBERS_HEIGHT } from '@/lib/neck/geometry';
-import type { Position } from '@/lib/positions/position';
+import type { Focus } from '@/lib/neck/markings';
 import type { Chord } from '@/lib/theory/chords';
 import { useSettings } from '@/stores/settingsStore';
 import { useSetup } from '@/stores/setupStore';
@@ -22,17 +22,17 @@ interface Props {
   width: number;
   height: number;
   /** Shown in place of the chosen position, and without brackets. */
-  fixedPosition?: Position;
+  focus?: Focus;
   chord?: Chord;
 }
 
 /** The current scale on the current tuning: the one neck that every screen shows. */
-export function Neck({ width, height, fixedPosition, chord }: Props) {
+export function Neck({ width, height, focus, chord }: Props) {
   // The layers watch the scale themselves, so that a change of key redraws only them.
   const tuning = useSetup((setup) => setup.tuning);
   const opens = useSetup(({ study }) => study.opens);
-  const withBrackets = useSetup(({ positions }) => !fixedPosition && positions.length > 0);
-  const shown = useShown(fixedPosition);
+  const withBrackets = useSetup(({ positions }) => !focus && positions.length > 0);
+  const shown = useShown(focus);
   const fretCount = useSettings((settings) => settings.fretCount);
   const mirrored = useSettings((settings) => settings.leftHanded);
 
@@ -58,7 +58,7 @@ export function Neck({ width, height, fixedPosition, chord }: Props) {
         <View style={{ width: geometry.width }}>
           <View style={{ height: geometry.boardHeight + NUMBERS_HEIGHT }}>
             <Board geometry={geometry} />
-            <Dots geometry={geometry} position={shown} chord={chord} />
+            <Dots geometry={geometry} focus={shown} chord={chord} />
             <Frets geometry={geometry} />
             <Highlight geometry={geometry} />
           </View>

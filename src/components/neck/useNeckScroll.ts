@@ -5,12 +5,13 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useCue } from '@/hooks/useCue';
 import type { Geometry } from '@/lib/neck/geometry';
 import { confine } from '@/lib/numbers';
-import type { Position } from '@/lib/positions/position';
+import type { Focus } from '@/lib/neck/markings';
 
 /** Props for the neck's scroll view: it goes to the position shown, or the nut, and follows the playing note. */
-export function useNeckScroll(geometry: Geometry, viewWidth: number, shown?: Position) {
+export function useNeckScroll(geometry: Geometry, viewWidth: number, shown?: Focus) {
   const ref = useRef<ScrollView>(null);
   const offset = useRef(0);
+  const contentWidth = useRef(0);
   const smooth = !useReducedMotion();
   const { fretMin = 0, fretMax = 0 } = shown ?? {};
 
@@ -37,9 +38,15 @@ export function useNeckScroll(geometry: Geometry, viewWidth: number, shown?: Pos
   return {
     ref,
     scrollEventThrottle: 100,
-    // The first scroll has to wait until there is something to scroll.
-    onContentSizeChange: () => centre(false),
-    onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
-      void (offset.current = nativeEvent.contentOffset.x),
+    // The first scroll has to wait for something to scroll. A browser also reports a screen being hidden and shown.
+    onContentSizeChange(width: number) {
+      if (width === 0) return;
+      if (width === contentWidth.current && !shown) scrollTo(offset.current, false);
+      else centre(false);
+      contentWidth.current = width;
+    },
+    onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+      if (nativeEvent.layoutMeasurement.width > 0) offset.current = nativeEvent.contentOffset.x;
+    },
   };
 }

@@ -1,13 +1,15 @@
-import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { noteSceneChange } from '@/stores/sceneStore';
 import { useInks } from '@/theme/look';
 import { COLUMN, GAP } from '@/theme/measures';
 
 import { Panel } from './Panel';
+import { TapShield } from './TapShield';
 import { Words } from './Words';
 
 interface Props {
@@ -23,6 +25,11 @@ const ENTRANCE_MS = 160;
 /** A modal sheet, shown for as long as it is rendered. */
 export function Sheet({ title, onClose, typing, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  useEffect(() => {
+    noteSceneChange();
+    return noteSceneChange;
+  }, []);
   const entrance = useReducedMotion() ? 1 : ENTRANCE_MS;
   const place = {
     justifyContent: typing ? 'flex-start' : 'flex-end',
@@ -43,6 +50,8 @@ export function Sheet({ title, onClose, typing, children }: Props) {
       isVisible
       aria-label={title}
       statusBarTranslucent
+      deviceWidth={width}
+      deviceHeight={height}
       animationIn={typing ? 'fadeIn' : 'fadeInUp'}
       animationInTiming={entrance}
       backdropTransitionInTiming={entrance}
@@ -59,6 +68,7 @@ export function Sheet({ title, onClose, typing, children }: Props) {
           {children}
         </Panel>
       </ScrollView>
+      <TapShield />
     </Modal>
   );
 }

@@ -2,10 +2,11 @@ import * as fc from 'fast-check';
 
 import { SCALES } from '@/data/scales';
 import { BUILT_IN_TUNINGS } from '@/data/tunings';
+import { markScale } from '@/lib/neck/markings';
 import { SYSTEMS } from '@/lib/positions/position';
 import { anyStudy, study } from '@test/music';
 
-import { DRILL_TYPES, DRILLS, offerDrill } from './drills';
+import { DRILL_TYPES, DRILLS, offerDrill, readyDrill } from './drills';
 
 const FIGURES = { sequence3: [0, 1, 2], sequence4: [0, 1, 2, 3], thirds: [0, 2], triads: [0, 2, 4] };
 const place = ({ string, fret, midi }) => `${string}:${fret}:${midi}`;
@@ -75,4 +76,23 @@ test.each([
   expect(DRILL_TYPES.filter((type) => offerDrill(type, study('C', scaleId), null).reason).join(' ')).toBe(
     types,
   );
+});
+
+test('a drill is played near the chosen position, and the neck shows its own notes', () => {
+  const major = study('A', 'major');
+  const eShape = offerDrill('thirds', major, 'caged').positions[3];
+  expect(readyDrill('thirds', major, 'caged', eShape).position).toBe(eShape);
+  expect(readyDrill('nps3', major, 'caged', eShape).position).toMatchObject({ system: '3nps', fretMin: 4 });
+
+  const blues = study('A', 'minor-blues');
+  const lit = (type) =>
+    markScale(blues, { labelMode: 'note', focus: readyDrill(type, blues, null).focus }).filter(
+      ({ bright }) => bright.length > 0,
+    );
+  expect(
+    lit('penta2nps')
+      .map(({ label }) => label)
+      .join(' '),
+  ).toBe('C D E G A');
+  expect(lit('chromatic')).toHaveLength(12);
 });

@@ -1,8 +1,11 @@
 /** The seven drills: which scales and positions each suits, and its notes. */
-import { countTo } from '@/lib/numbers';
+import { scaleById } from '@/data/scales';
+import type { Focus } from '@/lib/neck/markings';
+import { cheapest, countTo } from '@/lib/numbers';
 import type { Position, PositionSystem, Spot } from '@/lib/positions/position';
 import { NO_FIT, positionsFor } from '@/lib/positions/systems';
 import type { Study } from '@/lib/study';
+import { spellScale } from '@/lib/theory/spelling';
 
 import { upAndDown } from './runs';
 
@@ -82,4 +85,35 @@ export function offerDrill(
     return { positions: [], reason: 'Needs more notes than this tuning’s positions have' };
   }
   return { positions };
+}
+
+export interface ReadyDrill {
+  type: DrillType;
+  positions: Position[];
+  position: Position;
+  spots: Spot[];
+  focus: Focus;
+}
+
+/**
+ * The wanted drill, or the first that suits the scale, in the position nearest to the one chosen on the
+ * fretboard. Undefined when the tuning allows none.
+ */
+export function readyDrill(
+  wanted: DrillType,
+  study: Study,
+  system: PositionSystem | null,
+  chosen?: Position,
+): ReadyDrill | undefined {
+  const type = [wanted, ...DRILL_TYPES].find((each) => !offerDrill(each, study, system).reason);
+  if (!type) return undefined;
+  const { positions } = offerDrill(type, study, system);
+  const position = cheapest(positions, (each) =>
+    !chosen ? 0 : each === chosen ? -1 : Math.abs(each.fretMin - chosen.fretMin),
+  );
+  const spots = DRILLS[type].notes(position, study);
+  const frets = spots.map(({ fret }) => fret);
+  const spelled = type === 'chromatic' ? spellScale(study.tonic, scaleById('chromatic')) : undefined;
+  const focus = { cells: spots, fretMin: Math.min(...frets), fretMax: Math.max(...frets), spelled };
+  return { type, positions, position, spots, focus };
 }

@@ -24,7 +24,13 @@ function closeVoicing({ root, scale, opens }: Study, chord: Chord): Spot[] {
   });
 }
 
+/** In a position it starts on the lowest root, takes in every tone above and below, and ends where it began. */
 export function arpeggio(study: Study, chord: Chord, position?: Position): Run {
-  const within = position?.cells.filter(({ degree }) => chord.toneDegrees.includes(degree));
-  return { spots: upAndDown(within?.length ? within : closeVoicing(study, chord)) };
+  const tones = position?.cells.filter(({ degree }) => chord.toneDegrees.includes(degree)) ?? [];
+  if (tones.length === 0) return { spots: upAndDown(closeVoicing(study, chord)) };
+  const root = Math.max(
+    0,
+    tones.findIndex(({ degree }) => degree === chord.degree),
+  );
+  return { spots: [...upAndDown(tones).slice(root), ...tones.slice(1, root + 1)] };
 }

@@ -91,14 +91,11 @@ export function drillScore(plan: DrillPlan, firstStep = 0): Score {
     cueAt(time) {
       const beat = Math.floor(time);
       const step = stepOn(beat, Math.floor((time - beat) * notesPerBeat));
-      const spot = spotOf(step);
-      const comingStep = beat <= beatsPerBar ? firstStep : 0;
-      return {
-        spot,
-        step: spot ? step : comingStep,
-        beatInBar: beatInBarOf(beat),
-        waiting: step === undefined,
-      };
+      const waiting = step === undefined;
+      // While a resumed drill counts in, the note that comes next is lit.
+      const shownStep = waiting && beat <= beatsPerBar && firstStep > 0 ? firstStep : step;
+      const spot = spotOf(shownStep);
+      return { spot, step: spot ? shownStep : 0, beatInBar: beatInBarOf(beat), waiting };
     },
   };
 }

@@ -11,15 +11,15 @@ const fold = (text: string) =>
 
 const INDEX = SCALES.map((scale) => ({
   scale,
-  names: [scale.name, ...scale.otherNames, scale.family].map(fold),
-  formula: scale.degreeNames.join(''),
+  names: [scale.name, ...scale.otherNames].map(fold),
+  beginnings: [fold(scale.family), scale.degreeNames.join('')],
 }));
 
 export function searchScales(query: string): Scale[] {
   const whole = fold(query);
   const words = query.split(/\s+/).map(fold);
   const matches = (name: string) => name.includes(whole) || words.every((word) => name.includes(word));
-  return INDEX.filter(({ names, formula }) => names.some(matches) || formula.startsWith(whole)).map(
-    ({ scale }) => scale,
-  );
+  return INDEX.filter(
+    ({ names, beginnings }) => names.some(matches) || beginnings.some((text) => text.startsWith(whole)),
+  ).map(({ scale }) => scale);
 }

@@ -3,13 +3,16 @@ import { StyleSheet } from 'react-native';
 import { Action } from '@/components/ui/Action';
 import { FILL, Line } from '@/components/ui/Line';
 import { Words } from '@/components/ui/Words';
+import type { ReadyDrill } from '@/lib/practice/drills';
 import { startDrill } from '@/stores/drill';
+import { useSettings } from '@/stores/settingsStore';
 import { pauseSound, stopSound, useSound } from '@/stores/soundStore';
 import { BAR, GAP } from '@/theme/measures';
 
 function Progress() {
+  const bpm = useSettings(({ drillBpm }) => drillBpm);
   const text = useSound(({ activity, cue, pausedStep }) => {
-    if (activity !== 'drill') return pausedStep === undefined ? '' : 'Paused';
+    if (activity !== 'drill') return pausedStep === undefined ? `${bpm} BPM` : 'Paused';
     return cue ? `${cue.waiting ? 'Count-in' : 'Beat'} ${cue.beatInBar! + 1}` : '';
   });
   return (
@@ -19,7 +22,7 @@ function Progress() {
   );
 }
 
-export function DrillControls({ playable }: { playable: boolean }) {
+export function DrillControls({ drill }: { drill: ReadyDrill }) {
   const running = useSound(({ activity }) => activity === 'drill');
   const paused = useSound(({ pausedStep }) => pausedStep !== undefined);
   return (
@@ -30,9 +33,8 @@ export function DrillControls({ playable }: { playable: boolean }) {
         <Action
           label={paused ? 'Resume' : 'Start'}
           glyph="play"
-          disabled={!playable}
           style={styles.main}
-          onPress={startDrill}
+          onPress={() => startDrill(drill.spots)}
         />
       )}
       <Action label="Stop" tone="quiet" disabled={!running && !paused} onPress={stopSound} />

@@ -24,8 +24,11 @@ test('it counts in with the metronome’s sound, lights each note, and resumes a
   expect([app.notesHeard(), app.isLit({ string: 5, fret: 10 })]).toEqual([[48, 50, 52, 55], true]);
   await app.press('Pause');
   await app.wait(5);
+  expect(app.isLit({ string: 5, fret: 10 })).toBe(true);
   await app.press('Resume');
-  await app.wait(2.7);
+  await app.wait(1);
+  expect(app.isLit({ string: 5, fret: 10 })).toBe(true);
+  await app.wait(1.7);
   expect(app.notesHeard()).toEqual([48, 50, 52, 55, 55, 57]);
 });
 
@@ -47,11 +50,9 @@ test('a call pauses it, and with keep-awake off the screen is never held', async
   expect(app.keepAwake.activateKeepAwakeAsync).not.toHaveBeenCalled();
 });
 
-test('a drill that does not suit the scale is disabled with the reason', async () => {
+test('a drill that does not suit the scale is disabled with the reason, and another stands in', async () => {
   const app = await open({ drillType: 'nps3' });
   expect(app.getByText('3NPS run: Needs a 7-note scale')).toBeTruthy();
-  const disabled = (label) => app.getByLabelText(label).props.accessibilityState.disabled;
-  expect([disabled('3NPS run'), disabled('Start')]).toEqual([true, true]);
-  await app.press('Thirds');
-  expect(disabled('Start')).toBe(false);
+  expect(app.getByLabelText('3NPS run').props.accessibilityState.disabled).toBe(true);
+  expect(app.getByLabelText('Sequence of 3').props.accessibilityState.checked).toBe(true);
 });

@@ -9,19 +9,17 @@ import { Toggle } from '@/components/ui/Toggle';
 import { Words } from '@/components/ui/Words';
 import { LIMITS, PER_BEAT } from '@/constants/limits';
 import { useSetting } from '@/hooks/useSetting';
-import { positionName } from '@/lib/positions/systems';
-import { DRILL_TYPES, DRILLS, offerDrill } from '@/lib/practice/drills';
-import { drillSetup } from '@/stores/drill';
-import { useSettings } from '@/stores/settingsStore';
+import { NO_FIT, positionName } from '@/lib/positions/systems';
+import { DRILL_TYPES, DRILLS, offerDrill, readyDrill, type DrillType } from '@/lib/practice/drills';
+import { changeSettings, useSettings } from '@/stores/settingsStore';
 import { choosePosition, useSetup } from '@/stores/setupStore';
 
 import { DrillControls } from './DrillControls';
 
 /** A drill that does not suit the scale is disabled, with the reason underneath. */
-function DrillTypes() {
+function DrillTypes({ chosen }: { chosen: DrillType }) {
   const study = useSetup((setup) => setup.study);
   const system = useSettings(({ positionSystem }) => positionSystem);
-  const drillType = useSetting('drillType');
   const unsuited = useMemo(
     () =>
       DRILL_TYPES.map((type) => ({ type, ...offerDrill(type, study, system) })).filter(
@@ -32,15 +30,16 @@ function DrillTypes() {
   return (
     <Panel>
       <Choices
-        label={`Drill: ${DRILLS[drillType.value].pattern}`}
+        label={`Drill: ${DRILLS[chosen].pattern}`}
         options={DRILL_TYPES}
         nameOf={(type) => DRILLS[type].name}
         isDisabled={(option) => unsuited.some(({ type }) => type === option)}
-        {...drillType}
+        value={chosen}
+        onChange={(drillType) => changeSettings({ drillType })}
       />
       <View>
         {unsuited.map(({ type, reason }) => (
-          <Words key={type} face="small" ink={type === drillType.value ? 'amber' : 'inkSoft'}>
+          <Words key={type} face="small" ink="inkSoft">
             {`${DRILLS[type].name}: ${reason}`}
           </Words>
         ))}
@@ -60,32 +59,35 @@ function Pace() {
 }
 
 export function DrillsScreen() {
-  const study = useSetup((setup) => setup.study);
-  const drillType = useSettings((settings) => settings.drillType);
-  const positionSystem = useSettings((settings) => settings.positionSystem);
-  const positionIndex = useSettings((settings) => settings.positionIndex);
-  const { positions, position } = drillSetup(study, { drillType, positionSystem, positionIndex });
+  const { study, position: chosen } = useSetup();
+  const wanted = useSettings(({ drillType }) => drillType);
+  const system = useSettings(({ positionSystem }) => positionSystem);
+  const drill = useMemo(() => readyDrill(wanted, study, system, chosen), [wanted, study, system, chosen]);
 
   return (
     <NeckPage
       title="Drills"
       glyph="drills"
-      fixedPosition={position}
-      bar={<DrillControls playable={!!position} />}
+      focus={drill?.focus}
+      bar={drill && <DrillControls drill={drill} />}
     >
-      <DrillTypes />
-      <Panel>
-        {position && (
-          <Choices
-            label={`Position: ${positionName(position)}`}
-            options={positions.map(({ index }) => index)}
-            spokenNameOf={(index) => positionName(positions[index - 1])}
-            value={position.index}
-            onChange={(index) => choosePosition(positions[index - 1])}
-          />
-        )}
-        <Pace />
-      </Panel>
+      {drill ? (
+        <>
+          <DrillTypes chosen={drill.type} />
+          <Panel>
+            <Choices
+              label={`Position: ${positionName(drill.position)}`}
+              options={drill.positions.map(({ index }) => index)}
+              spokenNameOf={(index) => positionName(drill.positions[index - 1])}
+              value={drill.position.index}
+              onChange={(index) => choosePosition(drill.positions[index - 1])}
+            />
+            <Pace />
+          </Panel>
+        </>
+      ) : (
+        <Words>{`No position to drill. ${NO_FIT}. Choose another scale or tuning.`}</Words>
+      )}
     </NeckPage>
   );
 }

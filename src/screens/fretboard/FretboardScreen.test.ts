@@ -108,3 +108,12 @@ test('a tempo that is typed counts even when the picker is closed with the keybo
   await app.press('Close');
   expect(app.getByLabelText('Tempo: 140')).toBeTruthy();
 });
+
+test('left-handed, the highlight is on the first note when the neck grows under it', async () => {
+  const app = await launch({
+    settings: { leftHanded: true, fretCount: 12, positionSystem: '3nps', playBpm: 30 },
+  });
+  await app.press('Play all');
+  for (let frame = 0; frame < 2; frame++) await app.wait(0.1);
+  expect(app.isLit({ string: 6, fret: 8 })).toBe(true);
+});

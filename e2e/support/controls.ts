@@ -9,7 +9,10 @@ export const field = (page: Page, name: Name) => page.getByRole('textbox', { nam
 
 /** Presses buttons and choices in turn. */
 export async function press(page: Page, ...names: Name[]): Promise<void> {
-  for (const name of names) await button(page, name).or(choice(page, name)).last().click();
+  for (const name of names) {
+    await page.getByTestId('tap-shield').first().waitFor({ state: 'detached' });
+    await button(page, name).or(choice(page, name)).last().click();
+  }
 }
 
 export async function enter(page: Page, name: Name, text: string): Promise<void> {

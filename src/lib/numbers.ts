@@ -8,6 +8,9 @@ export const confine = (value: number, { min, max }: Range): number => Math.min(
 /** 0, 1 … count − 1. */
 export const countTo = (count: number): number[] => Array.from({ length: count }, (_, index) => index);
 
+/** From each value to the next. */
+export const gapsOf = (values: number[]): number[] => values.slice(1).map((value, i) => value - values[i]);
+
 /** The item with the least cost; the earliest wins a tie. */
 export function cheapest<T>(items: T[], costOf: (item: T) => number): T {
   const costs = items.map(costOf);

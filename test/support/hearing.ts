@@ -1,4 +1,7 @@
 /** Measures samples: where sounds start, how far apart, and at what pitch. Full scale is 1. */
+import { gapsOf } from '@/lib/numbers';
+
+export { gapsOf };
 
 export interface Onset {
   at: number;
@@ -27,8 +30,6 @@ export function onsets(
   }
   return found;
 }
-
-export const gapsOf = (times: number[]) => times.slice(1).map((time, i) => time - times[i]);
 
 /** How far the gaps between sounds are from `period` seconds. */
 export function timing(sounds: Onset[], period: number) {

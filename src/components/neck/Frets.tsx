@@ -82,7 +82,7 @@ export const Frets = memo(function Frets({ geometry }: { geometry: Geometry }) {
     <>
       {frets}
       {tapped && (
-        <View testID="tapped" style={[styles.tag, cellBox(geometry, tapped)]}>
+        <View style={[styles.tag, cellBox(geometry, tapped)]}>
           <Words face="small" ink="page" numberOfLines={1} allowFontScaling={false}>
             {tapped.pitch}
           </Words>

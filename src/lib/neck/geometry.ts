@@ -1,6 +1,6 @@
 /** Where everything on the neck is, in points. Left-handed play mirrors these numbers and nothing else. */
 import { confine, countTo } from '@/lib/numbers';
-import type { Spot } from '@/lib/positions/position';
+import { spotAt, type Spot } from '@/lib/positions/position';
 
 export interface NeckSize {
   /** MIDI numbers of the open strings, lowest string first. */
@@ -52,9 +52,7 @@ export function neckGeometry(size: NeckSize): Geometry {
   const { opens, frets, fretWidth, rowHeight, mirrored } = size;
   const width = (frets + 1) * fretWidth;
   const x = (fret: number) => (mirrored ? frets - fret + 0.5 : fret + 0.5) * fretWidth;
-  const spots = opens.flatMap((open, i) =>
-    countTo(frets + 1).map((fret) => ({ string: opens.length - i, fret, midi: open + fret })),
-  );
+  const spots = opens.flatMap((_, row) => countTo(frets + 1).map((fret) => spotAt(opens, row, fret)));
   return {
     ...size,
     width,

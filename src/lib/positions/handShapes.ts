@@ -1,8 +1,8 @@
 /** Shapes that keep the hand in one place: CAGED on six strings, and plain boxes on anything else. */
-import { cheapest, wrap } from '@/lib/numbers';
+import { cheapest, gapsOf, wrap } from '@/lib/numbers';
 
 import { fingerWindow, HAND_FRETS } from './fingering';
-import { gapsBetween, type Layout, type Shape } from './position';
+import type { Layout, Shape } from './position';
 import { spreadShapes } from './spread';
 
 const _ = undefined;
@@ -40,7 +40,7 @@ function aroundChord(
 export function cagedShapes(layout: Layout): Shape[] {
   const { root, opens } = layout;
   const rootFret = wrap(root - opens[1], 12);
-  const [lowestGap, ...upperGaps] = gapsBetween(opens);
+  const [lowestGap, ...upperGaps] = gapsOf(opens);
   if (lowestGap < FOURTH || upperGaps.join() !== '5,5,4,5') {
     return spreadShapes(
       layout,

@@ -45,8 +45,12 @@ export type Shape = number[][];
 export const pitchOnRung = (root: number, intervals: number[], rung: number): number =>
   root + 12 * Math.floor(rung / intervals.length) + intervals[wrap(rung, intervals.length)];
 
-/** Semitones from each open string to the next. */
-export const gapsBetween = (opens: number[]): number[] => opens.slice(1).map((open, i) => open - opens[i]);
+/** A fret on a string, the string counted from the lowest as 0. */
+export const spotAt = (opens: number[], row: number, fret: number): Spot => ({
+  string: opens.length - row,
+  fret,
+  midi: opens[row] + fret,
+});
 
 export function fretRange(shape: Shape, opens: number[]): { low: number; high: number } {
   return {

@@ -3,10 +3,10 @@
  * twelve frets, then choose among them, in order up the neck, those nearest to where they belong.
  */
 import { LIMITS } from '@/constants/limits';
-import { cheapest, countTo, wrap } from '@/lib/numbers';
+import { cheapest, countTo, gapsOf, wrap } from '@/lib/numbers';
 
 import { fingerWindow, STRETCHED_HAND, type Fingering } from './fingering';
-import { fretRange, gapsBetween, type Layout, type Shape } from './position';
+import { fretRange, type Layout, type Shape } from './position';
 
 interface Candidate extends Fingering {
   middle: number;
@@ -33,7 +33,7 @@ function startingOn(layout: Layout, fret: number, widest: number): Candidate[] {
 
 /** One shape for each of the rising `middles`, or none when the tuning has too few. */
 export function spreadShapes(layout: Layout, middles: number[]): Shape[] {
-  const widest = Math.max(STRETCHED_HAND, ...gapsBetween(layout.opens).map(Math.abs));
+  const widest = Math.max(STRETCHED_HAND, ...gapsOf(layout.opens).map(Math.abs));
   const ring = countTo(12).flatMap((fret) => startingOn(layout, fret, widest));
   const spare = ring.length - middles.length;
   if (spare < 0) return [];

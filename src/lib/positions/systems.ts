@@ -46,8 +46,10 @@ export function offerSystems(layout: Layout): SystemOffer[] {
   return offers;
 }
 
+export const cagedLetter = (index: number): string => 'CAGED'[index - 1];
+
 export function positionName({ system, index }: Position): string {
-  if (system === 'caged') return `CAGED ${index} (${'CAGED'[index - 1]})`;
+  if (system === 'caged') return `CAGED ${index} (${cagedLetter(index)})`;
   return `${system === '3nps' ? '3NPS' : 'Box'} ${index}`;
 }
 

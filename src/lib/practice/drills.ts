@@ -2,7 +2,7 @@
 import { scaleById } from '@/data/scales';
 import type { Focus } from '@/lib/neck/markings';
 import { cheapest, countTo } from '@/lib/numbers';
-import type { Position, PositionSystem, Spot } from '@/lib/positions/position';
+import { spotAt, type Position, type PositionSystem, type Spot } from '@/lib/positions/position';
 import { NO_FIT, positionsFor } from '@/lib/positions/systems';
 import type { Study } from '@/lib/study';
 import { spellScale } from '@/lib/theory/spelling';
@@ -58,15 +58,7 @@ export const DRILLS: Record<DrillType, Drill> = {
     name: 'Chromatic warm-up',
     pattern: 'Four frets a string',
     notes: ({ fretMin }, { opens }) =>
-      upAndDown(
-        opens.flatMap((open, i) =>
-          countTo(4).map((finger) => ({
-            string: opens.length - i,
-            fret: fretMin + finger,
-            midi: open + fretMin + finger,
-          })),
-        ),
-      ),
+      upAndDown(opens.flatMap((_, row) => countTo(4).map((finger) => spotAt(opens, row, fretMin + finger)))),
   },
 };
 
@@ -91,7 +83,7 @@ export interface ReadyDrill {
   type: DrillType;
   positions: Position[];
   position: Position;
-  spots: Spot[];
+  /** Its cells are the drill's notes, in the order that they are played. */
   focus: Focus;
 }
 
@@ -115,5 +107,5 @@ export function readyDrill(
   const frets = spots.map(({ fret }) => fret);
   const spelled = type === 'chromatic' ? spellScale(study.tonic, scaleById('chromatic')) : undefined;
   const focus = { cells: spots, fretMin: Math.min(...frets), fretMax: Math.max(...frets), spelled };
-  return { type, positions, position, spots, focus };
+  return { type, positions, position, focus };
 }

@@ -1,7 +1,7 @@
 /** The order in which a position or a chord is played. */
 import { LIMITS } from '@/constants/limits';
 import { cheapest, wrap } from '@/lib/numbers';
-import type { Position, Spot } from '@/lib/positions/position';
+import { spotAt, type Position, type Spot } from '@/lib/positions/position';
 import type { Run } from '@/lib/rhythm/noteScores';
 import type { Study } from '@/lib/study';
 import type { Chord } from '@/lib/theory/chords';
@@ -17,9 +17,7 @@ function closeVoicing({ root, scale, opens }: Study, chord: Chord): Spot[] {
   const rootFret = wrap(pitchClasses[0] - opens[0], 12);
   return [...pitchClasses.map((pitch) => wrap(pitch - pitchClasses[0], 12)), 12].map((above) => {
     const midi = opens[0] + rootFret + above;
-    const spots = opens
-      .map((open, i) => ({ string: opens.length - i, fret: midi - open, midi }))
-      .filter(({ fret }) => fret >= 0);
+    const spots = opens.map((open, row) => spotAt(opens, row, midi - open)).filter(({ fret }) => fret >= 0);
     return cheapest(spots, ({ fret }) => Math.abs(fret - rootFret) + (fret > LIMITS.frets.min ? 100 : 0));
   });
 }

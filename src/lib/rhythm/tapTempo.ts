@@ -4,7 +4,7 @@
  * Times are milliseconds.
  */
 import { LIMITS } from '@/constants/limits';
-import { cheapest, confine } from '@/lib/numbers';
+import { cheapest, confine, gapsOf } from '@/lib/numbers';
 
 const BOUNCE = 140;
 /** Longer than a sloppy beat at 30 BPM. */
@@ -12,8 +12,6 @@ const PAUSE = 2600;
 const MOST_TAPS = 16;
 /** How much better, in squared milliseconds, a fit has to get before each of these is believed. */
 const BLAME = { strayTap: 2500, slip: 7500, missedTap: 2500, newPace: 2600 };
-
-const gapsOf = (taps: number[]) => taps.slice(1).map((tap, i) => tap - taps[i]);
 
 const lowerMedian = (values: number[]) => [...values].sort((a, b) => a - b)[(values.length - 1) >> 1];
 

@@ -34,7 +34,7 @@ export function DrillControls({ drill }: { drill: ReadyDrill }) {
           label={paused ? 'Resume' : 'Start'}
           glyph="play"
           style={styles.main}
-          onPress={() => startDrill(drill.spots)}
+          onPress={() => startDrill(drill.focus.cells)}
         />
       )}
       <Action label="Stop" tone="quiet" disabled={!running && !paused} onPress={stopSound} />

@@ -4,7 +4,7 @@ import { Line } from '@/components/ui/Line';
 import { Pill } from '@/components/ui/Pill';
 import { Words } from '@/components/ui/Words';
 import type { PositionSystem } from '@/lib/positions/position';
-import { positionName, SYSTEM_NAMES } from '@/lib/positions/systems';
+import { cagedLetter, positionName, SYSTEM_NAMES } from '@/lib/positions/systems';
 import { choosePosition, useSetup } from '@/stores/setupStore';
 import { GAP, TOUCH } from '@/theme/measures';
 
@@ -42,7 +42,7 @@ export function PositionPicker() {
               {own.map((each) => (
                 <Pill
                   key={each.index}
-                  text={system === 'caged' ? `${each.index} ${'CAGED'[each.index - 1]}` : String(each.index)}
+                  text={system === 'caged' ? `${each.index} ${cagedLetter(each.index)}` : String(each.index)}
                   aria-label={positionName(each)}
                   chosen={each === position}
                   onPress={() => choose(system, each.index)}

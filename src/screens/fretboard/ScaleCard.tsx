@@ -24,7 +24,7 @@ export function ScaleCard() {
   const styles = useStyles();
   return (
     <Panel style={styles.card}>
-      <Line testID="scale-notes" wraps style={styles.notes}>
+      <Line wraps style={styles.notes}>
         {notes.map((note, i) => (
           <Note key={i} name={engrave(note)} isRoot={i === 0} />
         ))}

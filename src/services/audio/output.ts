@@ -15,7 +15,7 @@ const LOADING = 0.15;
 /** Seconds by which a stop can be late: timers fire on display frames, and Android pauses on its UI thread. */
 const STOPPING = 0.04;
 const FIRST_GUESS = 0.1;
-/** Seconds. A start that took longer was held up by something else, and teaches nothing. */
+/** Seconds. A start that took longer was held up by something else, and counts as this long. */
 const PLAUSIBLE_LATENCY = { min: 0, max: 0.5 };
 const REMEMBERED_STARTS = 5;
 

@@ -8,7 +8,7 @@ import { Toast } from '@/components/Toast';
 import { TapShield } from '@/components/ui/TapShield';
 import { AppStack } from '@/navigation/AppStack';
 import { syncStorage, watchAppState } from '@/stores/lifecycle';
-import { SystemLook, useInks } from '@/theme/look';
+import { SystemTheme, useColors } from '@/theme/appTheme';
 
 /** Waits for what is stored, so that the neck opens as it was left. */
 function Startup() {
@@ -18,7 +18,7 @@ function Startup() {
     return watchAppState();
   }, []);
   return (
-    <View style={{ flex: 1, backgroundColor: useInks().page }}>
+    <View style={{ flex: 1, backgroundColor: useColors().page }}>
       <StatusBar style="auto" />
       <CrashGuard>{ready && <AppStack />}</CrashGuard>
       <TapShield />
@@ -30,9 +30,9 @@ function Startup() {
 export default function App() {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <SystemLook>
+      <SystemTheme>
         <Startup />
-      </SystemLook>
+      </SystemTheme>
     </SafeAreaProvider>
   );
 }

@@ -6,9 +6,9 @@ import { INSTRUMENTS } from '@/data/instruments';
 import { KEYS } from '@/data/keys';
 import { SCALES, type Scale } from '@/data/scales';
 import { BUILT_IN_TUNINGS } from '@/data/tunings';
-import { studyOf } from '@/lib/study';
+import { neckScaleOf } from '@/lib/neckScale';
 import { harmonise } from '@/lib/theory/chords';
-import { engrave, pitchMidi, tidyNote } from '@/lib/theory/notes';
+import { formatNote, pitchMidi, tidyNote } from '@/lib/theory/notes';
 import { searchScales } from '@/lib/theory/scaleSearch';
 
 const USAGE = 'Usage: npm run -s atlas -- [--key F#] [--scale natural-minor] [--tuning 38,45,50,55,59,64]';
@@ -42,14 +42,14 @@ function readTuning(typed: string): number[] {
 }
 
 function entry(key: string, scale: Scale, opens: number[]) {
-  const study = studyOf(key, scale, opens);
-  const { triads, sevenths } = harmonise(study);
+  const neckScale = neckScaleOf(key, scale, opens);
+  const { triads, sevenths } = harmonise(neckScale);
   return {
     key,
     scaleId: scale.id,
-    tonic: engrave(study.tonic),
-    notes: study.notes.map(engrave),
-    positions: study.offers.flatMap(({ positions }) => positions),
+    tonic: formatNote(neckScale.tonic),
+    notes: neckScale.notes.map(formatNote),
+    positions: neckScale.offers.flatMap(({ positions }) => positions),
     chords: [...triads, ...sevenths].map(({ toneDegrees, ...chord }) => chord),
   };
 }

@@ -1,7 +1,7 @@
 /** Photographs the web build into .cache/screenshots: every scene, or those named, at each size, dark, light and in large text. */
 import { chromium } from '@playwright/test';
 
-import { SNUG_TEXT_SCALE } from '@/theme/measures';
+import { SINGLE_LINE_SCALE } from '@/theme/sizes';
 import { chromiumOptions } from '@e2e/chromium';
 import { enlargeText, reachScene, SCENES, SIZES } from '@e2e/scenes';
 import { serveBuild } from '@e2e/site';
@@ -22,7 +22,7 @@ async function photograph(names: string[]) {
       await page.emulateMedia({ colorScheme: 'light' });
       await reachScene(page, { presses: [] });
       await save('light');
-      await enlargeText(page, LARGE_TEXT, SNUG_TEXT_SCALE);
+      await enlargeText(page, LARGE_TEXT, SINGLE_LINE_SCALE);
       await reachScene(page, { presses: [] });
       await save('large');
       await page.close();

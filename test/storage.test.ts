@@ -25,7 +25,7 @@ test('what version 1 stored opens whole', async () => {
   expect(app.useSettings.getState()).toMatchObject(v1.settings);
   expect(app.usePresets.getState().items).toMatchObject(v1.presets);
   expect(app.useCustomTunings.getState().items).toMatchObject(v1.tunings);
-  expect(app.useSetup.getState().study.opens).toEqual([38, 45, 50, 53, 57, 62]);
+  expect(app.useSetup.getState().neckScale.opens).toEqual([38, 45, 50, 53, 57, 62]);
   expect(app.toast()).toBeUndefined();
 });
 
@@ -107,7 +107,7 @@ test('one bad record hides no others, and survives a save', async () => {
   expect(app.usePresets.getState().items).toEqual([{ ...preset, labelMode: 'note' }, bassPreset]);
   expect(app.useCustomTunings.getState().items).toEqual([tuning]);
   await app.renamePreset(preset.id, 'Renamed');
-  await app.discardPreset(bassPreset.id);
+  await app.deletePreset(bassPreset.id);
   await app.editTuning(tuning.id, { name: 'Renamed' });
   expect(storage.json('presets')).toEqual([
     null,
@@ -133,12 +133,12 @@ test.each(['write presets', 'write settings', 'write tunings', 'read presets'])(
     const storage = createMemoryStorage(v1);
     const app = await open(storage);
     storage.failOnce(failure);
-    await app.discardTuning(tuning);
+    await app.deleteTuning(tuning);
     expect(app.toast()).toBeDefined();
     expect(storage.json('tunings')).toEqual(v1.tunings);
     expect(storage.json('presets').map(({ name }) => name)).toEqual([preset.name, bassPreset.name]);
 
-    await app.discardTuning(tuning);
+    await app.deleteTuning(tuning);
     expect([
       storage.json('tunings'),
       storage.json('presets')[0].tuningId,

@@ -66,16 +66,16 @@ export async function reachScene(page: Page, { presses }: Scene): Promise<void> 
  * A browser has no system text size, so this scales text as a phone would: one-line text in a fixed control
  * by the theme's limit, the neck's own labels not at all, and the rest fully.
  */
-export const enlargeText = (page: Page, scale: number, snugScale: number) =>
+export const enlargeText = (page: Page, scale: number, singleLineScale: number) =>
   page.evaluate(
-    ([full, snug]) => {
+    ([full, singleLine]) => {
       for (const text of document.querySelectorAll<HTMLElement>(
         'div[dir="auto"]:not([aria-hidden]), h1, h2',
       )) {
         if (text.closest('[data-testid="neck"]')) continue;
         const { fontSize, whiteSpace } = getComputedStyle(text);
-        text.style.fontSize = `${parseFloat(fontSize) * (whiteSpace === 'nowrap' ? snug : full)}px`;
+        text.style.fontSize = `${parseFloat(fontSize) * (whiteSpace === 'nowrap' ? singleLine : full)}px`;
       }
     },
-    [scale, snugScale],
+    [scale, singleLineScale],
   );

@@ -1,11 +1,11 @@
 import { Component, type ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { Action } from '@/components/ui/Action';
-import { FILL } from '@/components/ui/Line';
+import { AppButton } from '@/components/ui/AppButton';
+import { FILL } from '@/components/ui/HStack';
 import { Scroller } from '@/components/ui/Scroller';
-import { Words } from '@/components/ui/Words';
-import { stopSound } from '@/stores/soundStore';
+import { AppText } from '@/components/ui/AppText';
+import { stopSound } from '@/stores/playerStore';
 
 /** Shows a readable page, and silence, when a screen fails to render. */
 export class CrashGuard extends Component<{ children: ReactNode }, { cause?: string }> {
@@ -24,14 +24,14 @@ export class CrashGuard extends Component<{ children: ReactNode }, { cause?: str
     return (
       <SafeAreaView style={FILL}>
         <Scroller>
-          <Words role="heading" face="title">
+          <AppText role="heading" variant="title">
             Something went wrong
-          </Words>
-          <Words>Your presets and tunings are still saved.</Words>
-          <Words selectable face="small" ink="inkSoft">
+          </AppText>
+          <AppText>Your presets and tunings are still saved.</AppText>
+          <AppText selectable variant="small" color="muted">
             {this.state.cause}
-          </Words>
-          <Action label="Try again" onPress={() => this.setState({ cause: undefined })} />
+          </AppText>
+          <AppButton label="Try again" onPress={() => this.setState({ cause: undefined })} />
         </Scroller>
       </SafeAreaView>
     );

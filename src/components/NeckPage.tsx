@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Neck } from '@/components/neck/Neck';
 import { Later } from '@/components/ui/Later';
-import { FILL } from '@/components/ui/Line';
+import { FILL } from '@/components/ui/HStack';
 import { Scroller } from '@/components/ui/Scroller';
-import { useRoom } from '@/hooks/useRoom';
+import { useSafeSize } from '@/hooks/useSafeSize';
 import { scaleTitle } from '@/lib/theory/spelling';
 import { useSetup } from '@/stores/setupStore';
-import { BAR, GAP } from '@/theme/measures';
+import { TOOLBAR_HEIGHT, SPACE } from '@/theme/sizes';
 
 import { Page, PAGE_HEAD } from './Page';
 
@@ -24,11 +24,11 @@ const NECK_SHARE = 0.42;
 
 /** A page with the neck always in view, and a scrolling list beside or under it. */
 export function NeckPage({ focus, chord, bar, children, ...page }: Props) {
-  const { width, height, wide } = useRoom();
-  const subtitle = useSetup(({ study }) => scaleTitle(study.tonic, study.scale));
+  const { width, height, wide } = useSafeSize();
+  const subtitle = useSetup(({ neckScale }) => scaleTitle(neckScale.tonic, neckScale.scale));
   const neckWidth = wide ? width - SIDE_WIDTH : width;
   const neckHeight =
-    (wide ? height - PAGE_HEAD - GAP.tight : NECK_SHARE * height) - (bar ? BAR + GAP.hair : 0);
+    (wide ? height - PAGE_HEAD - SPACE.sm : NECK_SHARE * height) - (bar ? TOOLBAR_HEIGHT + SPACE.xs : 0);
   return (
     <Page {...page} subtitle={subtitle}>
       <View style={[FILL, wide && styles.sideBySide]}>
@@ -46,5 +46,5 @@ export function NeckPage({ focus, chord, bar, children, ...page }: Props) {
 
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row-reverse' },
-  neck: { justifyContent: 'center', gap: GAP.hair, paddingVertical: GAP.hair },
+  neck: { justifyContent: 'center', gap: SPACE.xs, paddingVertical: SPACE.xs },
 });

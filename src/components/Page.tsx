@@ -2,23 +2,23 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { Glyph } from '@/components/ui/Glyph';
-import { GlyphButton } from '@/components/ui/GlyphButton';
-import { FILL, Line } from '@/components/ui/Line';
-import { Words } from '@/components/ui/Words';
-import type { GlyphName } from '@/constants/glyphs';
-import { useGo } from '@/hooks/useGo';
+import { AppIcon } from '@/components/ui/AppIcon';
+import { AppIconButton } from '@/components/ui/AppIconButton';
+import { FILL, HStack } from '@/components/ui/HStack';
+import { AppText } from '@/components/ui/AppText';
+import type { IconName } from '@/constants/icons';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useQuietOnLeave } from '@/hooks/useQuietOnLeave';
-import { inkedStyles } from '@/theme/look';
-import { BAR, CORNER, GAP, TOUCH } from '@/theme/measures';
+import { themedStyles } from '@/theme/appTheme';
+import { TOOLBAR_HEIGHT, CORNER, SPACE, MIN_TOUCH } from '@/theme/sizes';
 
 import { RunningMetronome } from './RunningMetronome';
 import { SoundOffHint } from './SoundOffHint';
 
-export const PAGE_HEAD = BAR + GAP.hair;
+export const PAGE_HEAD = TOOLBAR_HEIGHT + SPACE.xs;
 
 /** What every screen is: inside the safe area, above the keyboard, and silent once it is left. */
-export function Stage({ children }: { children: ReactNode }) {
+export function ScreenFrame({ children }: { children: ReactNode }) {
   useQuietOnLeave();
   return (
     <SafeAreaView role="main" style={FILL}>
@@ -33,47 +33,47 @@ export function Stage({ children }: { children: ReactNode }) {
 interface Props {
   title: string;
   subtitle?: string;
-  glyph: GlyphName;
+  icon: IconName;
   children: ReactNode;
 }
 
 /** A pushed screen: the way back, and one title beside a tinted tile. */
-export function Page({ title, subtitle, glyph, children }: Props) {
+export function Page({ title, subtitle, icon, children }: Props) {
   const styles = useStyles();
-  const go = useGo();
+  const navigation = useAppNavigation();
   return (
-    <Stage>
-      <Line style={styles.head}>
-        <GlyphButton glyph="back" label="Back" onPress={() => go.goBack()} />
+    <ScreenFrame>
+      <HStack style={styles.head}>
+        <AppIconButton icon="back" label="Back" onPress={() => navigation.goBack()} />
         <View style={styles.tile}>
-          <Glyph name={glyph} ink="action" />
+          <AppIcon name={icon} color="action" />
         </View>
         <View style={FILL}>
-          <Words role="heading" aria-level={1} face={subtitle ? 'heading' : 'title'} snug>
+          <AppText role="heading" aria-level={1} variant={subtitle ? 'heading' : 'title'} singleLine>
             {title}
-          </Words>
+          </AppText>
           {subtitle && (
-            <Words face="small" ink="inkSoft" snug>
+            <AppText variant="small" color="muted" singleLine>
               {subtitle}
-            </Words>
+            </AppText>
           )}
         </View>
         <SoundOffHint stacked />
-        {glyph !== 'metronome' && <RunningMetronome />}
-      </Line>
+        {icon !== 'metronome' && <RunningMetronome />}
+      </HStack>
       {children}
-    </Stage>
+    </ScreenFrame>
   );
 }
 
-const useStyles = inkedStyles((inks) => ({
-  head: { height: PAGE_HEAD, paddingLeft: GAP.hair, paddingRight: GAP.snug },
+const useStyles = themedStyles((colors) => ({
+  head: { height: PAGE_HEAD, paddingLeft: SPACE.xs, paddingRight: SPACE.md },
   tile: {
-    width: TOUCH - GAP.hair,
-    height: TOUCH - GAP.hair,
+    width: MIN_TOUCH - SPACE.xs,
+    height: MIN_TOUCH - SPACE.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: CORNER.control,
-    backgroundColor: inks.actionTint,
+    backgroundColor: colors.actionTint,
   },
 }));

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import { Glyph } from '@/components/ui/Glyph';
-import { Touch } from '@/components/ui/Touch';
-import { Words } from '@/components/ui/Words';
-import { useShownTempo } from '@/stores/metronome';
-import { stopSound, useSound } from '@/stores/soundStore';
-import { inkedStyles } from '@/theme/look';
-import { CORNER, GAP } from '@/theme/measures';
+import { AppIcon } from '@/components/ui/AppIcon';
+import { Tappable } from '@/components/ui/Tappable';
+import { AppText } from '@/components/ui/AppText';
+import { useShownTempo } from '@/stores/metronomeStore';
+import { stopSound, usePlayer } from '@/stores/playerStore';
+import { themedStyles } from '@/theme/appTheme';
+import { CORNER, SPACE } from '@/theme/sizes';
 
 import { BeatGlow } from './BeatGlow';
 
@@ -14,30 +14,30 @@ import { BeatGlow } from './BeatGlow';
 export function RunningMetronome() {
   const styles = useStyles();
   const bpm = useShownTempo();
-  if (!useSound(({ activity }) => activity === 'metronome')) return null;
+  if (!usePlayer(({ activity }) => activity === 'metronome')) return null;
   return (
-    <Touch aria-label={`Stop metronome, ${bpm} BPM`} style={styles.control} onPress={stopSound}>
+    <Tappable aria-label={`Stop metronome, ${bpm} BPM`} style={styles.control} onPress={stopSound}>
       <View style={styles.light}>
         <BeatGlow style={styles.glow} />
       </View>
-      <Words face="strong" snug>
+      <AppText variant="strong" singleLine>
         {bpm}
-      </Words>
-      <Glyph name="stop" size={18} />
-    </Touch>
+      </AppText>
+      <AppIcon name="stop" size={18} />
+    </Tappable>
   );
 }
 
-const useStyles = inkedStyles((inks) => ({
+const useStyles = themedStyles((colors) => ({
   control: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: GAP.hair,
-    paddingHorizontal: GAP.tight,
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.sm,
     borderRadius: CORNER.control,
     borderWidth: 1,
-    borderColor: inks.mint,
+    borderColor: colors.mint,
   },
-  light: { width: GAP.snug, height: GAP.snug },
-  glow: { borderRadius: CORNER.round, backgroundColor: inks.mint },
+  light: { width: SPACE.md, height: SPACE.md },
+  glow: { borderRadius: CORNER.round, backgroundColor: colors.mint },
 }));

@@ -1,23 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Glyph } from '@/components/ui/Glyph';
-import { Words } from '@/components/ui/Words';
-import { useSound } from '@/stores/soundStore';
-import { GAP } from '@/theme/measures';
+import { AppIcon } from '@/components/ui/AppIcon';
+import { AppText } from '@/components/ui/AppText';
+import { usePlayer } from '@/stores/playerStore';
+import { SPACE } from '@/theme/sizes';
 
 export function SoundOffHint({ stacked }: { stacked?: boolean }) {
-  if (!useSound(({ soundOff }) => soundOff)) return null;
+  if (!usePlayer(({ soundOff }) => soundOff)) return null;
   return (
     <View role="alert" style={[styles.hint, !stacked && styles.inLine]}>
-      <Glyph name="soundOff" ink="amber" size={16} />
-      <Words face={stacked ? 'tiny' : 'small'} ink="amber" snug>
+      <AppIcon name="soundOff" color="amber" size={16} />
+      <AppText variant={stacked ? 'tiny' : 'small'} color="amber" singleLine>
         Sound is off
-      </Words>
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   hint: { alignItems: 'center' },
-  inLine: { flexDirection: 'row', gap: GAP.hair },
+  inLine: { flexDirection: 'row', gap: SPACE.xs },
 });

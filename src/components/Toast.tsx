@@ -1,10 +1,10 @@
 import { Snackbar } from 'react-native-paper';
 
 import { showToast, useToast } from '@/stores/toastStore';
-import { BAR, COLUMN } from '@/theme/measures';
+import { TOOLBAR_HEIGHT, MAX_WIDTH } from '@/theme/sizes';
 
 const SHOWN_MS = 6000;
-const ABOVE_TOOLBAR = { bottom: BAR, alignSelf: 'center', maxWidth: COLUMN } as const;
+const ABOVE_TOOLBAR = { bottom: TOOLBAR_HEIGHT, alignSelf: 'center', maxWidth: MAX_WIDTH } as const;
 const dismiss = () => showToast(undefined);
 
 export function Toast() {

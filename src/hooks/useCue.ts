@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 
-import { useSound, type TimedCue } from '@/stores/soundStore';
+import { usePlayer, type TimedCue } from '@/stores/playerStore';
 
 /**
  * Follows the audio clock without rendering: the listener is meant to set a shared value or to scroll. When
@@ -16,8 +16,8 @@ export function useCue(
     latest.current = listener;
   });
   useEffect(() => {
-    latest.current(useSound.getState().cue, undefined);
-    return useSound.subscribe(({ cue }, before) => {
+    latest.current(usePlayer.getState().cue, undefined);
+    return usePlayer.subscribe(({ cue }, before) => {
       if (cue !== before.cue) latest.current(cue, before.cue);
     });
   }, [context]);

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 
-import { stopNotes } from '@/stores/soundStore';
+import { stopNotes } from '@/stores/playerStore';
 
 const onFocus = () => stopNotes;
 

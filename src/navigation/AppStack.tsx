@@ -15,7 +15,7 @@ import { PresetsScreen } from '@/screens/presets/PresetsScreen';
 import { ScalePickerScreen } from '@/screens/scales/ScalePickerScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { noteSceneChange } from '@/stores/sceneStore';
-import { navigatorLook, useInks } from '@/theme/look';
+import { navigatorTheme, useColors } from '@/theme/appTheme';
 
 const { Navigator, Screen } = createNativeStackNavigator<Routes>();
 
@@ -26,7 +26,7 @@ export function AppStack() {
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <NavigationContainer
-      theme={navigatorLook(useInks())}
+      theme={navigatorTheme(useColors())}
       documentTitle={KEEP_TAB_TITLE}
       onStateChange={noteSceneChange}
     >

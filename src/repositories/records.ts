@@ -1,12 +1,12 @@
-/** A shelf that holds a list of records. Edits pass over the records that they cannot read. */
+/** A stored list of records. Edits pass over the records that they cannot read. */
 import * as z from 'zod/mini';
 
-import type { Edit, ShelfFormat } from './shelf';
+import type { Edit, StoredFormat } from './storedJson';
 
 export const recordsFormat = <Item>(
   key: string,
   item: z.ZodMiniType<Item>,
-): ShelfFormat<unknown[], Item[]> => ({
+): StoredFormat<unknown[], Item[]> => ({
   key,
   empty: [],
   isRaw: Array.isArray,

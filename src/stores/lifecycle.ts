@@ -2,13 +2,13 @@
 import { AppState } from 'react-native';
 
 import { presetRecords } from './presetStore';
-import { settingsShelf } from './settingsStore';
-import { pauseSound } from './soundStore';
+import { storedSettings } from './settingsStore';
+import { pauseSound } from './playerStore';
 import { tuningRecords } from './tuningStore';
 
 /** Reads what is unread and saves what is unsaved. Each key fails alone, and this never rejects. */
 export const syncStorage = () =>
-  Promise.all([tuningRecords.sync(), presetRecords.sync(), settingsShelf.sync()]);
+  Promise.all([tuningRecords.sync(), presetRecords.sync(), storedSettings.sync()]);
 
 /** In the background the system pauses sound, and would resume it by surprise. Returns a function that stops watching. */
 export function watchAppState(): () => void {

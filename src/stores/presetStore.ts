@@ -30,4 +30,4 @@ export const applyPreset = (preset: Preset) => changeSettings({ ...setupOf(prese
 
 export const renamePreset = (id: string, name: string) => presetRecords.edit(changeWhere('id', id, { name }));
 
-export const discardPreset = (id: string) => presetRecords.edit(removeById(id));
+export const deletePreset = (id: string) => presetRecords.edit(removeById(id));

@@ -2,31 +2,31 @@
 import { create } from 'zustand';
 
 import { append, newIdentity, type ListEdit } from '@/repositories/records';
-import { openShelf, type ShelfFormat } from '@/repositories/shelf';
+import { openStoredJson, type StoredFormat } from '@/repositories/storedJson';
 
-import { reportStorageTrouble } from './toastStore';
+import { reportStorageError } from './toastStore';
 
 export function createRecordStore<Item extends { id: string; createdAt: string }>(
-  format: ShelfFormat<unknown[], Item[]>,
+  format: StoredFormat<unknown[], Item[]>,
 ) {
   const useItems = create<{ items: Item[] }>(() => ({ items: [] }));
-  const shelf = openShelf(format, {
+  const storage = openStoredJson(format, {
     onRead: (items) => useItems.setState({ items }),
-    onTrouble: reportStorageTrouble,
+    onError: reportStorageError,
   });
 
   return {
     useItems,
-    sync: shelf.sync,
+    sync: storage.sync,
     /** Resolves to whether it was saved. */
     edit(edit: ListEdit): Promise<boolean> {
       useItems.setState(({ items }) => ({ items: edit(items) }));
-      return shelf.save(edit);
+      return storage.save(edit);
     },
     add(fields: Omit<Item, 'id' | 'createdAt'>): Item {
       const item = { ...newIdentity(), ...fields } as Item;
       useItems.setState(({ items }) => ({ items: [...items, item] }));
-      void shelf.save(append(item));
+      void storage.save(append(item));
       return item;
     },
   };

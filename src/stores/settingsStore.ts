@@ -2,22 +2,22 @@
 import { create } from 'zustand';
 
 import { settingsFormat, type Settings } from '@/repositories/settingsFormat';
-import { openShelf } from '@/repositories/shelf';
+import { openStoredJson } from '@/repositories/storedJson';
 
-import { reportStorageTrouble } from './toastStore';
+import { reportStorageError } from './toastStore';
 
 export type { Settings };
 
 export const useSettings = create<Settings>(() => settingsFormat.decode({}));
 
-export const settingsShelf = openShelf(settingsFormat, {
+export const storedSettings = openStoredJson(settingsFormat, {
   onRead: useSettings.setState,
-  onTrouble: reportStorageTrouble,
+  onError: reportStorageError,
 });
 
 export function changeSettings(change: Partial<Settings>): void {
   useSettings.setState(change);
-  void settingsShelf.save((stored) => ({ ...stored, ...change }));
+  void storedSettings.save((stored) => ({ ...stored, ...change }));
 }
 
 /** Calls `listener` after a change to any of these settings. */

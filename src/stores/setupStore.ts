@@ -5,7 +5,7 @@ import { scaleById } from '@/data/scales';
 import type { Tuning } from '@/data/tunings';
 import type { Position, PositionSystem } from '@/lib/positions/position';
 import { positionsFor } from '@/lib/positions/systems';
-import { studyOf, type Study } from '@/lib/study';
+import { neckScaleOf, type NeckScale } from '@/lib/neckScale';
 import { pitchMidi } from '@/lib/theory/notes';
 import { resolveTuning } from '@/lib/tunings';
 
@@ -14,7 +14,7 @@ import { useCustomTunings } from './tuningStore';
 
 export interface Setup {
   tuning: Tuning;
-  study: Study;
+  neckScale: NeckScale;
   /** The chosen system's positions. */
   positions: Position[];
   /** Undefined for the whole neck. */
@@ -26,16 +26,16 @@ function derive(before?: Setup): Setup {
   const settings = useSettings.getState();
   const { keyName, scaleId, positionSystem, positionIndex } = settings;
   const tuning = resolveTuning(settings, useCustomTunings.getState().items);
-  const kept = before?.tuning === tuning ? before.study : undefined;
-  const study =
+  const kept = before?.tuning === tuning ? before.neckScale : undefined;
+  const neckScale =
     kept?.key === keyName && kept.scale.id === scaleId
       ? kept
-      : studyOf(keyName, scaleById(scaleId), kept?.opens ?? tuning.strings.map(pitchMidi));
-  const positions = positionsFor(study.offers, positionSystem);
+      : neckScaleOf(keyName, scaleById(scaleId), kept?.opens ?? tuning.strings.map(pitchMidi));
+  const positions = positionsFor(neckScale.offers, positionSystem);
   const position = positions.find(
     ({ system, index }) => system === positionSystem && index === positionIndex,
   );
-  return { tuning, study, positions, position };
+  return { tuning, neckScale, positions, position };
 }
 
 export const useSetup = create<Setup>(() => derive());

@@ -4,5 +4,5 @@ export const useToast = create<{ message?: string }>(() => ({}));
 
 export const showToast = (message?: string) => useToast.setState({ message });
 
-export const reportStorageTrouble = () =>
+export const reportStorageError = () =>
   showToast('Couldn’t read or save your data on this device. You can keep playing.');

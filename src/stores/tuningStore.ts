@@ -6,7 +6,7 @@ import { tuningsFormat } from '@/repositories/tuningsFormat';
 
 import { presetRecords } from './presetStore';
 import { createRecordStore } from './recordStore';
-import { changeSettings, settingsShelf, useSettings } from './settingsStore';
+import { changeSettings, storedSettings, useSettings } from './settingsStore';
 
 type TuningFields = Pick<Tuning, 'name' | 'strings'>;
 
@@ -23,9 +23,9 @@ export const editTuning = (id: string, fields: TuningFields) =>
   tuningRecords.edit(changeWhere('id', id, fields));
 
 /** The tuning goes last, and only once nothing stored refers to it. */
-export async function discardTuning({ id, instrumentId }: Tuning): Promise<void> {
+export async function deleteTuning({ id, instrumentId }: Tuning): Promise<void> {
   const fallback = { tuningId: instrumentById(instrumentId).defaultTuningId };
   if (!(await presetRecords.edit(changeWhere('tuningId', id, fallback)))) return;
   if (useSettings.getState().tuningId === id) changeSettings(fallback);
-  if (await settingsShelf.sync()) await tuningRecords.edit(removeById(id));
+  if (await storedSettings.sync()) await tuningRecords.edit(removeById(id));
 }

@@ -4,17 +4,17 @@ import * as fc from 'fast-check';
 import { KEYS } from '@/data/keys';
 import { SCALES, scaleById } from '@/data/scales';
 import { BUILT_IN_TUNINGS } from '@/data/tunings';
-import { studyOf } from '@/lib/study';
+import { neckScaleOf } from '@/lib/neckScale';
 import { pitchMidi } from '@/lib/theory/notes';
 
 export const opensOf = (tuningId: string) =>
   BUILT_IN_TUNINGS.find(({ id }) => id === tuningId)!.strings.map(pitchMidi);
 
-export const study = (key: string, scaleId: string, tuningId = 'guitar-standard') =>
-  studyOf(key, scaleById(scaleId), opensOf(tuningId));
+export const neckScale = (key: string, scaleId: string, tuningId = 'guitar-standard') =>
+  neckScaleOf(key, scaleById(scaleId), opensOf(tuningId));
 
-export const positionsOf = (system: string, ...setup: Parameters<typeof study>) =>
-  study(...setup).offers.find((offer) => offer.system === system)!.positions;
+export const positionsOf = (system: string, ...setup: Parameters<typeof neckScale>) =>
+  neckScale(...setup).offers.find((offer) => offer.system === system)!.positions;
 
 /** "5 8/5 7/…", lowest string first. */
 export const tab = ({ cells }: { cells: { string: number; fret: number }[] }) =>
@@ -45,6 +45,6 @@ const nearPitches = stringCount
   );
 
 /** Legal tunings: plausible ones, and ones with unisons, falling strings and huge leaps. */
-export const anyStudy = fc
+export const anyNeckScale = fc
   .tuple(fc.constantFrom(...KEYS), fc.constantFrom(...SCALES), fc.oneof(nearPitches, nearPitches, anyPitches))
-  .map(([key, scale, opens]) => studyOf(key, scale, opens));
+  .map(([key, scale, opens]) => neckScaleOf(key, scale, opens));

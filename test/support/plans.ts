@@ -1,7 +1,7 @@
 import type { MetronomePlan } from '@/lib/rhythm/metronome';
 import type { Passage } from '@/lib/rhythm/passage';
 import { renderClip } from '@/lib/sound/clip';
-import { BREATH } from '@/lib/sound/sound';
+import { SEAM_SILENCE } from '@/lib/sound/sound';
 
 /** A bar written as letters: A accent, n normal, - silent. */
 export const bar = (letters: string) =>
@@ -20,7 +20,7 @@ export const plan = (change: Partial<MetronomePlan> = {}): MetronomePlan => ({
 /** The clip that the engine makes of a passage. */
 export const clipOf = ({ sounds, loop, seconds }: Passage) =>
   renderClip(
-    sounds.map((sound) => ({ ...sound, when: sound.when + BREATH })),
+    sounds.map((sound) => ({ ...sound, when: sound.when + SEAM_SILENCE })),
     1,
     loop ? seconds : undefined,
   );

@@ -1,11 +1,11 @@
+import { range } from 'es-toolkit/math/range';
 import { memo, useId } from 'react';
 import { Circle, Defs, G, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
 
 import { baseline } from '@/lib/neck/dots';
 import { NUMBERS_HEIGHT, type Geometry } from '@/lib/neck/geometry';
-import { countTo } from '@/lib/numbers';
-import { useInks } from '@/theme/look';
-import { FACES } from '@/theme/measures';
+import { useColors } from '@/theme/appTheme';
+import { TEXT_STYLES } from '@/theme/sizes';
 
 import { Canvas } from './Canvas';
 
@@ -14,10 +14,10 @@ const isMarked = (fret: number) => fret > 0 && [0, 3, 5, 7, 9].includes(fret % 1
 
 /** The bare neck: wood, nut, frets, inlays, strings and fret numbers. A change of key never redraws it. */
 export const Board = memo(function Board({ geometry }: { geometry: Geometry }) {
-  const inks = useInks();
+  const colors = useColors();
   const { opens, frets, width, boardHeight, rowHeight, across, x, y } = geometry;
   const wood = across(1, frets);
-  const allFrets = countTo(frets + 1);
+  const allFrets = range(frets + 1);
   const inlays = allFrets
     .filter(isMarked)
     .flatMap((fret) => (fret % 12 === 0 ? [-1, 1] : [0]).map((row) => ({ fret, row })));
@@ -26,9 +26,9 @@ export const Board = memo(function Board({ geometry }: { geometry: Geometry }) {
     <Canvas width={width} height={boardHeight + NUMBERS_HEIGHT}>
       <Defs>
         <LinearGradient id={paint} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={inks.woodEdge} />
-          <Stop offset="0.5" stopColor={inks.wood} />
-          <Stop offset="1" stopColor={inks.woodEdge} />
+          <Stop offset="0" stopColor={colors.woodEdge} />
+          <Stop offset="0.5" stopColor={colors.wood} />
+          <Stop offset="1" stopColor={colors.woodEdge} />
         </LinearGradient>
       </Defs>
       <Rect x={wood.left} width={wood.width} height={boardHeight} fill={`url(#${paint})`} />
@@ -38,12 +38,12 @@ export const Board = memo(function Board({ geometry }: { geometry: Geometry }) {
           cx={x(fret)}
           cy={(Math.floor(opens.length / 2) + row) * rowHeight}
           r={rowHeight / 5}
-          fill={inks.inlay}
+          fill={colors.inlay}
         />
       ))}
       <Path
         d={allFrets.map((fret) => `M${x(fret + 0.5)} 0v${boardHeight}`).join('')}
-        stroke={inks.fretWire}
+        stroke={colors.fretWire}
         strokeWidth={2}
       />
       <Rect
@@ -52,23 +52,23 @@ export const Board = memo(function Board({ geometry }: { geometry: Geometry }) {
         width={NUT_WIDTH}
         height={boardHeight}
         rx={2}
-        fill={inks.nut}
+        fill={colors.nut}
       />
       {opens.map((_, i) => (
         <Path
           key={i}
           d={`M0 ${y(i + 1)}h${width}`}
-          stroke={inks.stringWire}
+          stroke={colors.stringWire}
           strokeWidth={0.8 + (2 * i) / (opens.length - 1)}
         />
       ))}
-      <G fontSize={FACES.small.fontSize}>
+      <G fontSize={TEXT_STYLES.small.fontSize}>
         {allFrets.map((fret) => (
           <Text
             key={fret}
             x={x(fret)}
-            y={baseline(boardHeight + NUMBERS_HEIGHT / 2, FACES.small.fontSize)}
-            fill={isMarked(fret) ? inks.ink : inks.inkSoft}
+            y={baseline(boardHeight + NUMBERS_HEIGHT / 2, TEXT_STYLES.small.fontSize)}
+            fill={isMarked(fret) ? colors.text : colors.muted}
             fontWeight={isMarked(fret) ? '800' : '500'}
           >
             {String(fret)}

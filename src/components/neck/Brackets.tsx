@@ -9,8 +9,8 @@ import { assignLanes } from '@/lib/positions/lanes';
 import type { Position } from '@/lib/positions/position';
 import { positionName } from '@/lib/positions/systems';
 import { choosePosition, useSetup } from '@/stores/setupStore';
-import { useInks } from '@/theme/look';
-import { FACES, GAP, TOUCH } from '@/theme/measures';
+import { useColors } from '@/theme/appTheme';
+import { TEXT_STYLES, SPACE, MIN_TOUCH } from '@/theme/sizes';
 
 import { Canvas } from './Canvas';
 import { Stamps } from './Stamps';
@@ -30,7 +30,7 @@ const toggle = (position: Position) =>
 
 function bandsOf(positions: Position[], { geometry, height }: Props) {
   const lanes = assignLanes(positions);
-  const laneHeight = Math.min(TOUCH, height / (Math.max(...lanes) + 1));
+  const laneHeight = Math.min(MIN_TOUCH, height / (Math.max(...lanes) + 1));
   return positions.map((position, i) => ({
     position,
     box: {
@@ -42,7 +42,7 @@ function bandsOf(positions: Position[], { geometry, height }: Props) {
 }
 
 function Bands(props: Props) {
-  const inks = useInks();
+  const colors = useColors();
   const bands = bandsOf(
     useSetup(({ positions }) => positions),
     props,
@@ -51,15 +51,15 @@ function Bands(props: Props) {
     const alike = bands.filter(({ position }) => (position === props.shown) === isShown);
     if (alike.length === 0) return null;
     const height = Math.min(TALLEST_BAND, alike[0].box.height - 2);
-    const { fontSize } = height > GAP.roomy ? FACES.small : FACES.tiny;
+    const { fontSize } = height > SPACE.lg ? TEXT_STYLES.small : TEXT_STYLES.tiny;
     const middles = alike.map(({ box }) => [box.left + box.width / 2, box.top + box.height / 2]);
     const outlines = alike.map(
       ({ box }, i) =>
-        `M${middles[i].join(' ')}${boxAroundPen(box.width - GAP.hair, height, Math.min(GAP.tight, height / 2))}`,
+        `M${middles[i].join(' ')}${boxAroundPen(box.width - SPACE.xs, height, Math.min(SPACE.sm, height / 2))}`,
     );
     return (
-      <G key={String(isShown)} fontSize={fontSize} fill={isShown ? inks.onFill : inks.action}>
-        <Path d={outlines.join('')} fill={isShown ? inks.action : inks.actionTint} />
+      <G key={String(isShown)} fontSize={fontSize} fill={isShown ? colors.onFill : colors.action}>
+        <Path d={outlines.join('')} fill={isShown ? colors.action : colors.actionTint} />
         {alike.map(({ position }, i) => (
           <Stamps
             key={position.index}

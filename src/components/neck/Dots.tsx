@@ -8,7 +8,7 @@ import type { Spot } from '@/lib/positions/position';
 import type { Chord } from '@/lib/theory/chords';
 import { useSettings } from '@/stores/settingsStore';
 import { useSetup } from '@/stores/setupStore';
-import { useInks } from '@/theme/look';
+import { useColors } from '@/theme/appTheme';
 
 import { Canvas } from './Canvas';
 import { Stamps } from './Stamps';
@@ -20,7 +20,7 @@ type PitchProps = Omit<Marking, 'bright'> & { geometry: Geometry; bright?: strin
 
 /** Every dot of one pitch class. Its props are plain values, so a note that two keys share is not drawn again. */
 const PitchDots = memo(function PitchDots({ geometry, pitchClass, label, isRoot, bright }: PitchProps) {
-  const inks = useInks();
+  const colors = useColors();
   const { x, y, dotSize } = geometry;
   const { fontSize, width } = dotFor(label, geometry);
   const outline = boxAroundPen(width, dotSize, isRoot ? ROOT_CORNER : dotSize / 2);
@@ -33,12 +33,12 @@ const PitchDots = memo(function PitchDots({ geometry, pitchClass, label, isRoot,
         <G
           key={String(isBright)}
           testID={isBright ? 'bright' : 'dim'}
-          fill={isBright ? inks.onFill : inks.dimInk}
+          fill={isBright ? colors.onFill : colors.dimText}
           fontSize={fontSize}
         >
           <Path
             d={spots.map(({ string, fret }) => `M${x(fret)} ${y(string)}${outline}`).join('')}
-            fill={isBright ? (isRoot ? inks.mint : inks.action) : inks.dimDot}
+            fill={isBright ? (isRoot ? colors.mint : colors.action) : colors.dimDot}
           />
           <Stamps
             text={label}
@@ -57,10 +57,10 @@ interface Props {
 }
 
 function ScaleDots({ geometry, focus, chord }: Props) {
-  const study = useSetup((setup) => setup.study);
+  const neckScale = useSetup((setup) => setup.neckScale);
   const labelMode = useSettings((settings) => settings.labelMode);
   const solfegeMode = useSettings((settings) => settings.solfegeMode);
-  return markScale(study, { labelMode, solfegeMode, focus, chord }).map(({ bright, ...marking }) => (
+  return markScale(neckScale, { labelMode, solfegeMode, focus, chord }).map(({ bright, ...marking }) => (
     <PitchDots
       key={marking.pitchClass}
       geometry={geometry}

@@ -2,15 +2,15 @@ import { memo, useCallback, useDeferredValue, useEffect, useMemo, useState } fro
 import { View } from 'react-native';
 import { useShallow } from 'zustand/shallow';
 
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import type { Geometry } from '@/lib/neck/geometry';
 import type { Spot } from '@/lib/positions/position';
-import { engrave, octaveOf } from '@/lib/theory/notes';
-import { nameAllPitches } from '@/lib/theory/spelling';
+import { formatNote, octaveOf } from '@/lib/theory/notes';
+import { pitchClassNames } from '@/lib/theory/spelling';
 import { useSetup } from '@/stores/setupStore';
-import { tapNote } from '@/stores/soundStore';
-import { inkedStyles } from '@/theme/look';
-import { CORNER } from '@/theme/measures';
+import { tapNote } from '@/stores/playerStore';
+import { themedStyles } from '@/theme/appTheme';
+import { CORNER } from '@/theme/sizes';
 
 import { Target } from './Target';
 
@@ -34,7 +34,7 @@ interface FretProps {
 }
 
 const Fret = memo(function Fret({ geometry, spot, note, onTap }: FretProps) {
-  const pitch = `${engrave(note)}${octaveOf(note, spot.midi)}`;
+  const pitch = `${formatNote(note)}${octaveOf(note, spot.midi)}`;
   return (
     <Target
       label={`String ${spot.string}, fret ${spot.fret}, ${pitch}`}
@@ -48,7 +48,7 @@ const Fret = memo(function Fret({ geometry, spot, note, onTap }: FretProps) {
 export const Frets = memo(function Frets({ geometry }: { geometry: Geometry }) {
   // The buttons cannot be seen, so they are built and renamed just after the picture is drawn.
   const names = useDeferredValue<string[] | null>(
-    useSetup(useShallow(({ study }) => nameAllPitches(study))),
+    useSetup(useShallow(({ neckScale }) => pitchClassNames(neckScale))),
     null,
   );
   const styles = useStyles();
@@ -83,22 +83,22 @@ export const Frets = memo(function Frets({ geometry }: { geometry: Geometry }) {
       {frets}
       {tapped && (
         <View style={[styles.tag, cellBox(geometry, tapped)]}>
-          <Words face="small" ink="page" numberOfLines={1} allowFontScaling={false}>
+          <AppText variant="small" color="page" numberOfLines={1} allowFontScaling={false}>
             {tapped.pitch}
-          </Words>
+          </AppText>
         </View>
       )}
     </>
   );
 });
 
-const useStyles = inkedStyles((inks) => ({
+const useStyles = themedStyles((colors) => ({
   tag: {
     position: 'absolute',
     pointerEvents: 'none',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: CORNER.control,
-    backgroundColor: inks.ink,
+    backgroundColor: colors.text,
   },
 }));

@@ -8,22 +8,23 @@ import Animated, {
 
 import { useCue } from '@/hooks/useCue';
 import type { Geometry } from '@/lib/neck/geometry';
-import { inkedStyles } from '@/theme/look';
-import { CORNER, GAP } from '@/theme/measures';
+import { litSpot } from '@/lib/rhythm/score';
+import { themedStyles } from '@/theme/appTheme';
+import { CORNER, SPACE } from '@/theme/sizes';
 
 const POP = 1.25;
 const SETTLE_MS = 140;
 
 /** A ring round the note that is sounding. Shared values move it, so a note renders nothing. */
 export const Highlight = memo(function Highlight({ geometry }: { geometry: Geometry }) {
-  const width = Math.min(geometry.fretWidth, geometry.dotSize + GAP.wide);
-  const height = geometry.dotSize + GAP.snug;
+  const width = Math.min(geometry.fretWidth, geometry.dotSize + SPACE.xl);
+  const height = geometry.dotSize + SPACE.md;
   const place = useSharedValue({ left: 0, top: 0, opacity: 0 });
   const scale = useSharedValue(1);
 
   useCue((cue, before) => {
-    const spot = cue?.spot;
-    if (before && spot === before.spot && cue?.step === before.step) return;
+    const spot = litSpot(cue);
+    if (before && spot === litSpot(before)) return;
     if (!spot) return place.set({ left: 0, top: 0, opacity: 0 });
     place.set({
       left: geometry.x(spot.fret) - width / 2,
@@ -40,12 +41,12 @@ export const Highlight = memo(function Highlight({ geometry }: { geometry: Geome
   return <Animated.View testID="highlight" style={[useStyles().ring, { width, height }, moving]} />;
 });
 
-const useStyles = inkedStyles((inks) => ({
+const useStyles = themedStyles((colors) => ({
   ring: {
     position: 'absolute',
     pointerEvents: 'none',
     borderRadius: CORNER.round,
-    borderWidth: GAP.hair + 1,
-    borderColor: inks.glow,
+    borderWidth: SPACE.xs + 1,
+    borderColor: colors.glow,
   },
 }));

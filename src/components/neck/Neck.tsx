@@ -30,7 +30,7 @@ interface Props {
 export function Neck({ width, height, focus, chord }: Props) {
   // The layers watch the scale themselves, so that a change of key redraws only them.
   const tuning = useSetup((setup) => setup.tuning);
-  const opens = useSetup(({ study }) => study.opens);
+  const opens = useSetup(({ neckScale }) => neckScale.opens);
   const withBrackets = useSetup(({ positions }) => !focus && positions.length > 0);
   const shown = useShown(focus);
   const fretCount = useSettings((settings) => settings.fretCount);

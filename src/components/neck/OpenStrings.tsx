@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import type { Tuning } from '@/data/tunings';
 import { pitchName } from '@/lib/theory/notes';
 
@@ -19,9 +19,9 @@ export const OpenStrings = memo(function OpenStrings({
     <View testID="open-strings" style={styles.column}>
       {[...tuning.strings].reverse().map((pitch, i) => (
         <View key={i} style={[styles.row, { height: rowHeight }]}>
-          <Words face="small" ink="inkSoft" allowFontScaling={false}>
+          <AppText variant="small" color="muted" allowFontScaling={false}>
             {pitchName(pitch)}
-          </Words>
+          </AppText>
         </View>
       ))}
     </View>

@@ -1,11 +1,12 @@
+import { clamp } from 'es-toolkit/math/clamp';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useCue } from '@/hooks/useCue';
 import type { Geometry } from '@/lib/neck/geometry';
-import { confine } from '@/lib/numbers';
 import type { Focus } from '@/lib/neck/markings';
+import { litSpot } from '@/lib/rhythm/score';
 
 /** Props for the neck's scroll view: it goes to the position shown, or the nut, and follows the playing note. */
 export function useNeckScroll(geometry: Geometry, viewWidth: number, shown?: Focus) {
@@ -16,7 +17,7 @@ export function useNeckScroll(geometry: Geometry, viewWidth: number, shown?: Foc
   const { fretMin = 0, fretMax = 0 } = shown ?? {};
 
   function scrollTo(x: number, animated: boolean): void {
-    offset.current = confine(x, { min: 0, max: Math.max(0, geometry.width - viewWidth) });
+    offset.current = clamp(x, 0, Math.max(0, geometry.width - viewWidth));
     ref.current?.scrollTo({ x: offset.current, animated });
   }
 
@@ -29,8 +30,9 @@ export function useNeckScroll(geometry: Geometry, viewWidth: number, shown?: Foc
   useEffect(() => glide(), [fretMin, fretMax, geometry]);
 
   useCue((cue, before) => {
-    if (!cue?.spot || cue.spot === before?.spot) return;
-    const { left, width } = geometry.across(cue.spot.fret, cue.spot.fret);
+    const spot = litSpot(cue);
+    if (!spot || spot === litSpot(before)) return;
+    const { left, width } = geometry.across(spot.fret, spot.fret);
     if (left >= offset.current && left + width <= offset.current + viewWidth) return;
     scrollTo(left < offset.current ? left - width / 2 : left + 1.5 * width - viewWidth, smooth);
   });

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { inkedStyles } from '@/theme/look';
-import { CORNER, GAP } from '@/theme/measures';
+import { themedStyles } from '@/theme/appTheme';
+import { CORNER, SPACE } from '@/theme/sizes';
 
-import { Glyph } from './Glyph';
-import { FILL } from './Line';
-import { Touch } from './Touch';
-import { Words } from './Words';
+import { AppIcon } from './AppIcon';
+import { FILL } from './HStack';
+import { Tappable } from './Tappable';
+import { AppText } from './AppText';
 
 interface Props {
   title: string;
@@ -25,7 +25,7 @@ export function ChoiceRow({ title, detail, badge, chosen, onPress, children }: P
   const styles = useStyles();
   return (
     <View style={[styles.row, chosen && styles.chosen]}>
-      <Touch
+      <Tappable
         role={chosen === undefined ? 'button' : 'radio'}
         aria-checked={chosen}
         aria-label={[badge, title, detail].filter(Boolean).join(', ')}
@@ -33,41 +33,41 @@ export function ChoiceRow({ title, detail, badge, chosen, onPress, children }: P
         onPress={onPress}
       >
         {badge !== undefined && (
-          <Words face="strong" ink="action" style={styles.badge}>
+          <AppText variant="strong" color="action" style={styles.badge}>
             {badge}
-          </Words>
+          </AppText>
         )}
         <View style={FILL}>
-          <Words face="strong">{title}</Words>
-          <Words face="small" ink="inkSoft">
+          <AppText variant="strong">{title}</AppText>
+          <AppText variant="small" color="muted">
             {detail}
-          </Words>
+          </AppText>
         </View>
-        {chosen && <Glyph name="chosen" ink="action" />}
-      </Touch>
+        {chosen && <AppIcon name="chosen" color="action" />}
+      </Tappable>
       {children}
     </View>
   );
 }
 
-const useStyles = inkedStyles((inks) => ({
+const useStyles = themedStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginBottom: GAP.tight,
+    marginBottom: SPACE.sm,
     borderRadius: CORNER.panel,
     borderWidth: 1,
-    borderColor: inks.line,
-    backgroundColor: inks.panel,
+    borderColor: colors.line,
+    backgroundColor: colors.panel,
   },
-  chosen: { borderColor: inks.action, backgroundColor: inks.actionTint },
+  chosen: { borderColor: colors.action, backgroundColor: colors.actionTint },
   body: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: GAP.tight,
-    paddingHorizontal: GAP.snug,
-    paddingVertical: GAP.tight,
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
   },
-  badge: { minWidth: 2.5 * GAP.wide },
+  badge: { minWidth: 2.5 * SPACE.xl },
 }));

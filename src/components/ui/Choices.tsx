@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
-import { inkedStyles } from '@/theme/look';
-import { CORNER, GAP } from '@/theme/measures';
+import { themedStyles } from '@/theme/appTheme';
+import { CORNER, SPACE } from '@/theme/sizes';
 
-import { Line } from './Line';
+import { HStack } from './HStack';
 import { Pill } from './Pill';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface Props<Value> {
   label: string;
@@ -33,8 +33,8 @@ export function Choices<Value extends string | number>({
   const styles = useStyles();
   return (
     <View style={styles.field}>
-      <Words>{label}</Words>
-      <Line role="radiogroup" aria-label={label} wraps={!joined} style={joined && styles.bar}>
+      <AppText>{label}</AppText>
+      <HStack role="radiogroup" aria-label={label} wraps={!joined} style={joined && styles.bar}>
         {options.map((option) => (
           <Pill
             key={option}
@@ -46,13 +46,13 @@ export function Choices<Value extends string | number>({
             onPress={() => onChange(option)}
           />
         ))}
-      </Line>
+      </HStack>
     </View>
   );
 }
 
-const useStyles = inkedStyles((inks) => ({
-  field: { gap: GAP.tight },
-  bar: { gap: 0, borderRadius: CORNER.control, backgroundColor: inks.raised },
-  segment: { flex: 1, paddingHorizontal: GAP.hair, borderRadius: CORNER.control },
+const useStyles = themedStyles((colors) => ({
+  field: { gap: SPACE.sm },
+  bar: { gap: 0, borderRadius: CORNER.control, backgroundColor: colors.raised },
+  segment: { flex: 1, paddingHorizontal: SPACE.xs, borderRadius: CORNER.control },
 }));

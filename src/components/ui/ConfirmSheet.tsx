@@ -1,7 +1,7 @@
-import { Action } from './Action';
-import { FILL, Line } from './Line';
+import { AppButton } from './AppButton';
+import { FILL, HStack } from './HStack';
 import { Sheet } from './Sheet';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface Props {
   title: string;
@@ -19,11 +19,11 @@ export function ConfirmSheet({ title, message, confirmLabel, onConfirm, onClose 
   };
   return (
     <Sheet title={title} onClose={onClose}>
-      <Words ink="inkSoft">{message}</Words>
-      <Line>
-        <Action label="Cancel" tone="quiet" style={FILL} onPress={onClose} />
-        <Action label={confirmLabel} tone="warning" style={FILL} onPress={confirm} />
-      </Line>
+      <AppText color="muted">{message}</AppText>
+      <HStack>
+        <AppButton label="Cancel" tone="quiet" style={FILL} onPress={onClose} />
+        <AppButton label={confirmLabel} tone="warning" style={FILL} onPress={confirm} />
+      </HStack>
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
-import { Complaint } from './Words';
+import { FieldError } from './AppText';
 
 interface Props extends Omit<TextInputProps, 'error' | 'style'> {
   label: string;
@@ -22,7 +22,7 @@ export function Field({ label, error, style, ...rest }: Props) {
         disableFullscreenUI
         {...rest}
       />
-      <Complaint>{error}</Complaint>
+      <FieldError>{error}</FieldError>
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import { View, type ViewProps } from 'react-native';
 
-import { inkedStyles } from '@/theme/look';
-import { CORNER, GAP } from '@/theme/measures';
+import { themedStyles } from '@/theme/appTheme';
+import { CORNER, SPACE } from '@/theme/sizes';
 
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 /** A flat card with a thin border. */
 export function Panel({ style, ...rest }: ViewProps) {
@@ -12,18 +12,18 @@ export function Panel({ style, ...rest }: ViewProps) {
 
 /** Names a group of controls or rows. */
 export const GroupName = ({ children }: { children: string }) => (
-  <Words role="heading" aria-level={2} face="small" ink="inkSoft">
+  <AppText role="heading" aria-level={2} variant="small" color="muted">
     {children}
-  </Words>
+  </AppText>
 );
 
-const useStyles = inkedStyles((inks) => ({
+const useStyles = themedStyles((colors) => ({
   panel: {
-    padding: GAP.snug,
-    gap: GAP.snug,
+    padding: SPACE.md,
+    gap: SPACE.md,
     borderRadius: CORNER.panel,
     borderWidth: 1,
-    borderColor: inks.line,
-    backgroundColor: inks.panel,
+    borderColor: colors.line,
+    backgroundColor: colors.panel,
   },
 }));

@@ -1,10 +1,10 @@
-import { inkedStyles } from '@/theme/look';
-import { CORNER, GAP } from '@/theme/measures';
+import { themedStyles } from '@/theme/appTheme';
+import { CORNER, SPACE } from '@/theme/sizes';
 
-import { Touch, type TouchProps } from './Touch';
-import { Words } from './Words';
+import { Tappable, type TappableProps } from './Tappable';
+import { AppText } from './AppText';
 
-interface Props extends TouchProps {
+interface Props extends TappableProps {
   text: string;
   chosen: boolean;
 }
@@ -13,27 +13,27 @@ interface Props extends TouchProps {
 export function Pill({ text, chosen, style, ...rest }: Props) {
   const styles = useStyles();
   return (
-    <Touch
+    <Tappable
       role="radio"
       aria-label={text}
       aria-checked={chosen}
       {...rest}
       style={[styles.pill, style, chosen && styles.chosen]}
     >
-      <Words face="strong" ink={chosen ? 'onFill' : 'ink'} snug>
+      <AppText variant="strong" color={chosen ? 'onFill' : 'text'} singleLine>
         {text}
-      </Words>
-    </Touch>
+      </AppText>
+    </Tappable>
   );
 }
 
-const useStyles = inkedStyles((inks) => ({
+const useStyles = themedStyles((colors) => ({
   pill: {
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: GAP.snug,
+    paddingHorizontal: SPACE.md,
     borderRadius: CORNER.round,
-    backgroundColor: inks.raised,
+    backgroundColor: colors.raised,
   },
-  chosen: { backgroundColor: inks.action },
+  chosen: { backgroundColor: colors.action },
 }));

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
-import { COLUMN, GAP } from '@/theme/measures';
+import { MAX_WIDTH, SPACE } from '@/theme/sizes';
 
 /** What every scrolling body shares, lists included: a readable width, and fields that stay above the keyboard. */
 export const SCROLLING = {
@@ -9,9 +9,9 @@ export const SCROLLING = {
 } satisfies ScrollViewProps;
 
 export const columnStyles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: COLUMN, marginHorizontal: 'auto' },
-  padded: { padding: GAP.snug },
-  spaced: { padding: GAP.snug, gap: GAP.snug },
+  column: { flex: 1, width: '100%', maxWidth: MAX_WIDTH, marginHorizontal: 'auto' },
+  padded: { padding: SPACE.md },
+  spaced: { padding: SPACE.md, gap: SPACE.md },
 });
 
 export const Scroller = (props: ScrollViewProps) => (

@@ -5,12 +5,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { noteSceneChange } from '@/stores/sceneStore';
-import { useInks } from '@/theme/look';
-import { COLUMN, GAP } from '@/theme/measures';
+import { useColors } from '@/theme/appTheme';
+import { MAX_WIDTH, SPACE } from '@/theme/sizes';
 
 import { Panel } from './Panel';
 import { TapShield } from './TapShield';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface Props {
   title: string;
@@ -41,7 +41,7 @@ export function Sheet({ title, onClose, typing, children }: Props) {
     <Pressable
       accessible={false}
       tabIndex={-1}
-      style={{ flex: 1, backgroundColor: useInks().scrim }}
+      style={{ flex: 1, backgroundColor: useColors().scrim }}
       onPress={typing ? undefined : onClose}
     />
   );
@@ -62,9 +62,9 @@ export function Sheet({ title, onClose, typing, children }: Props) {
     >
       <ScrollView style={styles.sheet} keyboardShouldPersistTaps="handled" bounces={false}>
         <Panel style={styles.panel}>
-          <Words role="heading" aria-level={2} face="heading">
+          <AppText role="heading" aria-level={2} variant="heading">
             {title}
-          </Words>
+          </AppText>
           {children}
         </Panel>
       </ScrollView>
@@ -74,7 +74,7 @@ export function Sheet({ title, onClose, typing, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  modal: { margin: GAP.tight, alignItems: 'center' },
-  sheet: { flexGrow: 0, width: '100%', maxWidth: 0.75 * COLUMN },
-  panel: { padding: GAP.roomy },
+  modal: { margin: SPACE.sm, alignItems: 'center' },
+  sheet: { flexGrow: 0, width: '100%', maxWidth: 0.75 * MAX_WIDTH },
+  panel: { padding: SPACE.lg },
 });

@@ -1,23 +1,23 @@
 import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
 
-import { useInks } from '@/theme/look';
-import { TOUCH } from '@/theme/measures';
+import { useColors } from '@/theme/appTheme';
+import { MIN_TOUCH } from '@/theme/sizes';
 
 import { Stepper, type StepperProps } from './Stepper';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 /** A stepper with a slider under it for long moves, and a caption between them. */
 export function SlidingStepper({ caption, ...stepper }: StepperProps & { caption?: string }) {
   const { label, range, step = 1, value, onChange } = stepper;
-  const inks = useInks();
+  const colors = useColors();
   return (
     <View>
       <Stepper {...stepper} />
       {caption && (
-        <Words face="strong" ink="inkSoft" style={styles.caption}>
+        <AppText variant="strong" color="muted" style={styles.caption}>
           {caption}
-        </Words>
+        </AppText>
       )}
       <Slider
         accessibilityLabel={`${label} slider`}
@@ -30,9 +30,9 @@ export function SlidingStepper({ caption, ...stepper }: StepperProps & { caption
         value={value}
         onValueChange={(slid) => Math.round(slid) !== value && onChange(Math.round(slid))}
         tapToSeek
-        minimumTrackTintColor={inks.action}
-        maximumTrackTintColor={inks.outline}
-        thumbTintColor={inks.action}
+        minimumTrackTintColor={colors.action}
+        maximumTrackTintColor={colors.outline}
+        thumbTintColor={colors.action}
         style={styles.slider}
       />
     </View>
@@ -41,5 +41,5 @@ export function SlidingStepper({ caption, ...stepper }: StepperProps & { caption
 
 const styles = StyleSheet.create({
   caption: { textAlign: 'center' },
-  slider: { height: TOUCH, flexGrow: 0, flexBasis: TOUCH },
+  slider: { height: MIN_TOUCH, flexGrow: 0, flexBasis: MIN_TOUCH },
 });

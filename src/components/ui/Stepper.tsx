@@ -1,16 +1,16 @@
+import { clamp } from 'es-toolkit/math/clamp';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import type { Range } from '@/constants/limits';
 import { useHoldRepeat } from '@/hooks/useHoldRepeat';
 import { readWholeNumber } from '@/lib/forms/wholeNumber';
-import { confine } from '@/lib/numbers';
-import { inkedStyles } from '@/theme/look';
-import { FACES, GAP, SNUG_TEXT_SCALE, TOUCH } from '@/theme/measures';
+import { themedStyles } from '@/theme/appTheme';
+import { TEXT_STYLES, SPACE, SINGLE_LINE_SCALE, MIN_TOUCH } from '@/theme/sizes';
 
-import { GlyphButton } from './GlyphButton';
-import { FILL, Line } from './Line';
-import { Complaint, Words } from './Words';
+import { AppIconButton } from './AppIconButton';
+import { FILL, HStack } from './HStack';
+import { FieldError, AppText } from './AppText';
 
 export interface StepperProps {
   label: string;
@@ -51,8 +51,8 @@ export function Stepper({
     if (next !== undefined) onChange(next);
   }
   const finishTyping = () => (draft === undefined ? setTyping(undefined) : settle(typed));
-  const down = useHoldRepeat(() => settle(confine((typed ?? value) - step, range)));
-  const up = useHoldRepeat(() => settle(confine((typed ?? value) + step, range)));
+  const down = useHoldRepeat(() => settle(clamp((typed ?? value) - step, range.min, range.max)));
+  const up = useHoldRepeat(() => settle(clamp((typed ?? value) + step, range.min, range.max)));
 
   // On a phone, a field that is closed while it has the keyboard never hears that it lost it.
   const keepTyped = useEffectEvent(() => typed !== undefined && onChange(typed));
@@ -61,11 +61,11 @@ export function Stepper({
   const buttonStyle = giant && styles.giantButton;
   return (
     <View>
-      <Line style={giant && styles.spread}>
-        {!giant && <Words style={FILL}>{unit ? `${label} (${unit})` : label}</Words>}
-        <GlyphButton
+      <HStack style={giant && styles.spread}>
+        {!giant && <AppText style={FILL}>{unit ? `${label} (${unit})` : label}</AppText>}
+        <AppIconButton
           filled
-          glyph="subtract"
+          icon="subtract"
           label={`Decrease ${label.toLowerCase()}`}
           style={buttonStyle}
           {...down}
@@ -76,38 +76,38 @@ export function Stepper({
           returnKeyType="done"
           selectTextOnFocus
           disableFullscreenUI
-          maxFontSizeMultiplier={giant ? 1 : SNUG_TEXT_SCALE}
+          maxFontSizeMultiplier={giant ? 1 : SINGLE_LINE_SCALE}
           style={[styles.number, giant && styles.giantNumber]}
           value={draft ?? String(value)}
           onChangeText={(text) => setTyping({ text, over: value })}
           onSubmitEditing={finishTyping}
           onBlur={finishTyping}
         />
-        <GlyphButton
+        <AppIconButton
           filled
-          glyph="add"
+          icon="add"
           label={`Increase ${label.toLowerCase()}`}
           style={buttonStyle}
           {...up}
         />
-      </Line>
+      </HStack>
       {keptValue === value && (
-        <Complaint>{`Enter a whole number from ${range.min} to ${range.max}`}</Complaint>
+        <FieldError>{`Enter a whole number from ${range.min} to ${range.max}`}</FieldError>
       )}
     </View>
   );
 }
 
-const useStyles = inkedStyles((inks) => ({
+const useStyles = themedStyles((colors) => ({
   spread: { justifyContent: 'space-between' },
   number: {
-    ...FACES.heading,
-    width: TOUCH + GAP.hair,
-    height: TOUCH,
+    ...TEXT_STYLES.heading,
+    width: MIN_TOUCH + SPACE.xs,
+    height: MIN_TOUCH,
     padding: 0,
     textAlign: 'center',
-    color: inks.ink,
+    color: colors.text,
   },
-  giantNumber: { ...FACES.giant, width: 3 * TOUCH, height: TOUCH + GAP.wide },
-  giantButton: { width: TOUCH + GAP.snug, height: TOUCH + GAP.snug },
+  giantNumber: { ...TEXT_STYLES.giant, width: 3 * MIN_TOUCH, height: MIN_TOUCH + SPACE.xl },
+  giantButton: { width: MIN_TOUCH + SPACE.md, height: MIN_TOUCH + SPACE.md },
 }));

@@ -1,11 +1,11 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 
-import { useInks } from '@/theme/look';
-import { TOUCH } from '@/theme/measures';
+import { useColors } from '@/theme/appTheme';
+import { MIN_TOUCH } from '@/theme/sizes';
 
-import { Line } from './Line';
-import { Words } from './Words';
+import { HStack } from './HStack';
+import { AppText } from './AppText';
 
 interface Props {
   label: string;
@@ -16,13 +16,13 @@ interface Props {
 /** A switch whose whole row can be tapped. */
 export function Toggle({ label, value, onChange }: Props) {
   return (
-    <Line>
+    <HStack>
       <Pressable accessible={false} tabIndex={-1} style={styles.label} onPress={() => onChange(!value)}>
-        <Words>{label}</Words>
+        <AppText>{label}</AppText>
       </Pressable>
-      <Switch accessibilityLabel={label} color={useInks().action} value={value} onValueChange={onChange} />
-    </Line>
+      <Switch accessibilityLabel={label} color={useColors().action} value={value} onValueChange={onChange} />
+    </HStack>
   );
 }
 
-const styles = StyleSheet.create({ label: { flex: 1, minHeight: TOUCH, justifyContent: 'center' } });
+const styles = StyleSheet.create({ label: { flex: 1, minHeight: MIN_TOUCH, justifyContent: 'center' } });

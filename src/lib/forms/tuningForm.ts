@@ -1,11 +1,11 @@
 /** The rules for a custom tuning: a name, and a typed pitch for each string. */
 import { fromMidi, fromMidiSharps, get as readNote } from '@tonaljs/note';
+import { clamp } from 'es-toolkit/math/clamp';
 import * as z from 'zod/mini';
 
 import { LIMITS } from '@/constants/limits';
 import type { StringPitch } from '@/data/tunings';
-import { confine } from '@/lib/numbers';
-import { engrave, pitchMidi, tidyNote } from '@/lib/theory/notes';
+import { formatNote, pitchMidi, tidyNote } from '@/lib/theory/notes';
 
 import { nameField } from './name';
 
@@ -41,6 +41,8 @@ export const tuningForm = (takenNames: string[]) =>
 
 /** The pitch some semitones away, in sharps going up and flats going down. */
 export const nudgePitch = (pitch: StringPitch, semitones: number): string =>
-  engrave(
-    (semitones > 0 ? fromMidiSharps : fromMidi)(confine(pitchMidi(pitch) + semitones, LIMITS.stringMidi)),
+  formatNote(
+    (semitones > 0 ? fromMidiSharps : fromMidi)(
+      clamp(pitchMidi(pitch) + semitones, LIMITS.stringMidi.min, LIMITS.stringMidi.max),
+    ),
   );

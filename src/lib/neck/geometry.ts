@@ -1,5 +1,7 @@
 /** Where everything on the neck is, in points. Left-handed play mirrors these numbers and nothing else. */
-import { confine, countTo } from '@/lib/numbers';
+import { clamp } from 'es-toolkit/math/clamp';
+import { range } from 'es-toolkit/math/range';
+
 import { spotAt, type Spot } from '@/lib/positions/position';
 
 export interface NeckSize {
@@ -39,12 +41,16 @@ export function fitNeck(
   withBrackets: boolean,
 ) {
   const usable = room.height - NUMBERS_HEIGHT;
-  const wanted = withBrackets ? confine((usable * 2.4) / (strings + 2.4), BRACKETS_HEIGHT) : 0;
-  const rowHeight = Math.floor(confine((usable - wanted) / strings, ROW_HEIGHT));
+  const wanted = withBrackets
+    ? clamp((usable * 2.4) / (strings + 2.4), BRACKETS_HEIGHT.min, BRACKETS_HEIGHT.max)
+    : 0;
+  const rowHeight = Math.floor(clamp((usable - wanted) / strings, ROW_HEIGHT.min, ROW_HEIGHT.max));
   return {
-    fretWidth: Math.floor(confine(room.width / (frets + 1), FRET_WIDTH)),
+    fretWidth: Math.floor(clamp(room.width / (frets + 1), FRET_WIDTH.min, FRET_WIDTH.max)),
     rowHeight,
-    bracketsHeight: withBrackets ? confine(usable - strings * rowHeight, BRACKETS_HEIGHT) : 0,
+    bracketsHeight: withBrackets
+      ? clamp(usable - strings * rowHeight, BRACKETS_HEIGHT.min, BRACKETS_HEIGHT.max)
+      : 0,
   };
 }
 
@@ -52,7 +58,7 @@ export function neckGeometry(size: NeckSize): Geometry {
   const { opens, frets, fretWidth, rowHeight, mirrored } = size;
   const width = (frets + 1) * fretWidth;
   const x = (fret: number) => (mirrored ? frets - fret + 0.5 : fret + 0.5) * fretWidth;
-  const spots = opens.flatMap((_, row) => countTo(frets + 1).map((fret) => spotAt(opens, row, fret)));
+  const spots = opens.flatMap((_, row) => range(frets + 1).map((fret) => spotAt(opens, row, fret)));
   return {
     ...size,
     width,

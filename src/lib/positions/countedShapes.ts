@@ -1,12 +1,15 @@
 /** Shapes with a fixed number of notes on each string: three-notes-per-string and the pentatonic boxes. */
-import { cheapest, countTo, wrap } from '@/lib/numbers';
+import { minBy } from 'es-toolkit/array/minBy';
+import { range } from 'es-toolkit/math/range';
+
+import { wrap } from '@/lib/numbers';
 
 import { fretRange, pitchOnRung, type Layout, type Shape } from './position';
 
 const dealEvenly = ({ root, opens }: Layout, intervals: number[], perString: number): Shape[] =>
   intervals.map((_, start) =>
     opens.map((_, string) =>
-      countTo(perString).map((note) => pitchOnRung(root, intervals, start + string * perString + note)),
+      range(perString).map((note) => pitchOnRung(root, intervals, start + string * perString + note)),
     ),
   );
 
@@ -27,10 +30,10 @@ function addBlueNote(box: Shape, bluePitchClass: number, opens: number[]): Shape
       shape.map((pitches, string) => (string === upper ? [...blue, ...pitches] : pitches)),
     ]);
   }
-  return cheapest(options, (shape) => {
+  return minBy(options, (shape) => {
     const { low, high } = fretRange(shape, opens);
     return high - low;
-  });
+  })!;
 }
 
 export function pentatonicShapes(layout: Layout): Shape[] {

@@ -1,7 +1,9 @@
 /** Shapes that keep the hand in one place: CAGED on six strings, and plain boxes on anything else. */
-import { cheapest, gapsOf, wrap } from '@/lib/numbers';
+import { minBy } from 'es-toolkit/array/minBy';
 
-import { fingerWindow, HAND_FRETS } from './fingering';
+import { gapsOf, wrap } from '@/lib/numbers';
+
+import { easiestShape, HAND_FRETS } from './easiestShape';
 import type { Layout, Shape } from './position';
 import { spreadShapes } from './spread';
 
@@ -30,11 +32,11 @@ function aroundChord(
   const rootFrets = pins.filter((fret) => fret !== undefined);
   const found = [];
   for (let low = Math.max(...rootFrets) - width + 1; low <= Math.min(...rootFrets); low++) {
-    const fingering = fingerWindow(layout, low, low + width - 1, pins);
-    if (fingering) found.push({ ...fingering, stray: Math.abs(low + (width - 1) / 2 - middle) });
+    const playable = easiestShape(layout, low, low + width - 1, pins);
+    if (playable) found.push({ ...playable, stray: Math.abs(low + (width - 1) / 2 - middle) });
   }
   if (found.length === 0) return aroundChord(layout, middle, pins, width + 1);
-  return cheapest(found, ({ effort, stray }) => effort + 3 * stray).shape;
+  return minBy(found, ({ effort, stray }) => effort + 3 * stray)!.shape;
 }
 
 export function cagedShapes(layout: Layout): Shape[] {

@@ -2,13 +2,16 @@
  * Spreads hand positions over the octave in any tuning: find the easiest shape that starts on each of the
  * twelve frets, then choose among them, in order up the neck, those nearest to where they belong.
  */
-import { LIMITS } from '@/constants/limits';
-import { cheapest, countTo, gapsOf, wrap } from '@/lib/numbers';
+import { minBy } from 'es-toolkit/array/minBy';
+import { range } from 'es-toolkit/math/range';
 
-import { fingerWindow, STRETCHED_HAND, type Fingering } from './fingering';
+import { LIMITS } from '@/constants/limits';
+import { gapsOf, wrap } from '@/lib/numbers';
+
+import { easiestShape, STRETCHED_HAND, type PlayableShape } from './easiestShape';
 import { fretRange, type Layout, type Shape } from './position';
 
-interface Candidate extends Fingering {
+interface Candidate extends PlayableShape {
   middle: number;
 }
 
@@ -21,12 +24,12 @@ function startingOn(layout: Layout, fret: number, widest: number): Candidate[] {
   const isRoot = (pitch: number) => wrap(pitch - root, 12) === 0;
   const furthest = Math.min(fret + widest - 1, LIMITS.frets.max);
   // Leaps between strings allow many widths, and one try at the widest can rule them all out.
-  if (widest > 2 * STRETCHED_HAND && !fingerWindow(layout, fret, furthest, [])) return [];
+  if (widest > 2 * STRETCHED_HAND && !easiestShape(layout, fret, furthest, [])) return [];
   for (let last = fret + STRETCHED_HAND - 1; last <= furthest; last++) {
-    const fingering = fingerWindow(layout, fret, last, []);
-    if (!fingering?.shape.some((pitches) => pitches.some(isRoot))) continue;
-    const { low, high } = fretRange(fingering.shape, opens);
-    return low === fret ? [{ ...fingering, middle: (low + high) / 2 }] : [];
+    const playable = easiestShape(layout, fret, last, []);
+    if (!playable?.shape.some((pitches) => pitches.some(isRoot))) continue;
+    const { low, high } = fretRange(playable.shape, opens);
+    return low === fret ? [{ ...playable, middle: (low + high) / 2 }] : [];
   }
   return [];
 }
@@ -34,7 +37,7 @@ function startingOn(layout: Layout, fret: number, widest: number): Candidate[] {
 /** One shape for each of the rising `middles`, or none when the tuning has too few. */
 export function spreadShapes(layout: Layout, middles: number[]): Shape[] {
   const widest = Math.max(STRETCHED_HAND, ...gapsOf(layout.opens).map(Math.abs));
-  const ring = countTo(12).flatMap((fret) => startingOn(layout, fret, widest));
+  const ring = range(12).flatMap((fret) => startingOn(layout, fret, widest));
   const spare = ring.length - middles.length;
   if (spare < 0) return [];
   const costs = middles.map((wanted) =>
@@ -58,5 +61,5 @@ export function spreadShapes(layout: Layout, middles: number[]): Shape[] {
     }
     return best[spare];
   });
-  return cheapest(choices, ({ cost }) => cost).picks.map((pick) => ring[pick].shape);
+  return minBy(choices, ({ cost }) => cost)!.picks.map((pick) => ring[pick].shape);
 }

@@ -4,8 +4,8 @@ import * as fc from 'fast-check';
 
 import { scaleById } from '@/data/scales';
 import { BUILT_IN_TUNINGS } from '@/data/tunings';
-import { studyOf } from '@/lib/study';
-import { anyStudy, EVERY_KEY_AND_SCALE, opensOf, positionsOf, study, tab } from '@test/music';
+import { neckScaleOf } from '@/lib/neckScale';
+import { anyNeckScale, EVERY_KEY_AND_SCALE, opensOf, positionsOf, neckScale, tab } from '@test/music';
 
 import { assignLanes } from './lanes';
 import { NO_FIT } from './systems';
@@ -80,7 +80,7 @@ test.each(BUILT_IN_TUNINGS.map(({ id }) => id))(
   'every position of every scale and key is whole in %s',
   (tuningId) => {
     const faults = EVERY_KEY_AND_SCALE.flatMap(({ key, scale }) => {
-      const setup = study(key, scale.id, tuningId);
+      const setup = neckScale(key, scale.id, tuningId);
       const missing = setup.offers.filter(
         ({ system, positions, reason }) =>
           reason === NO_FIT || (system === 'box' && !boxesOverlap(positions)),
@@ -123,13 +123,13 @@ test('the blue note goes where it widens the box least', () => {
 
 test('any legal tuning gives whole positions or a reason', () => {
   fc.assert(
-    fc.property(anyStudy, (setup) => assert.deepEqual(faultsOf(setup).join('\n'), '')),
+    fc.property(anyNeckScale, (setup) => assert.deepEqual(faultsOf(setup).join('\n'), '')),
     { seed: 20270106, numRuns: 2000 },
   );
 });
 
 test('a tuning with no playable position says why', () => {
-  const { offers } = studyOf('C', scaleById('major'), [16, 88, ...opensOf('bass-standard')]);
+  const { offers } = neckScaleOf('C', scaleById('major'), [16, 88, ...opensOf('bass-standard')]);
   expect(offers.filter(({ system }) => system !== 'penta').map(({ reason }) => reason)).toEqual([
     NO_FIT,
     NO_FIT,

@@ -1,5 +1,5 @@
 import { KEYS } from '@/data/keys';
-import { opensOf, pitchClassOf, positionsOf, study, tab } from '@test/music';
+import { opensOf, pitchClassOf, positionsOf, neckScale, tab } from '@test/music';
 
 const TEXTBOOK = `
   A minor-pentatonic penta 1: 5 8/5 7/5 7/5 7/5 8/5 8
@@ -62,6 +62,6 @@ test.each([
   ['bebop-dominant', 'guitar-standard', 'caged'],
   ['bebop-dominant', 'bass-standard', 'box'],
 ])('%s on %s offers %s', (scaleId, tuningId, systems) => {
-  const playable = study('C', scaleId, tuningId).offers.filter(({ reason }) => !reason);
+  const playable = neckScale('C', scaleId, tuningId).offers.filter(({ reason }) => !reason);
   expect(playable.map(({ system }) => system).join(' ')).toBe(systems);
 });

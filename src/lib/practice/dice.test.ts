@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
 import { scaleById } from '@/data/scales';
-import { studyOf } from '@/lib/study';
-import { anyStudy, opensOf } from '@test/music';
+import { neckScaleOf } from '@/lib/neckScale';
+import { anyNeckScale, opensOf } from '@test/music';
 
 import { rollDice } from './dice';
 import { offerDrill } from './drills';
@@ -10,12 +10,12 @@ import { offerDrill } from './drills';
 test('even dice that always fall the same way never repeat a result, and the drill suits the scale and the tuning', () => {
   const loaded = fc.double({ min: 0, max: 0.999, noNaN: true });
   fc.assert(
-    fc.property(anyStudy, loaded, ({ opens }, fall) => {
+    fc.property(anyNeckScale, loaded, ({ opens }, fall) => {
       const first = rollDice(opens, null, undefined, () => fall);
       fc.pre(first !== undefined);
       expect(rollDice(opens, null, first, () => fall)).not.toEqual(first);
       expect(
-        offerDrill(first.drillType, studyOf(first.keyName, scaleById(first.scaleId), opens), null).reason,
+        offerDrill(first.drillType, neckScaleOf(first.keyName, scaleById(first.scaleId), opens), null).reason,
       ).toBeUndefined();
     }),
     { seed: 11, numRuns: 40 },

@@ -2,7 +2,7 @@
 import { KEYS } from '@/data/keys';
 import { SCALES } from '@/data/scales';
 import type { PositionSystem } from '@/lib/positions/position';
-import { studyOf } from '@/lib/study';
+import { neckScaleOf } from '@/lib/neckScale';
 
 import { DRILL_TYPES, offerDrill, type DrillType } from './drills';
 
@@ -29,14 +29,16 @@ export function rollDice(
   // Whether a shape fits hardly depends on the key, so two keys are enough to tell that none does.
   for (const key of fromRandom(KEYS, random).slice(0, 2)) {
     for (const scale of fromRandom(SCALES, random)) {
-      const study = studyOf(key, scale, opens);
+      const neckScale = neckScaleOf(key, scale, opens);
       const repeated =
-        previous?.keyName === study.tonic && previous.scaleId === scale.id ? previous.drillType : undefined;
+        previous?.keyName === neckScale.tonic && previous.scaleId === scale.id
+          ? previous.drillType
+          : undefined;
       const drills = DRILL_TYPES.filter(
-        (type) => type !== repeated && !offerDrill(type, study, system).reason,
+        (type) => type !== repeated && !offerDrill(type, neckScale, system).reason,
       );
       if (drills.length > 0)
-        return { keyName: study.tonic, scaleId: scale.id, drillType: fromRandom(drills, random)[0] };
+        return { keyName: neckScale.tonic, scaleId: scale.id, drillType: fromRandom(drills, random)[0] };
     }
   }
   return undefined;

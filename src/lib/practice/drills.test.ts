@@ -4,7 +4,7 @@ import { SCALES } from '@/data/scales';
 import { BUILT_IN_TUNINGS } from '@/data/tunings';
 import { markScale } from '@/lib/neck/markings';
 import { SYSTEMS } from '@/lib/positions/position';
-import { anyStudy, study } from '@test/music';
+import { anyNeckScale, neckScale } from '@test/music';
 
 import { DRILL_TYPES, DRILLS, offerDrill, readyDrill } from './drills';
 
@@ -49,20 +49,20 @@ test.each(BUILT_IN_TUNINGS.map(({ id }) => id))(
   'every drill in every scale and position keeps to its pattern in %s',
   (tuningId) => {
     expect(
-      SCALES.flatMap(({ id }, i) => faultsOf(study(['C', 'F#', 'Eb', 'A'][i % 4], id, tuningId))),
+      SCALES.flatMap(({ id }, i) => faultsOf(neckScale(['C', 'F#', 'Eb', 'A'][i % 4], id, tuningId))),
     ).toEqual([]);
   },
 );
 
 test('and in any legal tuning', () => {
   fc.assert(
-    fc.property(anyStudy, (setup) => faultsOf(setup).length === 0),
+    fc.property(anyNeckScale, (setup) => faultsOf(setup).length === 0),
     { seed: 7, numRuns: 300 },
   );
 });
 
 test('thirds in G major go G B, A C, B D', () => {
-  const setup = study('G', 'major');
+  const setup = neckScale('G', 'major');
   const notes = DRILLS.thirds.notes(offerDrill('thirds', setup, '3nps').positions[0], setup);
   expect(notes.slice(0, 6).map(({ midi }) => midi)).toEqual([43, 47, 45, 48, 47, 50]);
 });
@@ -73,18 +73,18 @@ test.each([
   ['whole-tone', 'penta2nps nps3'],
   ['chromatic', 'thirds triads penta2nps nps3'],
 ])('%s rules out %s', (scaleId, types) => {
-  expect(DRILL_TYPES.filter((type) => offerDrill(type, study('C', scaleId), null).reason).join(' ')).toBe(
+  expect(DRILL_TYPES.filter((type) => offerDrill(type, neckScale('C', scaleId), null).reason).join(' ')).toBe(
     types,
   );
 });
 
 test('a drill is played near the chosen position, and the neck shows its own notes', () => {
-  const major = study('A', 'major');
+  const major = neckScale('A', 'major');
   const eShape = offerDrill('thirds', major, 'caged').positions[3];
   expect(readyDrill('thirds', major, 'caged', eShape).position).toBe(eShape);
   expect(readyDrill('nps3', major, 'caged', eShape).position).toMatchObject({ system: '3nps', fretMin: 4 });
 
-  const blues = study('A', 'minor-blues');
+  const blues = neckScale('A', 'minor-blues');
   const lit = (type) =>
     markScale(blues, { labelMode: 'note', focus: readyDrill(type, blues, null).focus }).filter(
       ({ bright }) => bright.length > 0,

@@ -1,10 +1,12 @@
 /** The seven drills: which scales and positions each suits, and its notes. */
+import { minBy } from 'es-toolkit/array/minBy';
+import { range } from 'es-toolkit/math/range';
+
 import { scaleById } from '@/data/scales';
 import type { Focus } from '@/lib/neck/markings';
-import { cheapest, countTo } from '@/lib/numbers';
 import { spotAt, type Position, type PositionSystem, type Spot } from '@/lib/positions/position';
 import { NO_FIT, positionsFor } from '@/lib/positions/systems';
-import type { Study } from '@/lib/study';
+import type { NeckScale } from '@/lib/neckScale';
 import { spellScale } from '@/lib/theory/spelling';
 
 import { upAndDown } from './runs';
@@ -27,7 +29,7 @@ interface Drill {
   system?: PositionSystem;
   /** It skips scale notes, which makes no thirds in the chromatic scale. */
   skips?: boolean;
-  notes(position: Position, study: Study): Spot[];
+  notes(position: Position, neckScale: NeckScale): Spot[];
 }
 
 /** Plays a figure from each note going up, then its mirror image from each note coming down. */
@@ -58,22 +60,22 @@ export const DRILLS: Record<DrillType, Drill> = {
     name: 'Chromatic warm-up',
     pattern: 'Four frets a string',
     notes: ({ fretMin }, { opens }) =>
-      upAndDown(opens.flatMap((_, row) => countTo(4).map((finger) => spotAt(opens, row, fretMin + finger)))),
+      upAndDown(opens.flatMap((_, row) => range(4).map((finger) => spotAt(opens, row, fretMin + finger)))),
   },
 };
 
 /** The positions that a drill can be played in, or the reason why there are none. */
 export function offerDrill(
   type: DrillType,
-  study: Study,
+  neckScale: NeckScale,
   wanted: PositionSystem | null,
 ): { positions: Position[]; reason?: string } {
   const { system, skips, notes } = DRILLS[type];
-  if (skips && study.notes.length === 12) return { positions: [], reason: 'Not for the chromatic scale' };
-  if (system) return study.offers.find((offer) => offer.system === system)!;
-  const positions = positionsFor(study.offers, wanted);
+  if (skips && neckScale.notes.length === 12) return { positions: [], reason: 'Not for the chromatic scale' };
+  if (system) return neckScale.offers.find((offer) => offer.system === system)!;
+  const positions = positionsFor(neckScale.offers, wanted);
   if (positions.length === 0) return { positions, reason: NO_FIT };
-  if (positions.some((position) => notes(position, study).length === 0)) {
+  if (positions.some((position) => notes(position, neckScale).length === 0)) {
     return { positions: [], reason: 'Needs more notes than this tuning’s positions have' };
   }
   return { positions };
@@ -93,19 +95,19 @@ export interface ReadyDrill {
  */
 export function readyDrill(
   wanted: DrillType,
-  study: Study,
+  neckScale: NeckScale,
   system: PositionSystem | null,
   chosen?: Position,
 ): ReadyDrill | undefined {
-  const type = [wanted, ...DRILL_TYPES].find((each) => !offerDrill(each, study, system).reason);
+  const type = [wanted, ...DRILL_TYPES].find((each) => !offerDrill(each, neckScale, system).reason);
   if (!type) return undefined;
-  const { positions } = offerDrill(type, study, system);
-  const position = cheapest(positions, (each) =>
+  const { positions } = offerDrill(type, neckScale, system);
+  const position = minBy(positions, (each) =>
     !chosen ? 0 : each === chosen ? -1 : Math.abs(each.fretMin - chosen.fretMin),
-  );
-  const spots = DRILLS[type].notes(position, study);
+  )!;
+  const spots = DRILLS[type].notes(position, neckScale);
   const frets = spots.map(({ fret }) => fret);
-  const spelled = type === 'chromatic' ? spellScale(study.tonic, scaleById('chromatic')) : undefined;
+  const spelled = type === 'chromatic' ? spellScale(neckScale.tonic, scaleById('chromatic')) : undefined;
   const focus = { cells: spots, fretMin: Math.min(...frets), fretMax: Math.max(...frets), spelled };
   return { type, positions, position, focus };
 }

@@ -1,9 +1,9 @@
 import { harmonise } from '@/lib/theory/chords';
-import { positionsOf, study } from '@test/music';
+import { positionsOf, neckScale } from '@test/music';
 
 import { arpeggio } from './runs';
 
-const setup = study('G', 'major');
+const setup = neckScale('G', 'major');
 const frets = ({ spots }) => spots.map(({ string, fret }) => `${string}:${fret}`).join(' ');
 
 test('an arpeggio is one octave from its root, or every chord tone in the chosen position', () => {

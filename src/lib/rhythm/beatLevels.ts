@@ -1,6 +1,7 @@
 /** How strong each beat of the bar is. The first beat's light and the accent switch are one setting. */
+import { range } from 'es-toolkit/math/range';
+
 import { LIMITS } from '@/constants/limits';
-import { countTo } from '@/lib/numbers';
 
 export const BEAT_LEVELS = ['accent', 'normal', 'silent'] as const;
 export type BeatLevel = (typeof BEAT_LEVELS)[number];
@@ -12,7 +13,7 @@ export interface Accents {
 }
 
 export const levelsOf = ({ accent, beatLevels }: Accents, beats: number): BeatLevel[] =>
-  countTo(beats).map((beat) => {
+  range(beats).map((beat) => {
     const level = beatLevels[beat] ?? 'normal';
     if (beat > 0 || level === 'silent') return level;
     return accent ? 'accent' : 'normal';

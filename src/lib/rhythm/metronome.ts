@@ -1,5 +1,7 @@
 /** The metronome as a score: the bar, its subdivisions, the speed trainer and silent bars. */
-import { confine, countTo } from '@/lib/numbers';
+import { clamp } from 'es-toolkit/math/clamp';
+import { range } from 'es-toolkit/math/range';
+
 import type { ClickSound } from '@/lib/sound/sound';
 
 import type { BeatLevel } from './beatLevels';
@@ -53,7 +55,7 @@ function scoreFrom(plan: MetronomePlan, origin: Origin): MetronomeScore {
     return {
       bar,
       beatInBar: sinceDownbeat % levels.length,
-      bpm: origin.rampBpm + confine(distance, { min: -reach, max: reach }),
+      bpm: origin.rampBpm + clamp(distance, -reach, reach),
       waiting: silence !== undefined && (bar - origin.silenceBar) % cycleBars >= silence.play,
     };
   }
@@ -68,7 +70,7 @@ function scoreFrom(plan: MetronomePlan, origin: Origin): MetronomeScore {
     beatAt(beat) {
       const { beatInBar, bpm, waiting } = placeOf(beat);
       const level = levels[beatInBar];
-      const sounds = countTo(waiting || level === 'silent' ? 0 : clicksPerBeat).map((part) => ({
+      const sounds = range(waiting || level === 'silent' ? 0 : clicksPerBeat).map((part) => ({
         kind: 'click' as const,
         sound,
         accent: part > 0 ? ('subdivision' as const) : level === 'accent',

@@ -1,7 +1,8 @@
 /** Scores that play notes on the neck: runs (positions and arpeggios) and drills. */
-import { countTo } from '@/lib/numbers';
+import { range } from 'es-toolkit/math/range';
+
 import type { Position, Spot } from '@/lib/positions/position';
-import { BREATH, type ClickSound, type Sound } from '@/lib/sound/sound';
+import { SEAM_SILENCE, type ClickSound, type Sound } from '@/lib/sound/sound';
 
 import { secondsPerBeat, type Score } from './score';
 
@@ -18,8 +19,8 @@ interface Pace {
 
 function notesOnBeat({ bpm, notesPerBeat }: Pace, spotOn: (part: number) => Spot | undefined): Sound[] {
   const gap = secondsPerBeat(bpm) / notesPerBeat;
-  const duration = Math.min(NOTE_RING, gap - BREATH);
-  return countTo(notesPerBeat).flatMap((part) => {
+  const duration = Math.min(NOTE_RING, gap - SEAM_SILENCE);
+  return range(notesPerBeat).flatMap((part) => {
     const spot = spotOn(part);
     return spot ? [{ kind: 'note' as const, midi: spot.midi, when: part * gap, duration }] : [];
   });
@@ -34,7 +35,7 @@ export interface Run {
 export function runScore(runs: Run[], pace: Pace): Score {
   const { bpm, notesPerBeat } = pace;
   const slots = runs.flatMap(({ spots, position }) =>
-    countTo(Math.ceil((spots.length + 1) / notesPerBeat) * notesPerBeat).map((i) => ({
+    range(Math.ceil((spots.length + 1) / notesPerBeat) * notesPerBeat).map((i) => ({
       spot: spots.at(i),
       position,
       isFirst: i === 0,

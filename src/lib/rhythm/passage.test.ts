@@ -1,7 +1,7 @@
 import { gapsOf, onsets, toLevels } from '@test/hearing';
 import { bar, clipOf, plan } from '@test/plans';
 
-import { BREATH, SAMPLE_RATE } from '@/lib/sound/sound';
+import { SEAM_SILENCE, SAMPLE_RATE } from '@/lib/sound/sound';
 
 import { metronomeScore } from './metronome';
 import { passageAfter, planPassage } from './passage';
@@ -38,7 +38,7 @@ test.each([1, 2, 3, 4])(
       const { samples } = clipOf(passage);
       const starts = startsIn(samples);
       const errors = [...starts, ...starts.map((start) => start + samples.length)].map((start, i) =>
-        Math.abs(start - (BREATH + (i * 60) / bpm / clicksPerBeat) * SAMPLE_RATE),
+        Math.abs(start - (SEAM_SILENCE + (i * 60) / bpm / clicksPerBeat) * SAMPLE_RATE),
       );
       expect([bpm, starts.length, Math.max(...errors) <= 1]).toEqual([
         bpm,

@@ -2,7 +2,9 @@
  * Cuts a score into passages, each of which becomes one clip. What repeats becomes a loop, so that keeping
  * time needs no JavaScript; the rest becomes a chain of clips that meet on beats.
  */
-import { cheapest, countTo } from '@/lib/numbers';
+import { minBy } from 'es-toolkit/array/minBy';
+import { range } from 'es-toolkit/math/range';
+
 import { SAMPLE_RATE, toSamples, type Sound } from '@/lib/sound/sound';
 
 import { secondsPerBeat, type Score } from './score';
@@ -31,12 +33,12 @@ const ALWAYS_STEADY = 7.5;
 function steadiestLaps(figureSeconds: number): number {
   const fewest = Math.ceil(SHORTEST_LOOP / figureSeconds);
   const most = Math.ceil(ALWAYS_STEADY / figureSeconds);
-  const options = countTo(most - fewest + 1).map((extra) => fewest + extra);
-  return cheapest(options, (laps) => {
+  const options = range(most - fewest + 1).map((extra) => fewest + extra);
+  return minBy(options, (laps) => {
     const exact = laps * figureSeconds * SAMPLE_RATE;
     // Rounded to parts in a billion, so that floating-point dust does not outweigh the shorter loop.
     return Math.round((1e9 * Math.abs(exact - Math.round(exact))) / exact);
-  });
+  })!;
 }
 
 /** The number of beats in a loop that starts here, if one can. */

@@ -34,6 +34,12 @@ export interface Cue {
   waiting?: boolean;
 }
 
+/** The note to light. */
+export const litSpot = (cue?: Cue): Spot | undefined => cue?.spot;
+
+/** The position that is playing, or about to. */
+export const playingPosition = (cue?: Cue): Position | undefined => cue?.position;
+
 export interface Score {
   /** Undefined after the last beat. */
   beatAt(beat: number): Beat | undefined;

@@ -3,8 +3,11 @@
  * gaps. It is also fitted with each tap left out, and with a slip after each, and the best fit wins.
  * Times are milliseconds.
  */
+import { minBy } from 'es-toolkit/array/minBy';
+import { clamp } from 'es-toolkit/math/clamp';
+
 import { LIMITS } from '@/constants/limits';
-import { cheapest, confine, gapsOf } from '@/lib/numbers';
+import { gapsOf } from '@/lib/numbers';
 
 const BOUNCE = 140;
 /** Longer than a sloppy beat at 30 BPM. */
@@ -47,7 +50,7 @@ function bestFit(taps: number[]): Fit {
     fits.push(fitLines([points.filter((_, other) => other !== i)], missed + BLAME.strayTap));
     if (i > 0) fits.push(fitLines([points.slice(0, i), points.slice(i)], missed + BLAME.slip));
   }
-  return cheapest(fits, ({ error }) => Math.round(error));
+  return minBy(fits, ({ error }) => Math.round(error))!;
 }
 
 /** The fit since the pace last changed. Two like gaps can start a new pace, if two lines explain the taps better than one. */
@@ -72,4 +75,6 @@ export function addTap(taps: number[], time: number): number[] {
 
 /** Undefined until the second tap. */
 export const tappedTempo = (taps: number[]): number | undefined =>
-  taps.length < 2 ? undefined : confine(Math.round(60_000 / currentFit(taps).period), LIMITS.bpm);
+  taps.length < 2
+    ? undefined
+    : clamp(Math.round(60_000 / currentFit(taps).period), LIMITS.bpm.min, LIMITS.bpm.max);

@@ -19,7 +19,7 @@ export type Sound =
  * Seconds of silence before a clip's first beat, and between one note and the next. Loop seams and
  * handovers fall here, and an output that fades in has finished by the first click.
  */
-export const BREATH = 0.015;
+export const SEAM_SILENCE = 0.015;
 
 export const toSamples = (seconds: number): number => Math.round(seconds * SAMPLE_RATE);
 

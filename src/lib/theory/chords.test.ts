@@ -1,10 +1,10 @@
-import { accidentalsOf, EVERY_KEY_AND_SCALE, pitchClassOf, study } from '@test/music';
+import { accidentalsOf, EVERY_KEY_AND_SCALE, pitchClassOf, neckScale } from '@test/music';
 
 import { harmonise } from './chords';
-import { engrave } from './notes';
+import { formatNote } from './notes';
 import { spellScale } from './spelling';
 
-const chords = (key, scaleId) => harmonise(study(key, scaleId));
+const chords = (key, scaleId) => harmonise(neckScale(key, scaleId));
 const line = ({ name, tones, formula }) => `${name}: ${tones.join(' ')}, ${formula}`;
 
 test('C harmonic minor is i ii° III+ iv V VI vii°', () => {
@@ -30,7 +30,7 @@ test('in every key and scale, chords stack every other note, and tones and formu
     const { triads, sevenths } = harmonise(spelled);
     expect([triads.length, sevenths.length]).toEqual([size, size === 7 ? 7 : 0]);
     for (const { degree, tones, formula } of [...triads, ...sevenths]) {
-      const stacked = tones.map((_, i) => engrave(spelled.notes[(degree - 1 + 2 * i) % size]));
+      const stacked = tones.map((_, i) => formatNote(spelled.notes[(degree - 1 + 2 * i) % size]));
       if (size === 7) expect(tones).toEqual(stacked);
       expect(tones.map(pitchClassOf)).toEqual(stacked.map(pitchClassOf));
       const fromFormula = formula.split('–').map((step) => {

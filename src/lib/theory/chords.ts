@@ -1,10 +1,11 @@
 /** Harmonises a scale by stacking every other note. A stack is named by its semitones. */
 import { get as readNote, simplify } from '@tonaljs/note';
+import { range } from 'es-toolkit/math/range';
 
 import { MAJOR_STEPS } from '@/data/scales';
-import { countTo, wrap } from '@/lib/numbers';
+import { wrap } from '@/lib/numbers';
 
-import { engrave, noteOnDegree, signsFor, writeFormula } from './notes';
+import { formatNote, noteOnDegree, signsFor, writeFormula } from './notes';
 import type { SpelledScale } from './spelling';
 
 export interface Chord {
@@ -54,7 +55,7 @@ function spellFromRoot(root: string, formula: string): string[] {
 }
 
 function stackOn({ scale, notes }: SpelledScale, index: number, size: number): Chord {
-  const members = countTo(size).map((place) => (index + 2 * place) % notes.length);
+  const members = range(size).map((place) => (index + 2 * place) % notes.length);
   const semitones = members.map((member) => wrap(scale.intervals[member] - scale.intervals[index], 12));
   const [knownFormula, knownName, sign = ''] = QUALITIES[semitones.join(' ')] ?? [];
   const tones =
@@ -65,8 +66,8 @@ function stackOn({ scale, notes }: SpelledScale, index: number, size: number): C
   return {
     degree: index + 1,
     numeral: (semitones[1] === 3 ? NUMERALS[index].toLowerCase() : NUMERALS[index]) + sign,
-    name: engrave(tones[0]) + (knownName ?? ` ${formula}`),
-    tones: tones.map(engrave),
+    name: formatNote(tones[0]) + (knownName ?? ` ${formula}`),
+    tones: tones.map(formatNote),
     formula,
     toneDegrees: members.map((member) => member + 1),
   };

@@ -1,4 +1,4 @@
-import { EVERY_KEY_AND_SCALE, study } from '@test/music';
+import { EVERY_KEY_AND_SCALE, neckScale } from '@test/music';
 
 import { LABEL_MODES, labelScale } from './labels';
 import { spellScale } from './spelling';
@@ -17,7 +17,7 @@ test.each([
   ['locrian-double-flat-3-7', 'solfege', 'movable', 'Do Ra Re Fa Se Le La'],
   ['chromatic', 'sargam', 'movable', 'Sa re Re ga Ga Ma Ma♯ Pa dha Dha ni Ni'],
 ])('C %s as %s (%s do) reads %s', (scaleId, mode, solfege, labels) => {
-  expect(labelScale(study('C', scaleId), mode, solfege).join(' ')).toBe(labels);
+  expect(labelScale(neckScale('C', scaleId), mode, solfege).join(' ')).toBe(labels);
 });
 
 test('in every key, scale and mode, each note has a label of its own', () => {

@@ -1,7 +1,7 @@
 /** What is written on each dot of the neck, in each of the five label modes. */
 import { get as readNote } from '@tonaljs/note';
 
-import { engrave, intervalOf } from './notes';
+import { formatNote, intervalOf } from './notes';
 import type { SpelledScale } from './spelling';
 
 export const LABEL_MODES = ['note', 'interval', 'degree', 'solfege', 'sargam'] as const;
@@ -30,14 +30,14 @@ function intervalLabel(degree: string): string {
 
 function fixedDo(note: string): string {
   const { step, acc } = readNote(note);
-  return FIXED[step] + engrave(acc);
+  return FIXED[step] + formatNote(acc);
 }
 
 /** One label for each note of the scale. */
 export function labelScale({ scale, notes }: SpelledScale, mode: LabelMode, solfege: SolfegeMode): string[] {
   switch (mode) {
     case 'note':
-      return notes.map(engrave);
+      return notes.map(formatNote);
     case 'interval':
       return scale.degreeNames.map(intervalLabel);
     case 'degree':

@@ -4,7 +4,7 @@ import { get as readNote, transpose } from '@tonaljs/note';
 import { readDegree } from '@/data/scales';
 import type { StringPitch } from '@/data/tunings';
 
-export const engrave = (note: string): string => note.replace(/#/g, '♯').replace(/b/g, '♭');
+export const formatNote = (note: string): string => note.replace(/#/g, '♯').replace(/b/g, '♭');
 
 /** A typed note in the form that tonal reads: " b♭ 2" becomes "Bb2". */
 export function tidyNote(typed: string): string {
@@ -33,7 +33,7 @@ export const octaveOf = (note: string, midi: number): number =>
 const spellPitch = ({ letter, accidental, octave }: StringPitch) =>
   `${letter}${signsFor(accidental)}${octave}`;
 
-export const pitchName = (pitch: StringPitch): string => engrave(spellPitch(pitch));
+export const pitchName = (pitch: StringPitch): string => formatNote(spellPitch(pitch));
 
 export const pitchMidi = (pitch: StringPitch): number => readNote(spellPitch(pitch)).height;
 

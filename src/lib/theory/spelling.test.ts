@@ -1,7 +1,7 @@
-import { accidentalsOf, EVERY_KEY_AND_SCALE, pitchClassOf, study } from '@test/music';
+import { accidentalsOf, EVERY_KEY_AND_SCALE, pitchClassOf, neckScale } from '@test/music';
 
-import { engrave, frequencyOf, octaveOf, pitchMidi, tidyNote } from './notes';
-import { nameAllPitches, spellScale, twinNotice } from './spelling';
+import { formatNote, frequencyOf, octaveOf, pitchMidi, tidyNote } from './notes';
+import { pitchClassNames, spellScale, twinNotice } from './spelling';
 
 test.each([
   ['F', 'major', 'F G A B♭ C D E'],
@@ -17,7 +17,7 @@ test.each([
   ['Db', 'minor-pentatonic', 'C♯ E F♯ G♯ B'],
   ['F', 'ultralocrian', 'F G♭ A♭ B♭♭ C♭ D♭ E♭♭'],
 ])('%s %s is %s', (key, scaleId, notes) => {
-  expect(study(key, scaleId).notes.map(engrave).join(' ')).toBe(notes);
+  expect(neckScale(key, scaleId).notes.map(formatNote).join(' ')).toBe(notes);
 });
 
 test('every scale in every key keeps the rules of spelling', () => {
@@ -55,14 +55,14 @@ test('a key moves to its twin exactly when it needs more than 7 accidentals and 
 });
 
 test('the twin is announced', () => {
-  expect(twinNotice(study('D#', 'major'))).toBe('D♯ major is written as E♭ major');
-  expect(twinNotice(study('Db', 'dorian'))).toBeUndefined();
-  expect(twinNotice(study('Gb', 'dorian'))).toBe('G♭ Dorian is written as F♯ Dorian');
+  expect(twinNotice(neckScale('D#', 'major'))).toBe('D♯ major is written as E♭ major');
+  expect(twinNotice(neckScale('Db', 'dorian'))).toBeUndefined();
+  expect(twinNotice(neckScale('Gb', 'dorian'))).toBe('G♭ Dorian is written as F♯ Dorian');
 });
 
 test('notes outside the scale lean the way the scale does', () => {
-  expect(nameAllPitches(study('F', 'major')).join(' ')).toBe('C Db D Eb E F Gb G Ab A Bb B');
-  expect(nameAllPitches(study('F#', 'major')).join(' ')).toBe('C C# D D# E E# F# G G# A A# B');
+  expect(pitchClassNames(neckScale('F', 'major')).join(' ')).toBe('C Db D Eb E F Gb G Ab A Bb B');
+  expect(pitchClassNames(neckScale('F#', 'major')).join(' ')).toBe('C C# D D# E E# F# G G# A A# B');
 });
 
 test('an octave number belongs to the letter', () => {

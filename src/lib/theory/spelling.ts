@@ -1,10 +1,10 @@
 /** Spells a scale in a key, moving to the key's enharmonic twin when it would need too many accidentals. */
 import { enharmonic, fromMidi, fromMidiSharps, get as readNote, pitchClass, simplify } from '@tonaljs/note';
+import { range } from 'es-toolkit/math/range';
 
 import { SCALES, type Scale } from '@/data/scales';
-import { countTo } from '@/lib/numbers';
 
-import { engrave, noteOnDegree } from './notes';
+import { formatNote, noteOnDegree } from './notes';
 
 export interface SpelledScale {
   /** The key that was asked for. */
@@ -53,11 +53,11 @@ export function spellScale(key: string, scale: Scale): SpelledScale {
 }
 
 const [WITH_FLATS, WITH_SHARPS] = [fromMidi, fromMidiSharps].map((name) =>
-  countTo(12).map((pitch) => pitchClass(name(60 + pitch))),
+  range(12).map((pitch) => pitchClass(name(60 + pitch))),
 );
 
 /** A name for each pitch class: the scale's own, and outside it flats or sharps as the scale leans. */
-export function nameAllPitches({ notes }: SpelledScale): string[] {
+export function pitchClassNames({ notes }: SpelledScale): string[] {
   const parsed = notes.map((note) => readNote(note));
   const names = [...(parsed.reduce((sum, note) => sum + note.alt, 0) < 0 ? WITH_FLATS : WITH_SHARPS)];
   for (const note of parsed) names[note.chroma] = note.name;
@@ -69,7 +69,7 @@ const COMMON_WORD =
   /^(Major|Minor|Natural|Harmonic|Melodic|Double|Suspended|Dominant|Composite|Altered|Bebop|Whole|Half|Augmented|Tritone|Enigmatic|Chromatic)\b/;
 
 export const scaleTitle = (key: string, scale: Scale): string =>
-  `${engrave(key)} ${scale.name.replace(COMMON_WORD, (word) => word.toLowerCase())}`;
+  `${formatNote(key)} ${scale.name.replace(COMMON_WORD, (word) => word.toLowerCase())}`;
 
 /** Says so when the key is written as its twin. */
 export const twinNotice = ({ key, tonic, scale }: SpelledScale): string | undefined =>

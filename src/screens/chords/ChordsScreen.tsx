@@ -5,12 +5,12 @@ import { NeckPage } from '@/components/NeckPage';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { GroupName } from '@/components/ui/Panel';
 import { harmonise, type Chord } from '@/lib/theory/chords';
-import { playChord } from '@/stores/playback';
+import { playChord } from '@/stores/playbackStore';
 import { useSetup } from '@/stores/setupStore';
 
 export function ChordsScreen() {
-  const study = useSetup((setup) => setup.study);
-  const { triads, sevenths } = useMemo(() => harmonise(study), [study]);
+  const neckScale = useSetup((setup) => setup.neckScale);
+  const { triads, sevenths } = useMemo(() => harmonise(neckScale), [neckScale]);
   const [chosen, setChosen] = useState<Chord>();
   const choose = (chord: Chord) => {
     playChord(chord);
@@ -20,7 +20,7 @@ export function ChordsScreen() {
     ([, chords]) => chords.length > 0,
   );
   return (
-    <NeckPage title="Chords" glyph="chords" chord={chosen}>
+    <NeckPage title="Chords" icon="chords" chord={chosen}>
       {groups.map(([name, chords]) => (
         <Fragment key={name}>
           <GroupName>{name}</GroupName>

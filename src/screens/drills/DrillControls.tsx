@@ -1,49 +1,49 @@
 import { StyleSheet } from 'react-native';
 
-import { Action } from '@/components/ui/Action';
-import { FILL, Line } from '@/components/ui/Line';
-import { Words } from '@/components/ui/Words';
+import { AppButton } from '@/components/ui/AppButton';
+import { FILL, HStack } from '@/components/ui/HStack';
+import { AppText } from '@/components/ui/AppText';
 import type { ReadyDrill } from '@/lib/practice/drills';
-import { startDrill } from '@/stores/drill';
+import { startDrill } from '@/stores/drillStore';
 import { useSettings } from '@/stores/settingsStore';
-import { pauseSound, stopSound, useSound } from '@/stores/soundStore';
-import { BAR, GAP } from '@/theme/measures';
+import { pauseSound, stopSound, usePlayer } from '@/stores/playerStore';
+import { TOOLBAR_HEIGHT, SPACE } from '@/theme/sizes';
 
 function Progress() {
   const bpm = useSettings(({ drillBpm }) => drillBpm);
-  const text = useSound(({ activity, cue, pausedStep }) => {
+  const text = usePlayer(({ activity, cue, pausedStep }) => {
     if (activity !== 'drill') return pausedStep === undefined ? `${bpm} BPM` : 'Paused';
     return cue ? `${cue.waiting ? 'Count-in' : 'Beat'} ${cue.beatInBar! + 1}` : '';
   });
   return (
-    <Words face="heading" ink="mint" snug style={FILL}>
+    <AppText variant="heading" color="mint" singleLine style={FILL}>
       {text}
-    </Words>
+    </AppText>
   );
 }
 
 export function DrillControls({ drill }: { drill: ReadyDrill }) {
-  const running = useSound(({ activity }) => activity === 'drill');
-  const paused = useSound(({ pausedStep }) => pausedStep !== undefined);
+  const running = usePlayer(({ activity }) => activity === 'drill');
+  const paused = usePlayer(({ pausedStep }) => pausedStep !== undefined);
   return (
-    <Line style={styles.bar}>
+    <HStack style={styles.bar}>
       {running ? (
-        <Action label="Pause" glyph="pause" style={styles.main} onPress={pauseSound} />
+        <AppButton label="Pause" icon="pause" style={styles.main} onPress={pauseSound} />
       ) : (
-        <Action
+        <AppButton
           label={paused ? 'Resume' : 'Start'}
-          glyph="play"
+          icon="play"
           style={styles.main}
           onPress={() => startDrill(drill.focus.cells)}
         />
       )}
-      <Action label="Stop" tone="quiet" disabled={!running && !paused} onPress={stopSound} />
+      <AppButton label="Stop" tone="quiet" disabled={!running && !paused} onPress={stopSound} />
       <Progress />
-    </Line>
+    </HStack>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { height: BAR, paddingHorizontal: GAP.snug },
-  main: { minWidth: 2.25 * BAR },
+  bar: { height: TOOLBAR_HEIGHT, paddingHorizontal: SPACE.md },
+  main: { minWidth: 2.25 * TOOLBAR_HEIGHT },
 });

@@ -6,7 +6,7 @@ import { Choices } from '@/components/ui/Choices';
 import { Panel } from '@/components/ui/Panel';
 import { SlidingStepper } from '@/components/ui/SlidingStepper';
 import { Toggle } from '@/components/ui/Toggle';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { LIMITS, PER_BEAT } from '@/constants/limits';
 import { useSetting } from '@/hooks/useSetting';
 import { NO_FIT, positionName } from '@/lib/positions/systems';
@@ -18,14 +18,14 @@ import { DrillControls } from './DrillControls';
 
 /** A drill that does not suit the scale is disabled, with the reason underneath. */
 function DrillTypes({ chosen }: { chosen: DrillType }) {
-  const study = useSetup((setup) => setup.study);
+  const neckScale = useSetup((setup) => setup.neckScale);
   const system = useSettings(({ positionSystem }) => positionSystem);
   const unsuited = useMemo(
     () =>
-      DRILL_TYPES.map((type) => ({ type, ...offerDrill(type, study, system) })).filter(
+      DRILL_TYPES.map((type) => ({ type, ...offerDrill(type, neckScale, system) })).filter(
         ({ reason }) => reason,
       ),
-    [study, system],
+    [neckScale, system],
   );
   return (
     <Panel>
@@ -39,9 +39,9 @@ function DrillTypes({ chosen }: { chosen: DrillType }) {
       />
       <View>
         {unsuited.map(({ type, reason }) => (
-          <Words key={type} face="small" ink="inkSoft">
+          <AppText key={type} variant="small" color="muted">
             {`${DRILLS[type].name}: ${reason}`}
-          </Words>
+          </AppText>
         ))}
       </View>
     </Panel>
@@ -59,15 +59,18 @@ function Pace() {
 }
 
 export function DrillsScreen() {
-  const { study, position: chosen } = useSetup();
+  const { neckScale, position: chosen } = useSetup();
   const wanted = useSettings(({ drillType }) => drillType);
   const system = useSettings(({ positionSystem }) => positionSystem);
-  const drill = useMemo(() => readyDrill(wanted, study, system, chosen), [wanted, study, system, chosen]);
+  const drill = useMemo(
+    () => readyDrill(wanted, neckScale, system, chosen),
+    [wanted, neckScale, system, chosen],
+  );
 
   return (
     <NeckPage
       title="Drills"
-      glyph="drills"
+      icon="drills"
       focus={drill?.focus}
       bar={drill && <DrillControls drill={drill} />}
     >
@@ -86,7 +89,7 @@ export function DrillsScreen() {
           </Panel>
         </>
       ) : (
-        <Words>{`No position to drill. ${NO_FIT}. Choose another scale or tuning.`}</Words>
+        <AppText>{`No position to drill. ${NO_FIT}. Choose another scale or tuning.`}</AppText>
       )}
     </NeckPage>
   );

@@ -1,49 +1,49 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Action } from '@/components/ui/Action';
-import { FILL, Line } from '@/components/ui/Line';
+import { AppButton } from '@/components/ui/AppButton';
+import { FILL, HStack } from '@/components/ui/HStack';
 import { Sheet } from '@/components/ui/Sheet';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { scaleById } from '@/data/scales';
-import { useGo } from '@/hooks/useGo';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { DRILLS } from '@/lib/practice/drills';
 import { scaleTitle } from '@/lib/theory/spelling';
-import { applyRoll, nextRoll } from '@/stores/dice';
+import { applyRoll, nextRoll } from '@/stores/diceStore';
 
 import { closeOverlay } from './overlay';
 
 export function DiceSheet() {
-  const go = useGo();
+  const navigation = useAppNavigation();
   const [roll, setRoll] = useState(nextRoll);
   const use = () => {
     closeOverlay();
     applyRoll(roll!);
-    go.navigate('Drills');
+    navigation.navigate('Drills');
   };
   return (
     <Sheet title="Dice" onClose={closeOverlay}>
       {roll ? (
         <View testID="roll" aria-live="polite">
-          <Words face="title">{scaleTitle(roll.keyName, scaleById(roll.scaleId))}</Words>
-          <Words face="heading" ink="mint">
+          <AppText variant="title">{scaleTitle(roll.keyName, scaleById(roll.scaleId))}</AppText>
+          <AppText variant="heading" color="mint">
             {DRILLS[roll.drillType].name}
-          </Words>
+          </AppText>
         </View>
       ) : (
-        <Words>No drill fits this tuning. Choose another on the Instrument screen.</Words>
+        <AppText>No drill fits this tuning. Choose another on the Instrument screen.</AppText>
       )}
-      <Line>
-        <Action label="Cancel" tone="quiet" onPress={closeOverlay} />
-        <Action
+      <HStack>
+        <AppButton label="Cancel" tone="quiet" onPress={closeOverlay} />
+        <AppButton
           label="Reroll"
           tone="quiet"
           style={FILL}
           disabled={!roll}
           onPress={() => setRoll(nextRoll())}
         />
-        <Action label="Use" style={FILL} disabled={!roll} onPress={use} />
-      </Line>
+        <AppButton label="Use" style={FILL} disabled={!roll} onPress={use} />
+      </HStack>
     </Sheet>
   );
 }

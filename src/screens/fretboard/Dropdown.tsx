@@ -3,8 +3,8 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Panel } from '@/components/ui/Panel';
 import { useHotkey } from '@/hooks/useHotkey';
-import { inkedStyles } from '@/theme/look';
-import { BAR, COLUMN, GAP } from '@/theme/measures';
+import { themedStyles } from '@/theme/appTheme';
+import { TOOLBAR_HEIGHT, MAX_WIDTH, SPACE } from '@/theme/sizes';
 
 import { closeOverlay } from './overlay';
 
@@ -22,13 +22,13 @@ export function Dropdown({ label, children }: { label: string; children: ReactNo
   );
 }
 
-const useStyles = inkedStyles((inks) => ({
+const useStyles = themedStyles((colors) => ({
   layer: {
     ...StyleSheet.absoluteFill,
-    padding: GAP.tight,
-    paddingTop: BAR + GAP.hair,
-    backgroundColor: inks.scrim,
+    padding: SPACE.sm,
+    paddingTop: TOOLBAR_HEIGHT + SPACE.xs,
+    backgroundColor: colors.scrim,
   },
-  holder: { flexGrow: 0, width: '100%', maxWidth: COLUMN },
-  panel: { borderColor: inks.outline },
+  holder: { flexGrow: 0, width: '100%', maxWidth: MAX_WIDTH },
+  panel: { borderColor: colors.outline },
 }));

@@ -2,13 +2,13 @@
 import { ScrollView, View } from 'react-native';
 
 import { Neck } from '@/components/neck/Neck';
-import { Stage } from '@/components/Page';
+import { ScreenFrame } from '@/components/Page';
 import { RunningMetronome } from '@/components/RunningMetronome';
-import { FILL, Line } from '@/components/ui/Line';
-import { Words } from '@/components/ui/Words';
-import { useRoom } from '@/hooks/useRoom';
-import { inkedStyles } from '@/theme/look';
-import { BAR, GAP } from '@/theme/measures';
+import { FILL, HStack } from '@/components/ui/HStack';
+import { AppText } from '@/components/ui/AppText';
+import { useSafeSize } from '@/hooks/useSafeSize';
+import { themedStyles } from '@/theme/appTheme';
+import { TOOLBAR_HEIGHT, SPACE } from '@/theme/sizes';
 
 import { Overlays } from './Overlays';
 import { PlayButtons } from './PlayButtons';
@@ -17,7 +17,7 @@ import { Shortcuts } from './Shortcuts';
 import { STATUS_HEIGHT, StatusLine } from './StatusLine';
 import { KeyTile, LabelsTile, PositionTile, ScaleTile, TempoTile } from './tiles';
 
-interface Room {
+interface Size {
   width: number;
   height: number;
 }
@@ -30,95 +30,98 @@ const CARD_HEIGHT = 132;
 const NECK_SHARE = 0.47;
 const LEAST_NECK = 264;
 
-function WideLayout({ width, height }: Room) {
+function WideLayout({ width, height }: Size) {
   const styles = useStyles();
   const tall = height >= TALL;
   return (
     <>
-      <Line style={[styles.bar, styles.top]}>
+      <HStack style={[styles.bar, styles.top]}>
         <KeyTile />
         <ScaleTile />
         <LabelsTile />
         <PositionTile />
         <Shortcuts group="setup" />
-      </Line>
+      </HStack>
       <View style={[FILL, tall && styles.centred]}>
         <StatusLine withNotes={!tall} />
-        <Neck width={width} height={height - 2 * BAR - STATUS_HEIGHT - (tall ? CARD_HEIGHT : GAP.hair)} />
+        <Neck
+          width={width}
+          height={height - 2 * TOOLBAR_HEIGHT - STATUS_HEIGHT - (tall ? CARD_HEIGHT : SPACE.xs)}
+        />
         {tall && <ScaleCard />}
       </View>
-      <Line style={[styles.bar, styles.bottom]}>
+      <HStack style={[styles.bar, styles.bottom]}>
         <PlayButtons />
         <TempoTile />
         <View style={FILL} />
         <RunningMetronome />
         <Shortcuts group="practice" />
-      </Line>
+      </HStack>
     </>
   );
 }
 
-function UprightLayout({ width, height }: Room) {
+function UprightLayout({ width, height }: Size) {
   const styles = useStyles();
   return (
     <>
-      <Line style={[styles.bar, styles.top]}>
-        <Words
+      <HStack style={[styles.bar, styles.top]}>
+        <AppText
           role="heading"
           aria-level={1}
-          face={width < NARROW ? 'heading' : 'title'}
-          snug
+          variant={width < NARROW ? 'heading' : 'title'}
+          singleLine
           style={styles.title}
         >
           Fretboard
-        </Words>
+        </AppText>
         <Shortcuts group="setup" />
-      </Line>
+      </HStack>
       <ScrollView contentContainerStyle={styles.middle}>
-        <Line style={styles.row}>
+        <HStack style={styles.row}>
           <KeyTile />
           <ScaleTile />
-        </Line>
-        <Line style={styles.row}>
+        </HStack>
+        <HStack style={styles.row}>
           <LabelsTile />
           <PositionTile fills />
           <TempoTile />
-        </Line>
+        </HStack>
         <StatusLine />
         <Neck width={width} height={Math.max(LEAST_NECK, NECK_SHARE * height)} />
         <ScaleCard />
       </ScrollView>
       <View style={styles.dock}>
-        <Line style={styles.row}>
+        <HStack style={styles.row}>
           <PlayButtons grow />
-        </Line>
-        <Line style={[styles.bar, styles.packed]}>
+        </HStack>
+        <HStack style={[styles.bar, styles.packed]}>
           <Shortcuts group="practice" spread />
           <RunningMetronome />
-        </Line>
+        </HStack>
       </View>
     </>
   );
 }
 
 export function FretboardScreen() {
-  const { wide, ...room } = useRoom();
+  const { wide, ...room } = useSafeSize();
   return (
-    <Stage>
+    <ScreenFrame>
       {wide ? <WideLayout {...room} /> : <UprightLayout {...room} />}
       <Overlays />
-    </Stage>
+    </ScreenFrame>
   );
 }
 
-const useStyles = inkedStyles((inks) => ({
-  bar: { height: BAR, paddingHorizontal: GAP.tight },
-  top: { paddingTop: GAP.hair },
-  bottom: { paddingBottom: GAP.hair },
-  packed: { gap: 0, paddingBottom: GAP.hair },
-  centred: { justifyContent: 'center', gap: GAP.tight },
-  title: { flex: 1, paddingLeft: GAP.hair },
-  middle: { gap: GAP.tight, paddingVertical: GAP.tight },
-  row: { paddingHorizontal: GAP.tight },
-  dock: { gap: GAP.hair, paddingTop: GAP.tight, borderTopWidth: 1, borderTopColor: inks.line },
+const useStyles = themedStyles((colors) => ({
+  bar: { height: TOOLBAR_HEIGHT, paddingHorizontal: SPACE.sm },
+  top: { paddingTop: SPACE.xs },
+  bottom: { paddingBottom: SPACE.xs },
+  packed: { gap: 0, paddingBottom: SPACE.xs },
+  centred: { justifyContent: 'center', gap: SPACE.sm },
+  title: { flex: 1, paddingLeft: SPACE.xs },
+  middle: { gap: SPACE.sm, paddingVertical: SPACE.sm },
+  row: { paddingHorizontal: SPACE.sm },
+  dock: { gap: SPACE.xs, paddingTop: SPACE.sm, borderTopWidth: 1, borderTopColor: colors.line },
 }));

@@ -7,7 +7,7 @@ import { LIMITS } from '@/constants/limits';
 import { KEYS } from '@/data/keys';
 import { useSetting } from '@/hooks/useSetting';
 import { LABEL_MODE_NAMES, LABEL_MODES } from '@/lib/theory/labels';
-import { engrave } from '@/lib/theory/notes';
+import { formatNote } from '@/lib/theory/notes';
 import { changeSettings, useSettings, type Settings } from '@/stores/settingsStore';
 
 import { DiceSheet } from './DiceSheet';
@@ -25,7 +25,7 @@ const pickedOnce = <Field extends 'keyName' | 'labelMode'>(field: Field) => ({
 });
 
 function KeyPicker() {
-  return <Choices label="Key" options={KEYS} nameOf={engrave} {...pickedOnce('keyName')} />;
+  return <Choices label="Key" options={KEYS} nameOf={formatNote} {...pickedOnce('keyName')} />;
 }
 
 function LabelsPicker() {

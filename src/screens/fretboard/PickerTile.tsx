@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Glyph } from '@/components/ui/Glyph';
-import { Touch } from '@/components/ui/Touch';
-import { Words } from '@/components/ui/Words';
-import { inkedStyles } from '@/theme/look';
-import { CORNER, GAP, TOUCH } from '@/theme/measures';
+import { AppIcon } from '@/components/ui/AppIcon';
+import { Tappable } from '@/components/ui/Tappable';
+import { AppText } from '@/components/ui/AppText';
+import { themedStyles } from '@/theme/appTheme';
+import { CORNER, SPACE, MIN_TOUCH } from '@/theme/sizes';
 
 interface Props {
   label: string;
@@ -18,32 +18,32 @@ interface Props {
 export const PickerTile = memo(function PickerTile({ label, value, style, onPress }: Props) {
   const styles = useStyles();
   return (
-    <Touch aria-label={`${label}: ${value}`} style={[styles.tile, style]} onPress={onPress}>
+    <Tappable aria-label={`${label}: ${value}`} style={[styles.tile, style]} onPress={onPress}>
       <View style={styles.words}>
-        <Words face="tiny" ink="inkSoft" snug>
+        <AppText variant="tiny" color="muted" singleLine>
           {label}
-        </Words>
-        <Words face="strong" snug>
+        </AppText>
+        <AppText variant="strong" singleLine>
           {value}
-        </Words>
+        </AppText>
       </View>
-      <Glyph name="unfold" ink="inkSoft" size={16} />
-    </Touch>
+      <AppIcon name="unfold" color="muted" size={16} />
+    </Tappable>
   );
 });
 
-const useStyles = inkedStyles((inks) => ({
+const useStyles = themedStyles((colors) => ({
   tile: {
-    height: TOUCH,
+    height: MIN_TOUCH,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: GAP.hair,
-    paddingLeft: GAP.snug,
-    paddingRight: GAP.hair,
+    gap: SPACE.xs,
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.xs,
     borderRadius: CORNER.control,
     borderWidth: 1,
-    borderColor: inks.line,
-    backgroundColor: inks.panel,
+    borderColor: colors.line,
+    backgroundColor: colors.panel,
   },
   words: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Line } from '@/components/ui/Line';
+import { HStack } from '@/components/ui/HStack';
 import { Pill } from '@/components/ui/Pill';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import type { PositionSystem } from '@/lib/positions/position';
 import { cagedLetter, positionName, SYSTEM_NAMES } from '@/lib/positions/systems';
 import { choosePosition, useSetup } from '@/stores/setupStore';
-import { GAP, TOUCH } from '@/theme/measures';
+import { SPACE, MIN_TOUCH } from '@/theme/sizes';
 
 import { closeOverlay } from './overlay';
 
@@ -17,13 +17,13 @@ function choose(system: PositionSystem | null, index: number): void {
 
 /** All, a system with all its brackets, or one position. A system that does not apply says why. */
 export function PositionPicker() {
-  const { study, positions, position } = useSetup();
+  const { neckScale, positions, position } = useSetup();
   const current = positions[0]?.system ?? null;
   return (
     <>
       <Pill text="All" chosen={!position} style={styles.name} onPress={() => choose(current, 0)} />
-      {study.offers.map(({ system, positions: own, reason }) => (
-        <Line key={system} wraps>
+      {neckScale.offers.map(({ system, positions: own, reason }) => (
+        <HStack key={system} wraps>
           <Pill
             text={SYSTEM_NAMES[system]}
             chosen={system === current}
@@ -33,12 +33,12 @@ export function PositionPicker() {
           />
           {reason ? (
             <View style={styles.reason}>
-              <Words face="small" ink="inkSoft">
+              <AppText variant="small" color="muted">
                 {reason}
-              </Words>
+              </AppText>
             </View>
           ) : (
-            <Line wraps style={styles.numbers}>
+            <HStack wraps style={styles.numbers}>
               {own.map((each) => (
                 <Pill
                   key={each.index}
@@ -48,16 +48,16 @@ export function PositionPicker() {
                   onPress={() => choose(system, each.index)}
                 />
               ))}
-            </Line>
+            </HStack>
           )}
-        </Line>
+        </HStack>
       ))}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  name: { alignSelf: 'flex-start', minWidth: 3.5 * TOUCH },
-  reason: { flex: 1, minWidth: 2 * TOUCH },
-  numbers: { flexShrink: 1, gap: GAP.hair },
+  name: { alignSelf: 'flex-start', minWidth: 3.5 * MIN_TOUCH },
+  reason: { flex: 1, minWidth: 2 * MIN_TOUCH },
+  numbers: { flexShrink: 1, gap: SPACE.xs },
 });

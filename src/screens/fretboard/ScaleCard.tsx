@@ -1,57 +1,61 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { Line } from '@/components/ui/Line';
+import { HStack } from '@/components/ui/HStack';
 import { Panel } from '@/components/ui/Panel';
-import { Words } from '@/components/ui/Words';
-import { engrave, writeFormula } from '@/lib/theory/notes';
+import { AppText } from '@/components/ui/AppText';
+import { formatNote, writeFormula } from '@/lib/theory/notes';
 import { useSetup } from '@/stores/setupStore';
-import { inkedStyles } from '@/theme/look';
-import { CORNER, GAP } from '@/theme/measures';
+import { themedStyles } from '@/theme/appTheme';
+import { CORNER, SPACE } from '@/theme/sizes';
 
 const Note = memo(function Note({ name, isRoot }: { name: string; isRoot: boolean }) {
   const styles = useStyles();
   return (
-    <Words face="heading" ink={isRoot ? 'onFill' : 'ink'} style={[styles.note, isRoot && styles.root]}>
+    <AppText
+      variant="heading"
+      color={isRoot ? 'onFill' : 'text'}
+      style={[styles.note, isRoot && styles.root]}
+    >
       {name}
-    </Words>
+    </AppText>
   );
 });
 
 /** The scale's notes and formula, where there is room under the neck. */
 export function ScaleCard() {
-  const { notes, scale } = useSetup(({ study }) => study);
+  const { notes, scale } = useSetup(({ neckScale }) => neckScale);
   const styles = useStyles();
   return (
     <Panel style={styles.card}>
-      <Line wraps style={styles.notes}>
+      <HStack wraps style={styles.notes}>
         {notes.map((note, i) => (
-          <Note key={i} name={engrave(note)} isRoot={i === 0} />
+          <Note key={i} name={formatNote(note)} isRoot={i === 0} />
         ))}
-      </Line>
+      </HStack>
       <View>
-        <Words face="strong">{writeFormula(scale.degreeNames)}</Words>
+        <AppText variant="strong">{writeFormula(scale.degreeNames)}</AppText>
         {scale.otherNames.length > 0 && (
-          <Words face="small" ink="inkSoft">
+          <AppText variant="small" color="muted">
             Also called {scale.otherNames.join(', ')}
-          </Words>
+          </AppText>
         )}
       </View>
     </Panel>
   );
 }
 
-const useStyles = inkedStyles((inks) => ({
-  card: { marginHorizontal: GAP.tight, gap: GAP.tight },
-  notes: { gap: GAP.hair },
+const useStyles = themedStyles((colors) => ({
+  card: { marginHorizontal: SPACE.sm, gap: SPACE.sm },
+  notes: { gap: SPACE.xs },
   note: {
-    minWidth: GAP.wide + GAP.snug,
-    paddingHorizontal: GAP.hair,
-    paddingVertical: GAP.tight,
+    minWidth: SPACE.xl + SPACE.md,
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: SPACE.sm,
     textAlign: 'center',
     overflow: 'hidden',
     borderRadius: CORNER.round,
-    backgroundColor: inks.raised,
+    backgroundColor: colors.raised,
   },
-  root: { borderRadius: GAP.hair, backgroundColor: inks.mint },
+  root: { borderRadius: SPACE.xs, backgroundColor: colors.mint },
 }));

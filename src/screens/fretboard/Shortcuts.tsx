@@ -1,12 +1,12 @@
 /** The ways from the fretboard to everything else. */
 import { StyleSheet } from 'react-native';
 
-import { Glyph } from '@/components/ui/Glyph';
-import { Touch } from '@/components/ui/Touch';
-import { Words } from '@/components/ui/Words';
-import type { GlyphName } from '@/constants/glyphs';
-import { useGo } from '@/hooks/useGo';
-import { GAP } from '@/theme/measures';
+import { AppIcon } from '@/components/ui/AppIcon';
+import { Tappable } from '@/components/ui/Tappable';
+import { AppText } from '@/components/ui/AppText';
+import type { IconName } from '@/constants/icons';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { SPACE } from '@/theme/sizes';
 
 import { openOverlay } from './overlay';
 
@@ -14,23 +14,23 @@ const PRACTICE = ['Chords', 'Drills', 'Metronome', 'Dice'] as const;
 const SETUP = ['Instrument', 'Presets', 'Settings'] as const;
 
 export function Shortcuts({ group, spread }: { group: 'practice' | 'setup'; spread?: boolean }) {
-  const go = useGo();
+  const navigation = useAppNavigation();
   return (group === 'practice' ? PRACTICE : SETUP).map((name) => (
-    <Touch
+    <Tappable
       key={name}
       aria-label={name}
       style={[styles.shortcut, spread && styles.spread]}
-      onPress={() => (name === 'Dice' ? openOverlay(name) : go.navigate(name))}
+      onPress={() => (name === 'Dice' ? openOverlay(name) : navigation.navigate(name))}
     >
-      <Glyph name={name.toLowerCase() as GlyphName} ink={group === 'practice' ? 'action' : 'inkSoft'} />
-      <Words face="tiny" ink={group === 'practice' ? 'ink' : 'inkSoft'} snug>
+      <AppIcon name={name.toLowerCase() as IconName} color={group === 'practice' ? 'action' : 'muted'} />
+      <AppText variant="tiny" color={group === 'practice' ? 'text' : 'muted'} singleLine>
         {name}
-      </Words>
-    </Touch>
+      </AppText>
+    </Tappable>
   ));
 }
 
 const styles = StyleSheet.create({
-  shortcut: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: GAP.hair / 2 },
+  shortcut: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACE.xs / 2 },
   spread: { flexGrow: 1 },
 });

@@ -1,27 +1,29 @@
 /** The header's tiles. Each watches only its own value. */
 import { StyleSheet } from 'react-native';
 
-import { FILL } from '@/components/ui/Line';
-import { useGo } from '@/hooks/useGo';
+import { FILL } from '@/components/ui/HStack';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { positionName } from '@/lib/positions/systems';
 import { LABEL_MODE_NAMES } from '@/lib/theory/labels';
-import { engrave } from '@/lib/theory/notes';
+import { formatNote } from '@/lib/theory/notes';
 import { useSettings } from '@/stores/settingsStore';
 import { useSetup } from '@/stores/setupStore';
-import { GAP, TOUCH } from '@/theme/measures';
+import { SPACE, MIN_TOUCH } from '@/theme/sizes';
 
 import { openOverlay } from './overlay';
 import { PickerTile } from './PickerTile';
 
 export function KeyTile() {
-  const value = useSettings(({ keyName }) => engrave(keyName));
+  const value = useSettings(({ keyName }) => formatNote(keyName));
   return <PickerTile label="Key" value={value} style={styles.key} onPress={() => openOverlay('Key')} />;
 }
 
 export function ScaleTile() {
-  const go = useGo();
-  const value = useSetup(({ study }) => study.scale.name);
-  return <PickerTile label="Scale" value={value} style={FILL} onPress={() => go.navigate('ScalePicker')} />;
+  const navigation = useAppNavigation();
+  const value = useSetup(({ neckScale }) => neckScale.scale.name);
+  return (
+    <PickerTile label="Scale" value={value} style={FILL} onPress={() => navigation.navigate('ScalePicker')} />
+  );
 }
 
 export function LabelsTile() {
@@ -48,4 +50,7 @@ export function TempoTile() {
   return <PickerTile label="Tempo" value={value} onPress={() => openOverlay('Tempo')} />;
 }
 
-const styles = StyleSheet.create({ key: { width: TOUCH + GAP.wide }, roomy: { minWidth: 2 * TOUCH } });
+const styles = StyleSheet.create({
+  key: { width: MIN_TOUCH + SPACE.xl },
+  roomy: { minWidth: 2 * MIN_TOUCH },
+});

@@ -2,31 +2,31 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Page } from '@/components/Page';
-import { Action } from '@/components/ui/Action';
+import { AppButton } from '@/components/ui/AppButton';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Choices } from '@/components/ui/Choices';
-import { GlyphButton } from '@/components/ui/GlyphButton';
-import { Line } from '@/components/ui/Line';
+import { AppIconButton } from '@/components/ui/AppIconButton';
+import { HStack } from '@/components/ui/HStack';
 import { LongList } from '@/components/ui/LongList';
 import { GroupName, Panel } from '@/components/ui/Panel';
 import { instrumentById, INSTRUMENTS } from '@/data/instruments';
 import type { Tuning } from '@/data/tunings';
-import { useGo } from '@/hooks/useGo';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { pitchName } from '@/lib/theory/notes';
 import { tuningsFor } from '@/lib/tunings';
 import { useSetup } from '@/stores/setupStore';
 import { chooseTuning, useCustomTunings } from '@/stores/tuningStore';
-import { GAP } from '@/theme/measures';
+import { SPACE } from '@/theme/sizes';
 
-import { DiscardTuningSheet } from './DiscardTuningSheet';
+import { DeleteTuningSheet } from './DeleteTuningSheet';
 
 export function InstrumentScreen() {
-  const go = useGo();
+  const navigation = useAppNavigation();
   const current = useSetup(({ tuning }) => tuning);
   const { instrumentId } = current;
   const custom = useCustomTunings(({ items }) => items);
   const tunings = useMemo(() => tuningsFor(instrumentId, custom), [instrumentId, custom]);
-  const [discarding, setDiscarding] = useState<Tuning>();
+  const [deleting, setDeleting] = useState<Tuning>();
 
   const head = (
     <View style={styles.head}>
@@ -41,15 +41,15 @@ export function InstrumentScreen() {
           }
         />
       </Panel>
-      <Line style={styles.between}>
+      <HStack style={styles.between}>
         <GroupName>{`Tunings for ${current.strings.length} strings`}</GroupName>
-        <Action label="New tuning" glyph="add" onPress={() => go.navigate('TuningForm', {})} />
-      </Line>
+        <AppButton label="New tuning" icon="add" onPress={() => navigation.navigate('TuningForm', {})} />
+      </HStack>
     </View>
   );
 
   return (
-    <Page title="Instrument" glyph="instrument">
+    <Page title="Instrument" icon="instrument">
       <LongList
         data={tunings}
         keyExtractor={({ id }) => id}
@@ -63,27 +63,27 @@ export function InstrumentScreen() {
           >
             {!item.builtIn && (
               <>
-                <GlyphButton
-                  glyph="edit"
+                <AppIconButton
+                  icon="edit"
                   label={`Edit ${item.name}`}
-                  onPress={() => go.navigate('TuningForm', { tuningId: item.id })}
+                  onPress={() => navigation.navigate('TuningForm', { tuningId: item.id })}
                 />
-                <GlyphButton
-                  glyph="discard"
+                <AppIconButton
+                  icon="delete"
                   label={`Delete ${item.name}`}
-                  onPress={() => setDiscarding(item)}
+                  onPress={() => setDeleting(item)}
                 />
               </>
             )}
           </ChoiceRow>
         )}
       />
-      {discarding && <DiscardTuningSheet tuning={discarding} onClose={() => setDiscarding(undefined)} />}
+      {deleting && <DeleteTuningSheet tuning={deleting} onClose={() => setDeleting(undefined)} />}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  head: { gap: GAP.snug, paddingBottom: GAP.snug },
+  head: { gap: SPACE.md, paddingBottom: SPACE.md },
   between: { justifyContent: 'space-between', flexWrap: 'wrap' },
 });

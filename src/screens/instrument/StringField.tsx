@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
 import { Field } from '@/components/ui/Field';
-import { GlyphButton } from '@/components/ui/GlyphButton';
-import { FILL, Line } from '@/components/ui/Line';
-import { Complaint } from '@/components/ui/Words';
+import { AppIconButton } from '@/components/ui/AppIconButton';
+import { FILL, HStack } from '@/components/ui/HStack';
+import { FieldError } from '@/components/ui/AppText';
 import { nudgePitch, pitchField } from '@/lib/forms/tuningForm';
 import { pitchMidi } from '@/lib/theory/notes';
-import { tapNote } from '@/stores/soundStore';
+import { tapNote } from '@/stores/playerStore';
 
 interface Props {
   string: number;
@@ -26,7 +26,7 @@ export function StringField({ string, value, error, onChange }: Props) {
   };
   return (
     <View>
-      <Line>
+      <HStack>
         <Field
           label={`String ${string}`}
           autoCapitalize="none"
@@ -34,29 +34,29 @@ export function StringField({ string, value, error, onChange }: Props) {
           value={value}
           onChangeText={onChange}
         />
-        <GlyphButton
+        <AppIconButton
           filled
-          glyph="subtract"
+          icon="subtract"
           label={`Lower string ${string}`}
           disabled={!pitch}
           onPress={() => nudge(-1)}
         />
-        <GlyphButton
+        <AppIconButton
           filled
-          glyph="add"
+          icon="add"
           label={`Raise string ${string}`}
           disabled={!pitch}
           onPress={() => nudge(1)}
         />
-        <GlyphButton
+        <AppIconButton
           filled
-          glyph="hear"
+          icon="hear"
           label={`Hear string ${string}`}
           disabled={!pitch}
           onPress={() => hear(value)}
         />
-      </Line>
-      <Complaint>{error}</Complaint>
+      </HStack>
+      <FieldError>{error}</FieldError>
     </View>
   );
 }

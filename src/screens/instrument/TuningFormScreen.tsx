@@ -3,13 +3,13 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 
 import { Page } from '@/components/Page';
-import { Action } from '@/components/ui/Action';
+import { AppButton } from '@/components/ui/AppButton';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Field } from '@/components/ui/Field';
 import { Later } from '@/components/ui/Later';
 import { GroupName, Panel } from '@/components/ui/Panel';
 import { Scroller } from '@/components/ui/Scroller';
-import { Complaint } from '@/components/ui/Words';
+import { FieldError } from '@/components/ui/AppText';
 import type { Routes } from '@/constants/routes';
 import { tuningForm } from '@/lib/forms/tuningForm';
 import { pitchName } from '@/lib/theory/notes';
@@ -56,7 +56,7 @@ export function TuningFormScreen({ navigation, route }: NativeStackScreenProps<R
   }
 
   return (
-    <Page title={edited ? 'Edit tuning' : 'New tuning'} glyph="instrument">
+    <Page title={edited ? 'Edit tuning' : 'New tuning'} icon="instrument">
       <Scroller>
         <Later>
           <Panel>
@@ -83,9 +83,9 @@ export function TuningFormScreen({ navigation, route }: NativeStackScreenProps<R
             ))}
           </Panel>
           {stage === 'refused' && error && (
-            <Complaint>{`Not saved yet. ${error.issues[0].message}.`}</Complaint>
+            <FieldError>{`Not saved yet. ${error.issues[0].message}.`}</FieldError>
           )}
-          <Action label="Save" onPress={save} />
+          <AppButton label="Save" onPress={save} />
         </Later>
       </Scroller>
       {askingToLeave && (

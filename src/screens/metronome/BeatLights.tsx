@@ -1,14 +1,14 @@
+import { range } from 'es-toolkit/math/range';
 import { View } from 'react-native';
 
 import { BeatGlow } from '@/components/BeatGlow';
-import { Line } from '@/components/ui/Line';
-import { Touch } from '@/components/ui/Touch';
-import { Words } from '@/components/ui/Words';
-import { countTo } from '@/lib/numbers';
+import { HStack } from '@/components/ui/HStack';
+import { Tappable } from '@/components/ui/Tappable';
+import { AppText } from '@/components/ui/AppText';
 import { levelAfter, levelsOf, withLevel, type BeatLevel } from '@/lib/rhythm/beatLevels';
 import { changeSettings, useSettings } from '@/stores/settingsStore';
-import { inkedStyles } from '@/theme/look';
-import { CORNER, GAP } from '@/theme/measures';
+import { themedStyles } from '@/theme/appTheme';
+import { CORNER, SPACE } from '@/theme/sizes';
 
 const MOST_IN_A_ROW = 6;
 
@@ -16,14 +16,14 @@ function Light({ beat, level }: { beat: number; level: BeatLevel }) {
   const styles = useStyles();
   const cycle = () => changeSettings(withLevel(useSettings.getState(), beat, levelAfter(level)));
   return (
-    <Touch aria-label={`Beat ${beat + 1}, ${level}`} style={[styles.light, styles[level]]} onPress={cycle}>
+    <Tappable aria-label={`Beat ${beat + 1}, ${level}`} style={[styles.light, styles[level]]} onPress={cycle}>
       <BeatGlow beat={beat} style={[styles.glow, styles[`${level}Glow`]]} />
       <View style={styles.number}>
-        <Words face="strong" ink={level === 'silent' ? 'inkSoft' : 'ink'} snug>
+        <AppText variant="strong" color={level === 'silent' ? 'muted' : 'text'} singleLine>
           {level === 'accent' ? `>${beat + 1}` : beat + 1}
-        </Words>
+        </AppText>
       </View>
-    </Touch>
+    </Tappable>
   );
 }
 
@@ -38,9 +38,9 @@ export function BeatLights({ height }: { height: number }) {
   const perRow = Math.ceil(beats / rows);
   return (
     <View style={[styles.rows, { height }]}>
-      {countTo(rows).map((row) => (
-        <Line key={row} style={styles.row}>
-          {countTo(perRow)
+      {range(rows).map((row) => (
+        <HStack key={row} style={styles.row}>
+          {range(perRow)
             .map((place) => row * perRow + place)
             .map((beat) =>
               beat < beats ? (
@@ -49,15 +49,15 @@ export function BeatLights({ height }: { height: number }) {
                 <View key={beat} style={styles.vacant} />
               ),
             )}
-        </Line>
+        </HStack>
       ))}
     </View>
   );
 }
 
-const useStyles = inkedStyles((inks) => ({
-  rows: { gap: GAP.hair },
-  row: { flex: 1, alignItems: 'stretch', gap: GAP.hair },
+const useStyles = themedStyles((colors) => ({
+  rows: { gap: SPACE.xs },
+  row: { flex: 1, alignItems: 'stretch', gap: SPACE.xs },
   light: {
     flex: 1,
     alignItems: 'center',
@@ -66,17 +66,17 @@ const useStyles = inkedStyles((inks) => ({
     borderWidth: 2,
   },
   vacant: { flex: 1, padding: 2 },
-  accent: { borderColor: inks.mint, backgroundColor: inks.raised },
-  normal: { borderColor: inks.raised, backgroundColor: inks.raised },
-  silent: { borderColor: inks.outline, borderStyle: 'dashed' },
+  accent: { borderColor: colors.mint, backgroundColor: colors.raised },
+  normal: { borderColor: colors.raised, backgroundColor: colors.raised },
+  silent: { borderColor: colors.outline, borderStyle: 'dashed' },
   glow: { borderRadius: CORNER.panel - 2 },
-  accentGlow: { backgroundColor: inks.mint },
-  normalGlow: { backgroundColor: inks.action },
-  silentGlow: { backgroundColor: inks.outline },
+  accentGlow: { backgroundColor: colors.mint },
+  normalGlow: { backgroundColor: colors.action },
+  silentGlow: { backgroundColor: colors.outline },
   number: {
-    paddingHorizontal: GAP.hair + 2,
+    paddingHorizontal: SPACE.xs + 2,
     paddingVertical: 2,
     borderRadius: CORNER.round,
-    backgroundColor: inks.raised,
+    backgroundColor: colors.raised,
   },
 }));

@@ -1,26 +1,28 @@
+import { clamp } from 'es-toolkit/math/clamp';
 import { StyleSheet, View } from 'react-native';
 
 import { Page } from '@/components/Page';
 import { Later } from '@/components/ui/Later';
 import { Scroller } from '@/components/ui/Scroller';
 import { useHotkey } from '@/hooks/useHotkey';
-import { useRoom } from '@/hooks/useRoom';
-import { confine } from '@/lib/numbers';
-import { toggleMetronome } from '@/stores/metronome';
-import { GAP, TOUCH } from '@/theme/measures';
+import { useSafeSize } from '@/hooks/useSafeSize';
+import { toggleMetronome } from '@/stores/metronomeStore';
+import { SPACE, MIN_TOUCH } from '@/theme/sizes';
 
 import { BarOptions, DelayOptions, SilenceOptions, TrainerOptions } from './options';
 import { Pulse } from './Pulse';
 
 /** At least two rows that a finger can hit. */
-const LIGHTS_HEIGHT = { min: 2 * TOUCH + GAP.hair, max: 6 * TOUCH };
+const LIGHTS_HEIGHT = { min: 2 * MIN_TOUCH + SPACE.xs, max: 6 * MIN_TOUCH };
 
 export function MetronomeScreen() {
-  const { height, wide } = useRoom();
+  const { height, wide } = useSafeSize();
   useHotkey('Space', toggleMetronome);
-  const pulse = <Pulse lightsHeight={confine(height * (wide ? 0.25 : 0.16), LIGHTS_HEIGHT)} />;
+  const pulse = (
+    <Pulse lightsHeight={clamp(height * (wide ? 0.25 : 0.16), LIGHTS_HEIGHT.min, LIGHTS_HEIGHT.max)} />
+  );
   return (
-    <Page title="Metronome" glyph="metronome">
+    <Page title="Metronome" icon="metronome">
       <View style={styles.columns}>
         {wide && <Scroller>{pulse}</Scroller>}
         <Scroller>

@@ -1,35 +1,35 @@
 /** What a player watches and reaches for: the lights, the count, the tempo, Start and Tap. */
 import { StyleSheet, View } from 'react-native';
 
-import { Action } from '@/components/ui/Action';
-import { FILL, Line } from '@/components/ui/Line';
+import { AppButton } from '@/components/ui/AppButton';
+import { FILL, HStack } from '@/components/ui/HStack';
 import { SlidingStepper } from '@/components/ui/SlidingStepper';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { LIMITS } from '@/constants/limits';
 import { clockText, tempoMarking } from '@/lib/rhythm/tempo';
-import { setTempo, toggleMetronome, useShownTempo } from '@/stores/metronome';
-import { useSound } from '@/stores/soundStore';
-import { GAP } from '@/theme/measures';
+import { setTempo, toggleMetronome, useShownTempo } from '@/stores/metronomeStore';
+import { usePlayer } from '@/stores/playerStore';
+import { SPACE } from '@/theme/sizes';
 
 import { BeatLights } from './BeatLights';
 import { TapButton } from './TapButton';
 
 function Count() {
-  const text = useSound(({ cue }) =>
+  const text = usePlayer(({ cue }) =>
     cue?.bar === undefined
       ? undefined
       : `Bar ${cue.bar + 1} · ${clockText(cue.seconds)}${cue.waiting ? ' · Silent bar' : ''}`,
   );
   return (
-    <Words face="strong" ink={text ? 'ink' : 'inkSoft'} style={styles.count}>
+    <AppText variant="strong" color={text ? 'text' : 'muted'} style={styles.count}>
       {text ?? 'Tap a light: accent, normal or silent'}
-    </Words>
+    </AppText>
   );
 }
 
 function Tempo() {
   const bpm = useShownTempo();
-  const training = useSound(({ cue }) => cue?.tempoEdits !== undefined);
+  const training = usePlayer(({ cue }) => cue?.tempoEdits !== undefined);
   return (
     <SlidingStepper
       giant
@@ -44,11 +44,11 @@ function Tempo() {
 }
 
 function StartButton() {
-  const running = useSound(({ activity }) => activity === 'metronome');
+  const running = usePlayer(({ activity }) => activity === 'metronome');
   return (
-    <Action
+    <AppButton
       label={running ? 'Stop' : 'Start'}
-      glyph={running ? 'stop' : 'play'}
+      icon={running ? 'stop' : 'play'}
       tone={running ? 'warning' : 'main'}
       style={FILL}
       onPress={toggleMetronome}
@@ -61,11 +61,11 @@ export const Pulse = ({ lightsHeight }: { lightsHeight: number }) => (
     <BeatLights height={lightsHeight} />
     <Count />
     <Tempo />
-    <Line>
+    <HStack>
       <StartButton />
       <TapButton />
-    </Line>
+    </HStack>
   </View>
 );
 
-const styles = StyleSheet.create({ pulse: { gap: GAP.hair }, count: { textAlign: 'center' } });
+const styles = StyleSheet.create({ pulse: { gap: SPACE.xs }, count: { textAlign: 'center' } });

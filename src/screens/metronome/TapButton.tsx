@@ -1,11 +1,11 @@
 import { useRef } from 'react';
 
-import { Glyph } from '@/components/ui/Glyph';
-import { Touch } from '@/components/ui/Touch';
-import { Words } from '@/components/ui/Words';
-import { tapTempo } from '@/stores/metronome';
-import { inkedStyles } from '@/theme/look';
-import { CORNER, GAP } from '@/theme/measures';
+import { AppIcon } from '@/components/ui/AppIcon';
+import { Tappable } from '@/components/ui/Tappable';
+import { AppText } from '@/components/ui/AppText';
+import { tapTempo } from '@/stores/metronomeStore';
+import { themedStyles } from '@/theme/appTheme';
+import { CORNER, SPACE } from '@/theme/sizes';
 
 /** react-native-web holds a press back by 50 ms unless told otherwise. */
 const AT_ONCE = { delayPressIn: 0 };
@@ -22,29 +22,29 @@ export function TapButton() {
     landed.current = false;
   };
   return (
-    <Touch
+    <Tappable
       aria-label="Tap tempo"
       style={useStyles().pad}
       {...AT_ONCE}
       onPressIn={onPressIn}
       onPress={onPress}
     >
-      <Glyph name="tap" size={20} />
-      <Words face="strong" snug>
+      <AppIcon name="tap" size={20} />
+      <AppText variant="strong" singleLine>
         Tap tempo
-      </Words>
-    </Touch>
+      </AppText>
+    </Tappable>
   );
 }
 
-const useStyles = inkedStyles((inks) => ({
+const useStyles = themedStyles((colors) => ({
   pad: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: GAP.tight,
+    gap: SPACE.sm,
     borderRadius: CORNER.control,
-    backgroundColor: inks.raised,
+    backgroundColor: colors.raised,
   },
 }));

@@ -1,16 +1,16 @@
 /** The metronome's settings, one panel each. */
 import { Choices } from '@/components/ui/Choices';
-import { Fold } from '@/components/ui/Fold';
+import { Accordion } from '@/components/ui/Accordion';
 import { Panel } from '@/components/ui/Panel';
 import { SlidingStepper } from '@/components/ui/SlidingStepper';
 import { Stepper } from '@/components/ui/Stepper';
 import { Toggle } from '@/components/ui/Toggle';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { LIMITS, PER_BEAT } from '@/constants/limits';
 import { useSetting } from '@/hooks/useSetting';
 import { levelsOf, withLevel } from '@/lib/rhythm/beatLevels';
 import { CLICK_SOUNDS } from '@/lib/sound/sound';
-import { chooseClickSound, switchTrainer } from '@/stores/metronome';
+import { chooseClickSound, switchTrainer } from '@/stores/metronomeStore';
 import { changeSettings, useSettings } from '@/stores/settingsStore';
 
 const SOUND_NAMES = { click: 'Click', wood: 'Wood', beep: 'Beep' };
@@ -49,35 +49,35 @@ export function TrainerOptions() {
   ];
   const summary = `${from} to ${target.value} BPM, by ${step.value} every ${bars(every.value)}`;
   return (
-    <Fold title="Speed trainer" summary={on ? summary : undefined}>
+    <Accordion title="Speed trainer" summary={on ? summary : undefined}>
       <Toggle label="Use the speed trainer" value={on} onChange={switchTrainer} />
       <Stepper label="Target" unit="BPM" range={LIMITS.bpm} {...target} />
       <Stepper label="Step" unit="BPM" range={LIMITS.trainerStep} {...step} />
       <Stepper label="Bars between steps" range={LIMITS.trainerBars} {...every} />
-    </Fold>
+    </Accordion>
   );
 }
 
 export function SilenceOptions() {
   const [on, play, rest] = [useSetting('silenceOn'), useSetting('silencePlay'), useSetting('silenceRest')];
   return (
-    <Fold title="Silent bars" summary={on.value ? `Play ${play.value}, rest ${rest.value}` : undefined}>
+    <Accordion title="Silent bars" summary={on.value ? `Play ${play.value}, rest ${rest.value}` : undefined}>
       <Toggle label="Use silent bars" {...on} />
       <Stepper label="Bars to play" range={LIMITS.silentBars} {...play} />
       <Stepper label="Bars to rest" range={LIMITS.silentBars} {...rest} />
-    </Fold>
+    </Accordion>
   );
 }
 
 export function DelayOptions() {
   const delay = useSetting('lightDelayMs');
   return (
-    <Fold title="Light delay" summary={delay.value > 0 ? `${delay.value} ms` : undefined}>
-      <Words face="small" ink="inkSoft">
+    <Accordion title="Light delay" summary={delay.value > 0 ? `${delay.value} ms` : undefined}>
+      <AppText variant="small" color="muted">
         Bluetooth speakers sound late. Raise this until the lights and the clicks land together. The neck uses
         it too.
-      </Words>
+      </AppText>
       <SlidingStepper label="Delay" unit="ms" step={10} range={LIMITS.lightDelayMs} {...delay} />
-    </Fold>
+    </Accordion>
   );
 }

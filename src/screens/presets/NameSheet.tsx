@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { Action } from '@/components/ui/Action';
+import { AppButton } from '@/components/ui/AppButton';
 import { Field } from '@/components/ui/Field';
-import { FILL, Line } from '@/components/ui/Line';
+import { FILL, HStack } from '@/components/ui/HStack';
 import { Sheet } from '@/components/ui/Sheet';
 import { nameField } from '@/lib/forms/name';
 
@@ -35,10 +35,10 @@ export function NameSheet({ title, initial, onSave, onClose }: Props) {
         onChangeText={setTyped}
         onSubmitEditing={save}
       />
-      <Line>
-        <Action label="Cancel" tone="quiet" style={FILL} onPress={onClose} />
-        <Action label="Save" style={FILL} onPress={save} />
-      </Line>
+      <HStack>
+        <AppButton label="Cancel" tone="quiet" style={FILL} onPress={onClose} />
+        <AppButton label="Save" style={FILL} onPress={save} />
+      </HStack>
     </Sheet>
   );
 }

@@ -2,22 +2,22 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Page } from '@/components/Page';
-import { Action } from '@/components/ui/Action';
+import { AppButton } from '@/components/ui/AppButton';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import { AppIconButton } from '@/components/ui/AppIconButton';
 import { LongList } from '@/components/ui/LongList';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import { instrumentById } from '@/data/instruments';
 import { scaleById } from '@/data/scales';
 import type { Tuning } from '@/data/tunings';
-import { useGo } from '@/hooks/useGo';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { LABEL_MODE_NAMES } from '@/lib/theory/labels';
 import { scaleTitle } from '@/lib/theory/spelling';
 import { resolveTuning } from '@/lib/tunings';
 import {
   applyPreset,
-  discardPreset,
+  deletePreset,
   renamePreset,
   saveSetupAs,
   usePresets,
@@ -25,7 +25,7 @@ import {
 } from '@/stores/presetStore';
 import { useSetup } from '@/stores/setupStore';
 import { useCustomTunings } from '@/stores/tuningStore';
-import { GAP } from '@/theme/measures';
+import { SPACE } from '@/theme/sizes';
 
 import { NameSheet } from './NameSheet';
 
@@ -40,45 +40,45 @@ const describe = (preset: Preset, custom: Tuning[]) =>
   ].join(' · ');
 
 export function PresetsScreen() {
-  const go = useGo();
+  const navigation = useAppNavigation();
   const presets = usePresets(({ items }) => items);
   const newestFirst = useMemo(() => [...presets].reverse(), [presets]);
   const custom = useCustomTunings(({ items }) => items);
-  const suggestion = useSetup(({ study }) => scaleTitle(study.tonic, study.scale));
+  const suggestion = useSetup(({ neckScale }) => scaleTitle(neckScale.tonic, neckScale.scale));
   const [question, setQuestion] = useState<Question>();
   const close = () => setQuestion(undefined);
   const apply = (preset: Preset) => {
     applyPreset(preset);
-    go.goBack();
+    navigation.goBack();
   };
 
   return (
-    <Page title="Presets" glyph="presets">
+    <Page title="Presets" icon="presets">
       <LongList
         data={newestFirst}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={
-          <Action
+          <AppButton
             label="Save current setup"
-            glyph="add"
+            icon="add"
             style={styles.save}
             onPress={() => setQuestion({ kind: 'save' })}
           />
         }
         ListEmptyComponent={
-          <Words ink="inkSoft" style={styles.empty}>
+          <AppText color="muted" style={styles.empty}>
             No presets yet — save your current setup
-          </Words>
+          </AppText>
         }
         renderItem={({ item: preset }) => (
           <ChoiceRow title={preset.name} detail={describe(preset, custom)} onPress={() => apply(preset)}>
-            <GlyphButton
-              glyph="edit"
+            <AppIconButton
+              icon="edit"
               label={`Rename ${preset.name}`}
               onPress={() => setQuestion({ kind: 'rename', preset })}
             />
-            <GlyphButton
-              glyph="discard"
+            <AppIconButton
+              icon="delete"
               label={`Delete ${preset.name}`}
               onPress={() => setQuestion({ kind: 'delete', preset })}
             />
@@ -101,7 +101,7 @@ export function PresetsScreen() {
           title={`Delete “${question.preset.name}”?`}
           message="This cannot be undone."
           confirmLabel="Delete"
-          onConfirm={() => discardPreset(question.preset.id)}
+          onConfirm={() => deletePreset(question.preset.id)}
           onClose={close}
         />
       )}
@@ -110,6 +110,6 @@ export function PresetsScreen() {
 }
 
 const styles = StyleSheet.create({
-  save: { marginBottom: GAP.snug },
-  empty: { padding: GAP.wide, textAlign: 'center' },
+  save: { marginBottom: SPACE.md },
+  empty: { padding: SPACE.xl, textAlign: 'center' },
 });

@@ -7,13 +7,13 @@ import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Field } from '@/components/ui/Field';
 import { LongList } from '@/components/ui/LongList';
 import { GroupName } from '@/components/ui/Panel';
-import { Words } from '@/components/ui/Words';
+import { AppText } from '@/components/ui/AppText';
 import type { Scale } from '@/data/scales';
-import { useGo } from '@/hooks/useGo';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useSetting } from '@/hooks/useSetting';
 import { writeFormula } from '@/lib/theory/notes';
 import { searchScales } from '@/lib/theory/scaleSearch';
-import { COLUMN, GAP } from '@/theme/measures';
+import { MAX_WIDTH, SPACE } from '@/theme/sizes';
 
 /** Each family's name, then its scales. */
 const withFamilies = (scales: Scale[]): (Scale | string)[] =>
@@ -24,7 +24,7 @@ const withFamilies = (scales: Scale[]): (Scale | string)[] =>
   );
 
 export function ScalePickerScreen() {
-  const go = useGo();
+  const navigation = useAppNavigation();
   const scaleId = useSetting('scaleId');
   const [query, setQuery] = useState('');
   const rows = useMemo(() => withFamilies(searchScales(query)), [query]);
@@ -35,10 +35,10 @@ export function ScalePickerScreen() {
   };
   const choose = ({ id }: Scale) => {
     scaleId.onChange(id);
-    go.goBack();
+    navigation.goBack();
   };
   return (
-    <Page title="Scales" glyph="scales">
+    <Page title="Scales" icon="scales">
       <Field
         label="Search scales"
         returnKeyType="search"
@@ -52,7 +52,7 @@ export function ScalePickerScreen() {
         ref={list}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
         getItemType={(row) => typeof row}
-        ListEmptyComponent={<Words ink="inkSoft">No scales match</Words>}
+        ListEmptyComponent={<AppText color="muted">No scales match</AppText>}
         renderItem={({ item }) =>
           typeof item === 'string' ? (
             <View style={styles.family}>
@@ -73,6 +73,6 @@ export function ScalePickerScreen() {
 }
 
 const styles = StyleSheet.create({
-  search: { width: '100%', maxWidth: COLUMN, alignSelf: 'center', paddingHorizontal: GAP.snug },
-  family: { paddingTop: GAP.hair, paddingBottom: GAP.tight },
+  search: { width: '100%', maxWidth: MAX_WIDTH, alignSelf: 'center', paddingHorizontal: SPACE.md },
+  family: { paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
 });

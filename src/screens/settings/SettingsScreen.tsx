@@ -28,7 +28,7 @@ function NoteVolume() {
 
 export function SettingsScreen() {
   return (
-    <Page title="Settings" glyph="settings">
+    <Page title="Settings" icon="settings">
       <Scroller>
         <GroupName>Neck</GroupName>
         <Panel>

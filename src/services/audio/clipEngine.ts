@@ -1,6 +1,6 @@
 /** The engine over any output: it renders phrases to clips, hands over between them, and knows when sound is off. */
 import { renderClip } from '@/lib/sound/clip';
-import { BREATH, SAMPLE_RATE, type Sound } from '@/lib/sound/sound';
+import { SEAM_SILENCE, SAMPLE_RATE, type Sound } from '@/lib/sound/sound';
 import { voiceKey, voiceOf } from '@/lib/sound/voices';
 
 import { createTrackClock, PATIENCE, type Booking } from './trackClock';
@@ -107,10 +107,10 @@ export function createClipEngine(output: Output): AudioEngine {
     stopTaps,
     isAvailable,
     setNoteVolume: (noteVolume) => update({ noteVolume }),
-    earliestStart: () => now() + BREATH + (booked.length > 0 ? output.notice() : 0),
+    earliestStart: () => now() + SEAM_SILENCE + (booked.length > 0 ? output.notice() : 0),
 
     phrase({ start: firstBeat, seconds, loop }, schedule) {
-      const start = firstBeat - BREATH;
+      const start = firstBeat - SEAM_SILENCE;
       const gathered: Sound[] = (gathering = []);
       schedule();
       gathering = undefined;

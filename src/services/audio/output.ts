@@ -2,9 +2,8 @@
  * Plays clips on a phone through expo-audio, which cannot start a sound at a given time. So each clip is
  * loaded early and started ahead of its time by the delay that earlier starts have shown.
  */
+import { clamp } from 'es-toolkit/math/clamp';
 import { setAudioModeAsync } from 'expo-audio';
-
-import { confine } from '@/lib/numbers';
 
 import { openPlayer } from './players';
 import { createTapPool } from './tapPool';
@@ -91,7 +90,9 @@ export function createOutput(): Output {
           const position = closed ? NaN : player.currentTime;
           if (position > 0 && calledAt !== undefined) {
             const measured = (performance.now() - calledAt) / 1000 - position;
-            latencies = [...latencies, confine(measured, PLAUSIBLE_LATENCY)].slice(-REMEMBERED_STARTS);
+            latencies = [...latencies, clamp(measured, PLAUSIBLE_LATENCY.min, PLAUSIBLE_LATENCY.max)].slice(
+              -REMEMBERED_STARTS,
+            );
             calledAt = undefined;
           }
           return position;

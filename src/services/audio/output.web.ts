@@ -1,5 +1,6 @@
 /** Plays clips in a browser through Web Audio, whose buffer sources start, loop and stop on the sample. */
-import { countTo } from '@/lib/numbers';
+import { range } from 'es-toolkit/math/range';
+
 import { soften, type Clip } from '@/lib/sound/clip';
 import { FULL_SCALE, SAMPLE_RATE } from '@/lib/sound/sound';
 
@@ -17,7 +18,7 @@ const LIMITER_RANGE = 4;
 function openSpeaker() {
   // At the clips' own rate, so that the browser resamples once, with its good resampler.
   const context = new AudioContext({ sampleRate: SAMPLE_RATE, latencyHint: 'interactive' });
-  const curve = countTo(4097).map((i) => soften((i / 2048 - 1) * LIMITER_RANGE));
+  const curve = range(4097).map((i) => soften((i / 2048 - 1) * LIMITER_RANGE));
   const limiter = new WaveShaperNode(context, { curve });
   limiter.connect(context.destination);
   return { context, limiter };

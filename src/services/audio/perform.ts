@@ -16,7 +16,7 @@ export interface TimedCue extends Cue {
   seconds: number;
 }
 
-export interface Audience {
+export interface PlaybackListener {
   /** Seconds by which the screen should trail the sound. */
   delay(): number;
   onCue(cue: TimedCue): void;
@@ -32,11 +32,15 @@ export interface Performance<S extends Score> {
 
 /** Seconds of sound to keep scheduled. */
 const HORIZON = 3;
-const TEND_EVERY_MS = 100;
+const SCHEDULE_EVERY_MS = 100;
 const SETTLE_MS = 90;
 const LONGEST_UNSETTLED_MS = 800;
 
-export function perform<S extends Score>(engine: AudioEngine, score: S, audience: Audience): Performance<S> {
+export function perform<S extends Score>(
+  engine: AudioEngine,
+  score: S,
+  listener: PlaybackListener,
+): Performance<S> {
   let passages: Passage<S>[] = [];
   let shown: TimedCue | undefined;
   let stopped = false;
@@ -59,7 +63,7 @@ export function perform<S extends Score>(engine: AudioEngine, score: S, audience
     return loop ? Infinity : start + seconds;
   };
 
-  function tend(): void {
+  function scheduleAhead(): void {
     const time = engine.now();
     if (stopped) return;
     while (passages.length > 1 && passages[1].start < time - HORIZON) passages.shift();
@@ -67,16 +71,16 @@ export function perform<S extends Score>(engine: AudioEngine, score: S, audience
     if (until > time + HORIZON) return;
     const next = passageAfter(passages[passages.length - 1]);
     if (next) schedule(next);
-    else if (time - audience.delay() >= until) audience.onEnd();
+    else if (time - listener.delay() >= until) listener.onEnd();
   }
 
   function show(): void {
     frame = requestAnimationFrame(show);
-    const time = engine.now() - audience.delay();
+    const time = engine.now() - listener.delay();
     const passage = passageAt(time);
     if (!passage || stopped) return;
     const cue = { ...passage.score.cueAt(beatAtTime(passage, time)), seconds: Math.floor(time - firstBeat) };
-    if (!shallow(cue, shown)) audience.onCue((shown = cue));
+    if (!shallow(cue, shown)) listener.onCue((shown = cue));
   }
 
   const revise = debounce(
@@ -93,7 +97,7 @@ export function perform<S extends Score>(engine: AudioEngine, score: S, audience
   engine.stopAll();
   const firstBeat = engine.earliestStart();
   schedule(planPassage(score, 0, firstBeat, true));
-  const tending = setInterval(tend, TEND_EVERY_MS);
+  const scheduling = setInterval(scheduleAhead, SCHEDULE_EVERY_MS);
   let frame = requestAnimationFrame(show);
 
   return {
@@ -101,7 +105,7 @@ export function perform<S extends Score>(engine: AudioEngine, score: S, audience
     stop() {
       stopped = true;
       revise.cancel();
-      clearInterval(tending);
+      clearInterval(scheduling);
       cancelAnimationFrame(frame);
       engine.stopAll();
     },

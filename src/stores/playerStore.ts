@@ -22,7 +22,7 @@ interface SoundState {
   soundOff: boolean;
 }
 
-export const useSound = create<SoundState>(() => ({ soundOff: false }));
+export const usePlayer = create<SoundState>(() => ({ soundOff: false }));
 
 let performance: Performance<Score> | undefined;
 
@@ -30,20 +30,20 @@ export function stopSound(): void {
   if (performance) performance.stop();
   else engine.stopAll();
   performance = undefined;
-  useSound.setState({ activity: undefined, cue: undefined, pausedStep: undefined });
+  usePlayer.setState({ activity: undefined, cue: undefined, pausedStep: undefined });
 }
 
 /** Stops everything; a drill keeps its place, and its note stays lit. */
 export function pauseSound(): void {
-  const { activity, cue, pausedStep } = useSound.getState();
+  const { activity, cue, pausedStep } = usePlayer.getState();
   stopSound();
   if (activity === 'drill' || pausedStep !== undefined)
-    useSound.setState({ cue, pausedStep: cue?.step ?? pausedStep ?? 0 });
+    usePlayer.setState({ cue, pausedStep: cue?.step ?? pausedStep ?? 0 });
 }
 
 /** Stops every note, and leaves the metronome running. */
 export function stopNotes(): void {
-  if (useSound.getState().activity !== 'metronome') stopSound();
+  if (usePlayer.getState().activity !== 'metronome') stopSound();
   else engine.stopTaps();
 }
 
@@ -55,11 +55,11 @@ export function startSound<S extends Score>(
   performance?.stop();
   const started = perform(engine, score, {
     delay: () => useSettings.getState().lightDelayMs / 1000,
-    onCue: (cue) => useSound.setState({ cue }),
+    onCue: (cue) => usePlayer.setState({ cue }),
     onEnd: stopSound,
   });
   performance = started;
-  useSound.setState({ activity, cue: undefined, pausedStep: resumedStep });
+  usePlayer.setState({ activity, cue: undefined, pausedStep: resumedStep });
   return started;
 }
 
@@ -70,15 +70,19 @@ syncVolume();
 watchSettings(['volume'], syncVolume);
 
 const syncAwake = () =>
-  holdScreenAwake(useSettings.getState().keepAwake && useSound.getState().activity !== undefined);
+  holdScreenAwake(useSettings.getState().keepAwake && usePlayer.getState().activity !== undefined);
 watchSettings(['keepAwake'], syncAwake);
-useSound.subscribe(syncAwake);
+usePlayer.subscribe(syncAwake);
 
 useSetup.subscribe((now, before) => {
-  if (now.study !== before.study || now.positions !== before.positions || now.position !== before.position)
+  if (
+    now.neckScale !== before.neckScale ||
+    now.positions !== before.positions ||
+    now.position !== before.position
+  )
     stopNotes();
 });
 
 engine.listen((event) =>
-  event === 'interrupted' ? pauseSound() : useSound.setState({ soundOff: !engine.isAvailable() }),
+  event === 'interrupted' ? pauseSound() : usePlayer.setState({ soundOff: !engine.isAvailable() }),
 );

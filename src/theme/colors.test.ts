@@ -1,4 +1,4 @@
-import { DAY, NIGHT } from './inks';
+import { LIGHT, DARK } from './colors';
 
 const luminance = (hex) =>
   [0.2126, 0.7152, 0.0722].reduce((sum, weight, i) => {
@@ -7,19 +7,19 @@ const luminance = (hex) =>
   }, 0.05);
 
 const PAIRS = [
-  ...['ink', 'inkSoft', 'action', 'mint', 'amber', 'red'].flatMap((text) =>
+  ...['text', 'muted', 'action', 'mint', 'amber', 'red'].flatMap((text) =>
     ['page', 'panel', 'raised', 'actionTint'].map((ground) => [text, ground]),
   ),
   ...['action', 'mint', 'red'].map((ground) => ['onFill', ground]),
-  ['dimInk', 'dimDot'],
+  ['dimText', 'dimDot'],
 ];
 
 test.each([
-  ['dark', NIGHT],
-  ['light', DAY],
-])('text has a contrast of 4.5 on every ground in the %s look', (_, inks) => {
+  ['dark', DARK],
+  ['light', LIGHT],
+])('text has a contrast of 4.5 on every ground in the %s look', (_, colors) => {
   const weak = PAIRS.filter((pair) => {
-    const [a, b] = pair.map((name) => luminance(inks[name]));
+    const [a, b] = pair.map((name) => luminance(colors[name]));
     return Math.max(a / b, b / a) < 4.5;
   });
   expect(weak).toEqual([]);

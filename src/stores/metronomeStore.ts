@@ -7,14 +7,14 @@ import { engine } from '@/services/audio/engine';
 import type { Performance } from '@/services/audio/perform';
 
 import { changeSettings, useSettings } from './settingsStore';
-import { startSound, stopSound, useSound } from './soundStore';
+import { startSound, stopSound, usePlayer } from './playerStore';
 
 let running: Performance<MetronomeScore> | undefined;
 let playedPlan = '';
 let tempoEdits = 0;
 let taps: number[] = [];
 
-const isRunning = () => useSound.getState().activity === 'metronome';
+const isRunning = () => usePlayer.getState().activity === 'metronome';
 
 function currentPlan(): MetronomePlan {
   const settings = useSettings.getState();
@@ -57,18 +57,18 @@ export function tapTempo(): void {
 }
 
 /** The tempo that the speed trainer has reached, once the latest edit of the tempo is being heard. */
-const trainedTempo = ({ cue }: ReturnType<typeof useSound.getState>) =>
+const trainedTempo = ({ cue }: ReturnType<typeof usePlayer.getState>) =>
   cue?.tempoEdits === tempoEdits ? cue.bpm : undefined;
 
 /** The tempo to show: the trainer's while it runs, otherwise the one that is set. */
 export function useShownTempo(): number {
   const set = useSettings(({ metronomeBpm }) => metronomeBpm);
-  return useSound(trainedTempo) ?? set;
+  return usePlayer(trainedTempo) ?? set;
 }
 
 /** Switched off part-way, the trainer leaves the tempo where it had got to. */
 export function switchTrainer(trainerOn: boolean): void {
-  const metronomeBpm = trainedTempo(useSound.getState()) ?? useSettings.getState().metronomeBpm;
+  const metronomeBpm = trainedTempo(usePlayer.getState()) ?? useSettings.getState().metronomeBpm;
   tempoEdits++;
   changeSettings({ trainerOn, metronomeBpm });
 }

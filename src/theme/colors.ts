@@ -1,13 +1,13 @@
 /** The colours, by what they are for. Dark comes first; light is for when the system asks. */
 
-export const NIGHT = {
+export const DARK = {
   page: '#0B1222',
   panel: '#151D31',
   raised: '#1F2A45',
   line: '#2B3754',
   outline: '#71809E',
-  ink: '#ECF1F8',
-  inkSoft: '#A3AFC2',
+  text: '#ECF1F8',
+  muted: '#A3AFC2',
   action: '#6BA1FF',
   actionTint: '#182A4D',
   /** Text on a fill of action, mint, amber or red. */
@@ -24,21 +24,21 @@ export const NIGHT = {
   stringWire: '#B9BEC9',
   inlay: '#5C5259',
   dimDot: '#3A3644',
-  dimInk: '#B9B6C4',
+  dimText: '#B9B6C4',
   glow: '#FFD23F',
 };
 
-export type Inks = typeof NIGHT;
-export type InkName = keyof Inks;
+export type Colors = typeof DARK;
+export type ColorName = keyof Colors;
 
-export const DAY: Inks = {
+export const LIGHT: Colors = {
   page: '#F4F6FB',
   panel: '#FFFFFF',
   raised: '#E8EDF6',
   line: '#D9E0EC',
   outline: '#78849A',
-  ink: '#121A28',
-  inkSoft: '#525E72',
+  text: '#121A28',
+  muted: '#525E72',
   action: '#1D5BCB',
   actionTint: '#DFE9FC',
   onFill: '#FFFFFF',
@@ -54,6 +54,6 @@ export const DAY: Inks = {
   stringWire: '#77705F',
   inlay: '#B59C72',
   dimDot: '#F9F0DD',
-  dimInk: '#6E6250',
+  dimText: '#6E6250',
   glow: '#E8480C',
 };

@@ -3,13 +3,13 @@ import type { Scale } from '@/data/scales';
 import { offerSystems, type SystemOffer } from '@/lib/positions/systems';
 import { spellScale, type SpelledScale } from '@/lib/theory/spelling';
 
-export interface Study extends SpelledScale {
+export interface NeckScale extends SpelledScale {
   /** MIDI numbers of the open strings, lowest string first. */
   opens: number[];
   offers: SystemOffer[];
 }
 
-export function studyOf(key: string, scale: Scale, opens: number[]): Study {
+export function neckScaleOf(key: string, scale: Scale, opens: number[]): NeckScale {
   const spelled = spellScale(key, scale);
   return { ...spelled, opens, offers: offerSystems({ root: spelled.root, scale, opens }) };
 }

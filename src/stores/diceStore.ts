@@ -7,7 +7,7 @@ import { useSetup } from './setupStore';
 let lastRoll: Roll | undefined;
 
 export function nextRoll(): Roll | undefined {
-  lastRoll = rollDice(useSetup.getState().study.opens, useSettings.getState().positionSystem, lastRoll);
+  lastRoll = rollDice(useSetup.getState().neckScale.opens, useSettings.getState().positionSystem, lastRoll);
   return lastRoll;
 }
 

@@ -1,5 +1,5 @@
 /** Every icon, by its meaning. All come from Material Community Icons. */
-export const GLYPHS = {
+export const ICON_NAMES = {
   back: 'arrow-left',
   unfold: 'chevron-down',
   fold: 'chevron-up',
@@ -7,7 +7,7 @@ export const GLYPHS = {
   add: 'plus',
   subtract: 'minus',
   edit: 'pencil-outline',
-  discard: 'trash-can-outline',
+  delete: 'trash-can-outline',
   play: 'play',
   playAll: 'playlist-play',
   pause: 'pause',
@@ -25,4 +25,4 @@ export const GLYPHS = {
   settings: 'cog-outline',
 } as const;
 
-export type GlyphName = keyof typeof GLYPHS;
+export type IconName = keyof typeof ICON_NAMES;

@@ -5,7 +5,7 @@ import type { Chord } from '@/lib/theory/chords';
 
 import { useSettings, watchSettings } from './settingsStore';
 import { useSetup } from './setupStore';
-import { startSound, useSound, type Activity } from './soundStore';
+import { startSound, usePlayer, type Activity } from './playerStore';
 
 const NOTES_PER_BEAT = 2;
 
@@ -14,7 +14,7 @@ let followTempo: (() => void) | undefined;
 function playRuns(activity: Activity, runs: Run[]): void {
   const score = () => runScore(runs, { bpm: useSettings.getState().playBpm, notesPerBeat: NOTES_PER_BEAT });
   const { revise } = startSound(activity, score());
-  followTempo = () => useSound.getState().activity === activity && revise(score);
+  followTempo = () => usePlayer.getState().activity === activity && revise(score);
 }
 
 watchSettings(['playBpm'], () => followTempo?.());
@@ -27,6 +27,6 @@ export function playPosition(): void {
 export const playAll = () => playRuns('all', useSetup.getState().positions.map(positionRun));
 
 export function playChord(chord: Chord): void {
-  const { study, position } = useSetup.getState();
-  playRuns('chord', [arpeggio(study, chord, position)]);
+  const { neckScale, position } = useSetup.getState();
+  playRuns('chord', [arpeggio(neckScale, chord, position)]);
 }

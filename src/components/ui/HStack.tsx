@@ -1,9 +1,9 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { GAP } from '@/theme/measures';
+import { SPACE } from '@/theme/sizes';
 
 /** Things side by side. */
-export const Line = ({ wraps, style, ...rest }: ViewProps & { wraps?: boolean }) => (
+export const HStack = ({ wraps, style, ...rest }: ViewProps & { wraps?: boolean }) => (
   <View {...rest} style={[styles.line, wraps && styles.wraps, style]} />
 );
 
@@ -11,6 +11,6 @@ export const Line = ({ wraps, style, ...rest }: ViewProps & { wraps?: boolean })
 export const FILL = { flex: 1 };
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: GAP.tight },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   wraps: { flexWrap: 'wrap' },
 });

@@ -4,7 +4,7 @@
  */
 import { pitchOnRung, type Layout, type Shape } from './position';
 
-export interface Fingering {
+export interface PlayableShape {
   shape: Shape;
   effort: number;
 }
@@ -32,12 +32,12 @@ interface Path {
 }
 
 /** `pins` gives, by string, a fret that the string has to play. */
-export function fingerWindow(
+export function easiestShape(
   layout: Layout,
   low: number,
   high: number,
   pins: (number | undefined)[],
-): Fingering | undefined {
+): PlayableShape | undefined {
   const { root, scale, opens } = layout;
   const pitchOf = (rung: number) => pitchOnRung(root, scale.intervals, rung);
   /** The easiest path over the strings so far, by the rung that it leaves for the next string. */

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 const WIDE = 640;
 
 /** The space inside the safe area. Layouts are worked out from it, so that the neck is drawn once, at its size. */
-export function useRoom() {
+export function useSafeSize() {
   const window = useWindowDimensions();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const [width, height] = [window.width - left - right, window.height - top - bottom];

@@ -4,4 +4,4 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { Routes } from '@/constants/routes';
 
 /** The navigator, with this app's routes. */
-export const useGo = () => useNavigation<NativeStackNavigationProp<Routes>>();
+export const useAppNavigation = () => useNavigation<NativeStackNavigationProp<Routes>>();

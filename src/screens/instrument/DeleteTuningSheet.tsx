@@ -2,12 +2,12 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import type { Tuning } from '@/data/tunings';
 import { resolveTuning } from '@/lib/tunings';
 import { usePresets } from '@/stores/presetStore';
-import { discardTuning } from '@/stores/tuningStore';
+import { deleteTuning } from '@/stores/tuningStore';
 
 const MOST_NAMED = 10;
 
 /** Asks first, naming the presets that will go back to the default tuning. */
-export function DiscardTuningSheet({ tuning, onClose }: { tuning: Tuning; onClose: () => void }) {
+export function DeleteTuningSheet({ tuning, onClose }: { tuning: Tuning; onClose: () => void }) {
   const users = usePresets(({ items }) => items).filter(({ tuningId }) => tuningId === tuning.id);
   const named = users
     .slice(0, MOST_NAMED)
@@ -24,7 +24,7 @@ export function DiscardTuningSheet({ tuning, onClose }: { tuning: Tuning; onClos
           : `${users.length === 1 ? 'The preset' : 'The presets'} ${named}${more} will go back to ${fallback.name}.`
       }
       confirmLabel="Delete"
-      onConfirm={() => void discardTuning(tuning)}
+      onConfirm={() => void deleteTuning(tuning)}
       onClose={onClose}
     />
   );

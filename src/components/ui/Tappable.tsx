@@ -1,15 +1,15 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
-import { DISABLED, PRESSED, TOUCH } from '@/theme/measures';
+import { DISABLED, PRESSED, MIN_TOUCH } from '@/theme/sizes';
 
-export interface TouchProps extends Omit<PressableProps, 'style'> {
+export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-const REACHABLE = { minWidth: TOUCH, minHeight: TOUCH };
+const REACHABLE = { minWidth: MIN_TOUCH, minHeight: MIN_TOUCH };
 
 /** Anything tappable: a button by default, big enough for a finger, and dimmed while pressed. */
-export function Touch({ style, disabled, ...rest }: TouchProps) {
+export function Tappable({ style, disabled, ...rest }: TappableProps) {
   return (
     <Pressable
       role="button"

@@ -6,7 +6,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 export type Edit<Raw> = (stored: Raw) => Raw;
 
-export interface ShelfFormat<Raw, Value> {
+export interface StoredFormat<Raw, Value> {
   key: string;
   empty: Raw;
   isRaw(json: unknown): json is Raw;
@@ -14,22 +14,22 @@ export interface ShelfFormat<Raw, Value> {
   decode(stored: Raw): Value;
 }
 
-export interface ShelfWatcher<Value> {
+export interface StorageListener<Value> {
   /** What was stored has been read, with any unsaved edits applied. */
   onRead(value: Value): void;
-  onTrouble(): void;
+  onError(): void;
 }
 
-export interface Shelf<Raw> {
+export interface StoredJson<Raw> {
   /** Reads, or tries again what failed. Resolves to whether all is now read and saved. */
   sync(): Promise<boolean>;
   save(edit: Edit<Raw>): Promise<boolean>;
 }
 
-export function openShelf<Raw, Value>(
-  format: ShelfFormat<Raw, Value>,
-  watcher: ShelfWatcher<Value>,
-): Shelf<Raw> {
+export function openStoredJson<Raw, Value>(
+  format: StoredFormat<Raw, Value>,
+  watcher: StorageListener<Value>,
+): StoredJson<Raw> {
   const { key, empty } = format;
   const unsaved: Edit<Raw>[] = [];
   let hasRead = false;
@@ -51,7 +51,7 @@ export function openShelf<Raw, Value>(
     const text = await AsyncStorage.getItem(key);
     const stored = parse(text);
     if (!stored) {
-      watcher.onTrouble();
+      watcher.onError();
       await AsyncStorage.setItem(`${key}.unreadable.${Date.now()}`, text!);
     }
     const edits = unsaved.length;
@@ -69,7 +69,7 @@ export function openShelf<Raw, Value>(
         await takeTurn();
         return true;
       } catch {
-        watcher.onTrouble();
+        watcher.onError();
         return false;
       }
     });

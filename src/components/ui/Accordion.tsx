@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GAP } from '@/theme/measures';
+import { SPACE } from '@/theme/sizes';
 
-import { Glyph } from './Glyph';
-import { FILL } from './Line';
+import { AppIcon } from './AppIcon';
+import { FILL } from './HStack';
 import { Panel } from './Panel';
-import { Touch } from './Touch';
-import { Words } from './Words';
+import { Tappable } from './Tappable';
+import { AppText } from './AppText';
 
 interface Props {
   title: string;
@@ -17,27 +17,27 @@ interface Props {
 }
 
 /** A panel that stays folded away until it is wanted. */
-export function Fold({ title, summary, children }: Props) {
+export function Accordion({ title, summary, children }: Props) {
   const [open, setOpen] = useState(false);
   return (
     <Panel>
-      <Touch
+      <Tappable
         aria-label={`${title}: ${summary ?? 'Off'}`}
         aria-expanded={open}
         style={styles.head}
         onPress={() => setOpen(!open)}
       >
         <View style={FILL}>
-          <Words face="strong">{title}</Words>
-          <Words face="small" ink={summary ? 'mint' : 'inkSoft'}>
+          <AppText variant="strong">{title}</AppText>
+          <AppText variant="small" color={summary ? 'mint' : 'muted'}>
             {summary ?? 'Off'}
-          </Words>
+          </AppText>
         </View>
-        <Glyph name={open ? 'fold' : 'unfold'} ink="inkSoft" />
-      </Touch>
+        <AppIcon name={open ? 'fold' : 'unfold'} color="muted" />
+      </Tappable>
       {open && children}
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({ head: { flexDirection: 'row', alignItems: 'center', gap: GAP.tight } });
+const styles = StyleSheet.create({ head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm } });

@@ -5,13 +5,13 @@ import type { Score } from '@/lib/rhythm/score';
 import type { Performance } from '@/services/audio/perform';
 
 import { useSettings, watchSettings } from './settingsStore';
-import { startSound, stopNotes, useSound } from './soundStore';
+import { startSound, stopNotes, usePlayer } from './playerStore';
 
 let running: { performance: Performance<Score>; score: () => Score } | undefined;
 
 /** Starts a drill on these notes, or goes on with the paused one. */
 export function startDrill(spots: Spot[]): void {
-  const { pausedStep } = useSound.getState();
+  const { pausedStep } = usePlayer.getState();
   const score = () => {
     const { drillBpm, drillNotesPerBeat, drillPlaysNotes, beatsPerBar, metronomeSound, accent } =
       useSettings.getState();
@@ -32,6 +32,6 @@ export function startDrill(spots: Spot[]): void {
 }
 
 watchSettings(['drillBpm', 'drillPlaysNotes'], () => {
-  if (useSound.getState().activity === 'drill') running?.performance.revise(running.score);
+  if (usePlayer.getState().activity === 'drill') running?.performance.revise(running.score);
 });
 watchSettings(['drillType', 'drillNotesPerBeat'], stopNotes);

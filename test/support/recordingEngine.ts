@@ -1,22 +1,22 @@
 /** The engine's twin for tests: it records what it is asked to play, against a clock that the test moves. */
+import type { Passage } from '@/lib/rhythm/passage';
 import type { Sound } from '@/lib/sound/sound';
-import type { AudioEngine, EngineEvent, Phrase } from '@/services/audio/types';
+import type { AudioEngine, EngineEvent } from '@/services/audio/types';
 
-interface Recorded extends Phrase {
-  sounds: Sound[];
+interface Recorded extends Passage {
   /** When it was replaced or stopped. */
   until: number;
 }
 
 export function createRecordingEngine() {
   const listeners = new Set<(event: EngineEvent) => void>();
-  const phrases: Recorded[] = [];
+  const passages: Recorded[] = [];
   const taps: Sound[] = [];
-  let gathering: Sound[] | undefined;
   let [time, available] = [0, true];
 
-  const record = (sound: Sound) => void (gathering ?? taps).push(sound);
-  const cutAt = (cut: number) => phrases.forEach((phrase) => (phrase.until = Math.min(phrase.until, cut)));
+  const record = (sound: Sound) => void taps.push(sound);
+  const cutAt = (cut: number) =>
+    passages.forEach((passage) => (passage.until = Math.min(passage.until, cut)));
   const tell = (event: EngineEvent) => listeners.forEach((listener) => listener(event));
 
   const engine: AudioEngine = {
@@ -25,12 +25,9 @@ export function createRecordingEngine() {
     now: () => time,
     stopAll: () => cutAt(time),
     isAvailable: () => available,
-    phrase({ start, seconds, loop }, schedule) {
-      cutAt(start);
-      const sounds: Sound[] = (gathering = []);
-      schedule();
-      gathering = undefined;
-      phrases.push({ start, seconds, loop, sounds, until: Infinity });
+    schedule(passage) {
+      cutAt(passage.start);
+      passages.push({ ...passage, until: Infinity });
     },
     earliestStart: () => time + 0.05,
     stopTaps: jest.fn(),
@@ -43,7 +40,7 @@ export function createRecordingEngine() {
 
   return {
     ...engine,
-    phrases,
+    passages,
     taps,
     /** Moves the clock, and Jest's fake timers with it. */
     advance(seconds: number) {
@@ -52,13 +49,13 @@ export function createRecordingEngine() {
         jest.advanceTimersByTime(Math.min(ms, 10));
       }
     },
-    /** What the phrases sound before a time, with their loops played out. */
+    /** What the passages sound before a time, with their loops played out. */
     heard: (before = time) =>
-      phrases.flatMap(({ start, seconds, loop, sounds, until }) => {
+      passages.flatMap(({ start, seconds, loop, sounds, until }) => {
         const end = Math.min(before, until) - 1e-6;
         const laps = loop ? Math.max(0, Math.ceil((end - start) / seconds)) : 1;
         return Array.from({ length: laps }, (_, lap) =>
-          sounds.map((sound) => ({ ...sound, when: sound.when + lap * seconds })),
+          sounds.map((sound) => ({ ...sound, when: start + sound.when + lap * seconds })),
         )
           .flat()
           .filter(({ when }) => when < end);

@@ -3,9 +3,15 @@
  * the ear hears as loudness in sounds this short. All have died away 33 ms after they start, so the fastest
  * subdivisions, 50 ms apart, stay distinct.
  */
-import { FULL_SCALE, SAMPLE_RATE, seededNoise, toSamples, type Accent, type ClickSound } from './sound';
-
-const LENGTH = 0.033;
+import {
+  CLICK_SECONDS,
+  FULL_SCALE,
+  SAMPLE_RATE,
+  seededNoise,
+  toSamples,
+  type Accent,
+  type ClickSound,
+} from './sound';
 
 /** Pitch against the normal beat's, and loudness in decibels against the accent's. */
 const ROLES = {
@@ -65,9 +71,9 @@ const WAVES: Record<ClickSound, (pitch: number) => Wave> = { click: tick, wood: 
 export function synthesiseClick(sound: ClickSound, accent: Accent): Int16Array {
   const { pitch, decibels } = ROLES[accent === 'subdivision' ? accent : accent ? 'accent' : 'normal'];
   const wave = WAVES[sound](pitch);
-  const drawn = Array.from({ length: toSamples(LENGTH) }, (_, i) => {
+  const drawn = Array.from({ length: toSamples(CLICK_SECONDS) }, (_, i) => {
     const t = i / SAMPLE_RATE;
-    return wave(t) * ease((LENGTH - t) / 0.008);
+    return wave(t) * ease((CLICK_SECONDS - t) / 0.008);
   });
   const energy = drawn.reduce((sum, value) => sum + value * value, 0) / SAMPLE_RATE;
   const gain = FULL_SCALE * Math.sqrt(ACCENT_ENERGY / energy) * 10 ** (decibels / 20);

@@ -28,7 +28,7 @@ export function createOutput(): Output {
   let speaker: ReturnType<typeof openSpeaker> | undefined;
   /** The context's time minus the engine's. */
   let origin = 0;
-  const tracks = new Set<() => void>();
+  const clips = new Set<() => void>();
   const taps = new Set<() => void>();
 
   function wake() {
@@ -75,8 +75,8 @@ export function createOutput(): Output {
       const { context, running } = wake();
       let failed = false;
       running.catch(() => (failed = true));
-      const isFirst = tracks.size === 0;
-      const { source, fadeAt, fadeOut } = connect(clip, tracks);
+      const isFirst = clips.size === 0;
+      const { source, fadeAt, fadeOut } = connect(clip, clips);
       const wait = start - now();
       const wanted = Math.max(context.currentTime + HEAD_START, context.currentTime - latency() + wait);
       // After a rest the clocks are still in step, and the old origin keeps the beat exact.

@@ -75,22 +75,15 @@ test('the speed trainer plays each step exactly, then settles into a loop', () =
   engine.advance(90);
   const tempos = gapsOf(engine.heard().map(({ when }) => when)).map((gap) => Math.round(6000 / gap) / 100);
   expect(tempos).toEqual(tempos.map((_, beat) => Math.min(120, 80 + 10 * Math.floor(beat / 16))));
-  expect(engine.phrases.at(-1).loop).toBe(true);
+  expect(engine.passages.at(-1).loop).toBe(true);
 });
 
-test('cues follow the audio clock, late by the delay', () => {
-  const { engine, cues } = start({}, 0.2);
-  engine.advance(3);
+test.each([0, 0.2, 0.4])('each beat is shown when it sounds, plus a light delay of %f s', (delay) => {
+  const { engine, cues } = start({}, delay);
+  engine.advance(2.7 + delay);
   const beats = cues.filter(({ onBeat }) => onBeat);
-  expect(beats.map(({ bar, beatInBar }) => `${bar}.${beatInBar}`)).toEqual([
-    '0.0',
-    '0.1',
-    '0.2',
-    '0.3',
-    '1.0',
-    '1.1',
-  ]);
-  beats.forEach(({ at }, i) => expect(Math.abs(at - (0.26 + 0.5 * i))).toBeLessThan(0.011));
+  expect(beats.map(({ bar, beatInBar }) => `${bar}.${beatInBar}`).join(' ')).toBe('0.0 0.1 0.2 0.3 1.0 1.1');
+  beats.forEach(({ at }, i) => expect(Math.abs(at - (0.06 + delay + 0.5 * i))).toBeLessThan(0.011));
 });
 
 test('Stop clears the schedule, a waiting change included', () => {

@@ -48,13 +48,7 @@ export function perform<S extends Score>(
   function schedule(passage: Passage<S> | undefined): void {
     if (!passage || stopped) return;
     passages = [...passages.filter(({ start }) => start < passage.start - 1e-6), passage];
-    engine.phrase(passage, () => {
-      for (const sound of passage.sounds) {
-        const when = passage.start + sound.when;
-        if (sound.kind === 'note') engine.playNote(sound.midi, when, sound.duration);
-        else engine.playClick(sound.sound, sound.accent, when);
-      }
-    });
+    engine.schedule(passage);
   }
 
   const passageAt = (time: number) => passages.filter(({ start }) => start <= time).pop();

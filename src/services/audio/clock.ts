@@ -1,11 +1,17 @@
 /**
- * The engine's clock. It reads the position of the track that is playing a few times a second, since a
+ * The engine's clock. It reads the position of the clip that is playing a few times a second, since a
  * read blocks on Android, and runs on wall time in between and when nothing plays.
  */
-import type { Track } from './types';
+import type { Sound } from '@/lib/sound/sound';
 
-export interface Booking {
-  track: Track;
+import type { ClipPlayer } from './types';
+
+export interface ScheduledClip {
+  player: ClipPlayer;
+  /** In order. Times count from `start`. */
+  sounds: Sound[];
+  /** The first sound that is no longer wanted. */
+  nextSound: number;
   /** On this clock. A loop's `end` is Infinity until something replaces it. */
   start: number;
   end: number;
@@ -22,18 +28,18 @@ export const PATIENCE = 1.2;
 
 const wallTime = () => performance.now() / 1000;
 
-export function createTrackClock(
-  bookingAt: (time: number) => Booking | undefined,
+export function createClock(
+  clipAt: (time: number) => ScheduledClip | undefined,
   report: (finding: Finding) => void,
 ) {
   /** This clock's time minus wall time. */
   let offset = -wallTime();
   let latest = 0;
-  let watched: { booking: Booking; readAt: number; movedAt: number; position: number } | undefined;
+  let watched: { clip: ScheduledClip; readAt: number; movedAt: number; position: number } | undefined;
 
   function read(watch: NonNullable<typeof watched>, wall: number): void {
-    const { track, start, lap } = watch.booking;
-    const position = track.position();
+    const { player, start, lap } = watch.clip;
+    const position = player.position();
     const started = watch.position > 0;
     watch.readAt = wall;
     if (position > 0 && position !== watch.position) {
@@ -41,20 +47,20 @@ export function createTrackClock(
       offset = start + position + laps * (lap ?? 0) - wall;
       Object.assign(watch, { position, movedAt: wall });
       if (!started) report('sounding');
-    } else if (track.hasFailed()) report('dead');
-    else if (started && position > 0 && track.isHeld()) report('interrupted');
+    } else if (player.hasFailed()) report('dead');
+    else if (started && position > 0 && player.isHeld()) report('interrupted');
     else if (wall - watch.movedAt > PATIENCE) report('dead');
   }
 
   return function now(): number {
     const wall = wallTime();
-    const booking = bookingAt(Math.max(latest, wall + offset));
-    if (booking) {
-      if (watched?.booking !== booking) watched = { booking, readAt: -Infinity, movedAt: wall, position: 0 };
+    const clip = clipAt(Math.max(latest, wall + offset));
+    if (clip) {
+      if (watched?.clip !== clip) watched = { clip, readAt: -Infinity, movedAt: wall, position: 0 };
       const watch = watched;
       if (wall - watch.readAt >= (watch.position > 0 ? READ_EVERY : READ_EVERY_WHILE_WAITING))
         read(watch, wall);
-      if (watch.position === 0) offset = booking.start - wall;
+      if (watch.position === 0) offset = clip.start - wall;
     }
     latest = Math.max(latest, wall + offset);
     return latest;

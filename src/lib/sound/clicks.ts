@@ -3,15 +3,9 @@
  * the ear hears as loudness in sounds this short. All have died away 33 ms after they start, so the fastest
  * subdivisions, 50 ms apart, stay distinct.
  */
-import {
-  CLICK_SECONDS,
-  FULL_SCALE,
-  SAMPLE_RATE,
-  seededNoise,
-  toSamples,
-  type Accent,
-  type ClickSound,
-} from './sound';
+import { FULL_SCALE, SAMPLE_RATE, seededNoise, toSamples, type Accent, type ClickSound } from './sound';
+
+export const CLICK_SECONDS = 0.033;
 
 /** Pitch against the normal beat's, and loudness in decibels against the accent's. */
 const ROLES = {

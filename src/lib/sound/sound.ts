@@ -21,10 +21,6 @@ export type Sound =
  */
 export const SEAM_SILENCE = 0.015;
 
-export const CLICK_SECONDS = 0.033;
-
-export const secondsOf = (sound: Sound): number => (sound.kind === 'note' ? sound.duration : CLICK_SECONDS);
-
 export const toSamples = (seconds: number): number => Math.round(seconds * SAMPLE_RATE);
 
 /** White noise that is the same every time. */

@@ -1,5 +1,5 @@
 /** Synthesises each voice once and remembers the most recent ones. */
-import { synthesiseClick } from './clicks';
+import { CLICK_SECONDS, synthesiseClick } from './clicks';
 import { synthesisePluck } from './pluck';
 import type { Sound } from './sound';
 
@@ -11,6 +11,8 @@ const remembered = new Map<string, Int16Array>();
 /** The same for two sounds exactly when their samples are. */
 export const voiceKey = (sound: Sound, noteVolume: number): string =>
   sound.kind === 'note' ? `${sound.midi} ${sound.duration} ${noteVolume}` : `${sound.sound} ${sound.accent}`;
+
+export const secondsOf = (sound: Sound): number => (sound.kind === 'note' ? sound.duration : CLICK_SECONDS);
 
 export function voiceOf(sound: Sound, noteVolume: number): Int16Array {
   const key = voiceKey(sound, noteVolume);

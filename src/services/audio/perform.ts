@@ -11,10 +11,8 @@ import type { Cue, Score } from '@/lib/rhythm/score';
 
 import type { AudioEngine } from './types';
 
-export interface TimedCue extends Cue {
-  /** Whole seconds since the first beat. */
-  seconds: number;
-}
+/** `seconds` counts whole seconds since the first beat. */
+export type TimedCue = Cue & { seconds: number };
 
 export interface PlaybackListener {
   /** Seconds by which the screen should trail the sound. */

@@ -1,7 +1,8 @@
 /** Renders passages to clips, and hands over from one clip to the next. */
 import type { Passage } from '@/lib/rhythm/passage';
 import { renderClip } from '@/lib/sound/clip';
-import { SEAM_SILENCE, SAMPLE_RATE, secondsOf } from '@/lib/sound/sound';
+import { SEAM_SILENCE, SAMPLE_RATE } from '@/lib/sound/sound';
+import { secondsOf } from '@/lib/sound/voices';
 
 import { createClock, type Finding, type ScheduledClip } from './clock';
 import type { Output } from './types';

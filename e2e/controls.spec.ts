@@ -98,3 +98,10 @@ test.describe('upright', () => {
     await expect(page.getByRole('dialog')).toHaveCount(0);
   });
 });
+
+test('a screen reader hears which segment is chosen, and whether a panel is open', async ({ page, open }) => {
+  await open();
+  await press(page, 'Metronome', 'Wood', /^Silent bars/);
+  await expect(page.getByRole('radio', { checked: true })).toHaveText(['Wood', '1']);
+  await expect(page.getByRole('button', { expanded: true })).toHaveAccessibleName('Silent bars: Off');
+});

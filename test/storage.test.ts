@@ -12,6 +12,7 @@ async function open(storage, ...failures) {
   storage.failOnce(...failures);
   const modules = ['settingsStore', 'presetStore', 'tuningStore', 'setupStore', 'toastStore', 'lifecycle'];
   const stores = Object.assign({}, ...modules.map((name) => jest.requireActual(`@/stores/${name}`)));
+  stores.makeSubscriptions?.();
   await stores.syncStorage();
   return {
     ...stores,

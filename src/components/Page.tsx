@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -41,6 +42,7 @@ interface Props {
 export function Page({ title, subtitle, icon, children }: Props) {
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const route = useRoute();
   return (
     <ScreenFrame>
       <HStack style={styles.head}>
@@ -59,7 +61,7 @@ export function Page({ title, subtitle, icon, children }: Props) {
           )}
         </View>
         <SoundOffHint stacked />
-        {icon !== 'metronome' && <RunningMetronome />}
+        {route.name !== 'Metronome' && <RunningMetronome />}
       </HStack>
       {children}
     </ScreenFrame>

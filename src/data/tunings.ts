@@ -1,4 +1,5 @@
 /** The built-in tunings. Each name carries its letters, which leaves the plain name free for a user's own. */
+import { get as readNote } from '@tonaljs/note';
 
 export interface StringPitch {
   letter: string;
@@ -44,17 +45,18 @@ const TABLE = {
     drop-a | Drop A | A1 E2 A2 D3 F♯3 B3`,
 };
 
+export function readPitch(name: string): StringPitch {
+  const { letter, alt, oct } = readNote(name.replace('♯', '#').replace('♭', 'b'));
+  return { letter, accidental: alt, octave: oct } as StringPitch;
+}
+
 function readTuning(line: string, instrumentId: string): Tuning {
   const [id, name, pitches] = line.trim().split(' | ');
   return {
     id: `${instrumentId}-${id}`,
     name: `${name} (${pitches.replace(/[\d ]/g, '')})`,
     instrumentId,
-    strings: pitches.split(' ').map((pitch) => ({
-      letter: pitch[0],
-      accidental: pitch[1] === '♯' ? 1 : pitch[1] === '♭' ? -1 : 0,
-      octave: Number(pitch.slice(-1)),
-    })),
+    strings: pitches.split(' ').map(readPitch),
     builtIn: true,
     createdAt: new Date(0).toISOString(),
   };

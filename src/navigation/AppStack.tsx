@@ -1,9 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { warmUp } from '@/components/ui/warmUp';
 import type { Routes } from '@/constants/routes';
 import { ChordsScreen } from '@/screens/chords/ChordsScreen';
 import { DrillsScreen } from '@/screens/drills/DrillsScreen';
@@ -22,7 +20,6 @@ const { Navigator, Screen } = createNativeStackNavigator<Routes>();
 const KEEP_TAB_TITLE = { enabled: false };
 
 export function AppStack() {
-  useEffect(() => warmUp(), []);
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <NavigationContainer

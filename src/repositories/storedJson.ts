@@ -28,13 +28,13 @@ export interface StoredJson<Raw> {
 
 export function openStoredJson<Raw, Value>(
   format: StoredFormat<Raw, Value>,
-  watcher: StorageListener<Value>,
+  listener: StorageListener<Value>,
 ): StoredJson<Raw> {
   const { key, empty } = format;
   const unsaved: Edit<Raw>[] = [];
   let hasRead = false;
   let queue = Promise.resolve(true);
-  /** The turn that has not begun yet, which later edits can join. */
+  /** The sync that has not begun yet, which later edits can join. */
   let waiting: Promise<boolean> | undefined;
 
   function parse(text: string | null): Raw | undefined {
@@ -46,17 +46,17 @@ export function openStoredJson<Raw, Value>(
     }
   }
 
-  async function takeTurn(): Promise<void> {
+  async function readAndWrite(): Promise<void> {
     if (hasRead && unsaved.length === 0) return;
     const text = await AsyncStorage.getItem(key);
     const stored = parse(text);
     if (!stored) {
-      watcher.onError();
+      listener.onError();
       await AsyncStorage.setItem(`${key}.unreadable.${Date.now()}`, text!);
     }
     const edits = unsaved.length;
     const edited = unsaved.reduce((raw, edit) => edit(raw), stored ?? empty);
-    if (!hasRead) watcher.onRead(format.decode(edited));
+    if (!hasRead) listener.onRead(format.decode(edited));
     hasRead = true;
     if (edits > 0 || !stored) await AsyncStorage.setItem(key, JSON.stringify(edited));
     unsaved.splice(0, edits);
@@ -66,10 +66,10 @@ export function openStoredJson<Raw, Value>(
     waiting ??= queue = queue.then(async () => {
       waiting = undefined;
       try {
-        await takeTurn();
+        await readAndWrite();
         return true;
       } catch {
-        watcher.onError();
+        listener.onError();
         return false;
       }
     });

@@ -1,28 +1,19 @@
 /** Saved setups. */
+import { pick } from 'es-toolkit/object/pick';
+
 import { presetsFormat, type Preset } from '@/repositories/presetsFormat';
 import { changeWhere, removeById } from '@/repositories/records';
 
 import { createRecordStore } from './recordStore';
-import { changeSettings, useSettings } from './settingsStore';
+import { changeSettings, useSettings, type Settings } from './settingsStore';
 
 export type { Preset };
 
 export const presetRecords = createRecordStore(presetsFormat);
 export const usePresets = presetRecords.useItems;
 
-const setupOf = ({
-  keyName,
-  scaleId,
-  instrumentId,
-  tuningId,
-  labelMode,
-}: Omit<Preset, 'id' | 'name' | 'createdAt'>) => ({
-  keyName,
-  scaleId,
-  instrumentId,
-  tuningId,
-  labelMode,
-});
+const setupOf = (source: Preset | Settings) =>
+  pick(source, ['keyName', 'scaleId', 'instrumentId', 'tuningId', 'labelMode']);
 
 export const saveSetupAs = (name: string) => presetRecords.add({ name, ...setupOf(useSettings.getState()) });
 

@@ -19,10 +19,10 @@ jest.useFakeTimers();
 
 // React and React Native report misuse on the console, so a test that logs there fails.
 const KNOWN = /InteractionManager has been deprecated/; // react-native-modal still calls it
-let complaints: string[] = [];
-console.error = console.warn = (...parts) => void complaints.push(parts.join(' ').slice(0, 600));
+let messages: string[] = [];
+console.error = console.warn = (...parts) => void messages.push(parts.join(' ').slice(0, 600));
 afterEach(() => {
-  const unexpected = complaints.filter((complaint) => !KNOWN.test(complaint));
-  complaints = [];
+  const unexpected = messages.filter((message) => !KNOWN.test(message));
+  messages = [];
   expect(unexpected).toEqual([]);
 });

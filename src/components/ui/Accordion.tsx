@@ -1,13 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { List } from 'react-native-paper';
 
-import { SPACE } from '@/theme/sizes';
+import { useColors } from '@/theme/appTheme';
+import { SPACE, TEXT_STYLES } from '@/theme/sizes';
 
 import { AppIcon } from './AppIcon';
-import { FILL } from './HStack';
 import { Panel } from './Panel';
-import { Tappable } from './Tappable';
-import { AppText } from './AppText';
 
 interface Props {
   title: string;
@@ -18,26 +17,30 @@ interface Props {
 
 /** A panel that stays folded away until it is wanted. */
 export function Accordion({ title, summary, children }: Props) {
-  const [open, setOpen] = useState(false);
+  const colors = useColors();
   return (
     <Panel>
-      <Tappable
-        aria-label={`${title}: ${summary ?? 'Off'}`}
-        aria-expanded={open}
-        style={styles.head}
-        onPress={() => setOpen(!open)}
+      <List.Accordion
+        title={title}
+        description={summary ?? 'Off'}
+        accessibilityLabel={`${title}: ${summary ?? 'Off'}`}
+        titleNumberOfLines={2}
+        titleStyle={[TEXT_STYLES.strong, { color: colors.text }]}
+        descriptionStyle={[TEXT_STYLES.small, { color: summary ? colors.mint : colors.muted }]}
+        right={({ isExpanded }) => <AppIcon name={isExpanded ? 'fold' : 'unfold'} color="muted" />}
+        style={styles.header}
+        containerStyle={styles.row}
+        contentStyle={styles.text}
       >
-        <View style={FILL}>
-          <AppText variant="strong">{title}</AppText>
-          <AppText variant="small" color={summary ? 'mint' : 'muted'}>
-            {summary ?? 'Off'}
-          </AppText>
-        </View>
-        <AppIcon name={open ? 'fold' : 'unfold'} color="muted" />
-      </Tappable>
-      {open && children}
+        <View style={styles.body}>{children}</View>
+      </List.Accordion>
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({ head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm } });
+const styles = StyleSheet.create({
+  header: { paddingVertical: 0, paddingRight: 0 },
+  row: { marginVertical: -SPACE.xs },
+  text: { paddingLeft: 0 },
+  body: { paddingTop: SPACE.md, gap: SPACE.md },
+});

@@ -1,26 +1,24 @@
+import { IconButton, type IconButtonProps } from 'react-native-paper';
+
 import type { IconName } from '@/constants/icons';
-import { themedStyles } from '@/theme/appTheme';
-import { CORNER } from '@/theme/sizes';
+import { useColors } from '@/theme/appTheme';
+import { CORNER, DISABLED, MIN_TOUCH } from '@/theme/sizes';
 
 import { AppIcon } from './AppIcon';
-import { Tappable, type TappableProps } from './Tappable';
 
-interface Props extends TappableProps {
-  icon: IconName;
-  label: string;
-  filled?: boolean;
-}
+type Props = Omit<IconButtonProps, 'icon'> & { icon: IconName; label: string; filled?: boolean };
+
+const BOX = { width: MIN_TOUCH, height: MIN_TOUCH, margin: 0, borderRadius: CORNER.control };
 
 export function AppIconButton({ icon, label, filled, style, ...rest }: Props) {
-  const styles = useStyles();
+  const { raised } = useColors();
   return (
-    <Tappable aria-label={label} {...rest} style={[styles.button, filled && styles.filled, style]}>
-      <AppIcon name={icon} />
-    </Tappable>
+    <IconButton
+      {...rest}
+      icon={() => <AppIcon name={icon} />}
+      accessibilityLabel={label}
+      hitSlop={0}
+      style={[BOX, filled && { backgroundColor: raised }, rest.disabled && DISABLED, style]}
+    />
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  button: { alignItems: 'center', justifyContent: 'center', borderRadius: CORNER.control },
-  filled: { backgroundColor: colors.raised },
-}));

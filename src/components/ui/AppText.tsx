@@ -1,4 +1,5 @@
 import { Text, type TextProps } from 'react-native';
+import { HelperText } from 'react-native-paper';
 
 import type { ColorName } from '@/theme/colors';
 import { useColors } from '@/theme/appTheme';
@@ -26,7 +27,7 @@ export function AppText({ variant = 'body', color = 'text', singleLine, style, .
 /** What is wrong with a field, set beside it. */
 export const FieldError = ({ children }: { children?: string }) =>
   children ? (
-    <AppText role="alert" variant="small" color="red">
+    <HelperText role="alert" type="error" padding="none" maxFontSizeMultiplier={0} style={TEXT_STYLES.small}>
       {children}
-    </AppText>
+    </HelperText>
   ) : null;

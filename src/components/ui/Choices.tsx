@@ -1,7 +1,8 @@
 import { View } from 'react-native';
+import { SegmentedButtons } from 'react-native-paper';
 
 import { themedStyles } from '@/theme/appTheme';
-import { CORNER, SPACE } from '@/theme/sizes';
+import { CORNER, MIN_TOUCH, SINGLE_LINE_SCALE, SPACE, TEXT_STYLES } from '@/theme/sizes';
 
 import { HStack } from './HStack';
 import { Pill } from './Pill';
@@ -34,25 +35,46 @@ export function Choices<Value extends string | number>({
   return (
     <View style={styles.field}>
       <AppText>{label}</AppText>
-      <HStack role="radiogroup" aria-label={label} wraps={!joined} style={joined && styles.bar}>
-        {options.map((option) => (
-          <Pill
-            key={option}
-            text={nameOf(option)}
-            aria-label={spokenNameOf(option)}
-            chosen={option === value}
-            disabled={isDisabled?.(option)}
-            style={joined && styles.segment}
-            onPress={() => onChange(option)}
+      <HStack role="radiogroup" aria-label={label} wraps={!joined}>
+        {joined ? (
+          <SegmentedButtons
+            theme={SEGMENT_THEME}
+            style={styles.bar}
+            value={String(value)}
+            onValueChange={(chosen) => onChange(options.find((option) => String(option) === chosen)!)}
+            buttons={options.map((option) => ({
+              value: String(option),
+              label: nameOf(option),
+              accessibilityLabel: spokenNameOf(option),
+              disabled: isDisabled?.(option),
+              style: styles.segment,
+              labelStyle: styles.segmentLabel,
+              labelMaxFontSizeMultiplier: SINGLE_LINE_SCALE,
+            }))}
           />
-        ))}
+        ) : (
+          options.map((option) => (
+            <Pill
+              key={option}
+              text={nameOf(option)}
+              aria-label={spokenNameOf(option)}
+              chosen={option === value}
+              disabled={isDisabled?.(option)}
+              onPress={() => onChange(option)}
+            />
+          ))
+        )}
       </HStack>
     </View>
   );
 }
 
+/** Paper rounds a bar five times as much as its theme says, and pads a label by 9 points. */
+const SEGMENT_THEME = { roundness: CORNER.control / 5 };
+
 const useStyles = themedStyles((colors) => ({
   field: { gap: SPACE.sm },
-  bar: { gap: 0, borderRadius: CORNER.control, backgroundColor: colors.raised },
-  segment: { flex: 1, paddingHorizontal: SPACE.xs, borderRadius: CORNER.control },
+  bar: { flex: 1, borderRadius: CORNER.control, backgroundColor: colors.raised },
+  segment: { minWidth: MIN_TOUCH, borderWidth: 0 },
+  segmentLabel: { ...TEXT_STYLES.strong, lineHeight: MIN_TOUCH - 2 * 9, marginHorizontal: -SPACE.md },
 }));

@@ -4,13 +4,13 @@ import { SPACE } from '@/theme/sizes';
 
 /** Things side by side. */
 export const HStack = ({ wraps, style, ...rest }: ViewProps & { wraps?: boolean }) => (
-  <View {...rest} style={[styles.line, wraps && styles.wraps, style]} />
+  <View {...rest} style={[styles.row, wraps && styles.wraps, style]} />
 );
 
-/** Takes the rest of a line or a column. */
+/** Takes the rest of a row or a column. */
 export const FILL = { flex: 1 };
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   wraps: { flexWrap: 'wrap' },
 });

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 
 import { LIMITS } from '@/constants/limits';
 
-const MOST = LIMITS.nameLength.max;
+const MAX_LENGTH = LIMITS.nameLength.max;
 
 const comparable = (name: string) => name.trim().normalize().toLowerCase();
 
@@ -12,6 +12,6 @@ export const nameField = (taken: string[] = []) =>
     z.trim(),
     z.minLength(LIMITS.nameLength.min, 'Enter a name'),
     // Counted in characters, so that an emoji is not two.
-    z.refine((name) => Array.from(name).length <= MOST, `Use ${MOST} characters or fewer`),
+    z.refine((name) => Array.from(name).length <= MAX_LENGTH, `Use ${MAX_LENGTH} characters or fewer`),
     z.refine((name) => !taken.map(comparable).includes(comparable(name)), 'That name is already in use'),
   );

@@ -1,10 +1,10 @@
 /** The rules for a custom tuning: a name, and a typed pitch for each string. */
-import { fromMidi, fromMidiSharps, get as readNote } from '@tonaljs/note';
+import { fromMidi, fromMidiSharps } from '@tonaljs/note';
 import { clamp } from 'es-toolkit/math/clamp';
 import * as z from 'zod/mini';
 
 import { LIMITS } from '@/constants/limits';
-import type { StringPitch } from '@/data/tunings';
+import { readPitch, type StringPitch } from '@/data/tunings';
 import { formatNote, pitchMidi, tidyNote } from '@/lib/theory/notes';
 
 import { nameField } from './name';
@@ -28,10 +28,7 @@ export const pitchField = z.pipe(
         z.overwrite(tidyNote),
         z.regex(/^[A-G][b#]?-?\d{1,2}$/, 'Type a note and its octave, such as E2 or B♭1'),
       ),
-    z.transform((text) => {
-      const { letter, alt, oct } = readNote(text);
-      return { letter, accidental: alt, octave: oct } as StringPitch;
-    }),
+    z.transform(readPitch),
   ),
   stringPitch,
 );

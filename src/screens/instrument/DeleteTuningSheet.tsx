@@ -4,16 +4,16 @@ import { resolveTuning } from '@/lib/tunings';
 import { usePresets } from '@/stores/presetStore';
 import { deleteTuning } from '@/stores/tuningStore';
 
-const MOST_NAMED = 10;
+const MAX_NAMED = 10;
 
 /** Asks first, naming the presets that will go back to the default tuning. */
 export function DeleteTuningSheet({ tuning, onClose }: { tuning: Tuning; onClose: () => void }) {
   const users = usePresets(({ items }) => items).filter(({ tuningId }) => tuningId === tuning.id);
   const named = users
-    .slice(0, MOST_NAMED)
+    .slice(0, MAX_NAMED)
     .map(({ name }) => `“${name}”`)
     .join(', ');
-  const more = users.length > MOST_NAMED ? ` and ${users.length - MOST_NAMED} more` : '';
+  const more = users.length > MAX_NAMED ? ` and ${users.length - MAX_NAMED} more` : '';
   const fallback = resolveTuning({ instrumentId: tuning.instrumentId, tuningId: tuning.id }, []);
   return (
     <ConfirmSheet

@@ -4,6 +4,7 @@ import { Field } from '@/components/ui/Field';
 import { AppIconButton } from '@/components/ui/AppIconButton';
 import { FILL, HStack } from '@/components/ui/HStack';
 import { FieldError } from '@/components/ui/AppText';
+import type { IconName } from '@/constants/icons';
 import { nudgePitch, pitchField } from '@/lib/forms/tuningForm';
 import { pitchMidi } from '@/lib/theory/notes';
 import { tapNote } from '@/stores/playerStore';
@@ -24,6 +25,15 @@ export function StringField({ string, value, error, onChange }: Props) {
     hear(next);
     onChange(next);
   };
+  const button = (icon: IconName, verb: string, onPress: () => void) => (
+    <AppIconButton
+      filled
+      icon={icon}
+      label={`${verb} string ${string}`}
+      disabled={!pitch}
+      onPress={onPress}
+    />
+  );
   return (
     <View>
       <HStack>
@@ -34,27 +44,9 @@ export function StringField({ string, value, error, onChange }: Props) {
           value={value}
           onChangeText={onChange}
         />
-        <AppIconButton
-          filled
-          icon="subtract"
-          label={`Lower string ${string}`}
-          disabled={!pitch}
-          onPress={() => nudge(-1)}
-        />
-        <AppIconButton
-          filled
-          icon="add"
-          label={`Raise string ${string}`}
-          disabled={!pitch}
-          onPress={() => nudge(1)}
-        />
-        <AppIconButton
-          filled
-          icon="hear"
-          label={`Hear string ${string}`}
-          disabled={!pitch}
-          onPress={() => hear(value)}
-        />
+        {button('subtract', 'Lower', () => nudge(-1))}
+        {button('add', 'Raise', () => nudge(1))}
+        {button('hear', 'Hear', () => hear(value))}
       </HStack>
       <FieldError>{error}</FieldError>
     </View>

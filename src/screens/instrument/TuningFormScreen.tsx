@@ -6,7 +6,6 @@ import { Page } from '@/components/Page';
 import { AppButton } from '@/components/ui/AppButton';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Field } from '@/components/ui/Field';
-import { Later } from '@/components/ui/Later';
 import { GroupName, Panel } from '@/components/ui/Panel';
 import { Scroller } from '@/components/ui/Scroller';
 import { FieldError } from '@/components/ui/AppText';
@@ -27,73 +26,71 @@ export function TuningFormScreen({ navigation, route }: NativeStackScreenProps<R
   const { instrumentId, strings } = edited ?? current;
   const [initial] = useState({ name: edited?.name ?? '', strings: strings.map(pitchName) });
   const [draft, setDraft] = useState(initial);
-  const [stage, setStage] = useState<'typing' | 'refused' | 'done'>('typing');
+  const [status, setStatus] = useState<'typing' | 'refused' | 'done'>('typing');
   const [askingToLeave, setAskingToLeave] = useState(false);
 
   const others = tuningsFor(instrumentId, custom).filter((tuning) => tuning !== edited);
   const { data, error } = tuningForm(others.map(({ name }) => name)).safeParse(draft);
   // What is merely unfinished waits for Save; what is past a limit or taken shows at once.
   const issues =
-    stage === 'done'
+    status === 'done'
       ? []
-      : (error?.issues.filter(({ code }) => stage === 'refused' || code === 'custom') ?? []);
+      : (error?.issues.filter(({ code }) => status === 'refused' || code === 'custom') ?? []);
   const errorAt = (...path: (string | number)[]) =>
     issues.find((issue) => issue.path.join() === path.join())?.message;
 
-  usePreventRemove(stage !== 'done' && JSON.stringify(draft) !== JSON.stringify(initial), () =>
+  usePreventRemove(status !== 'done' && JSON.stringify(draft) !== JSON.stringify(initial), () =>
     setAskingToLeave(true),
   );
   useEffect(() => {
-    if (stage === 'done') navigation.goBack();
-  }, [stage, navigation]);
+    if (status === 'done') navigation.goBack();
+  }, [status, navigation]);
 
   function save(): void {
-    if (stage === 'done') return;
-    if (!data) return setStage('refused');
+    if (status === 'done') return;
+    if (!data) return setStatus('refused');
     if (edited) void editTuning(edited.id, data);
     else createTuning(instrumentId, data);
-    setStage('done');
+    setStatus('done');
   }
 
   return (
     <Page title={edited ? 'Edit tuning' : 'New tuning'} icon="instrument">
       <Scroller>
-        <Later>
-          <Panel>
-            <Field
-              label="Name"
-              value={draft.name}
-              error={errorAt('name')}
-              onChangeText={(name) => setDraft({ ...draft, name })}
+        <Panel>
+          <Field
+            label="Name"
+            value={draft.name}
+            error={errorAt('name')}
+            onChangeText={(name) => setDraft({ ...draft, name })}
+          />
+          <GroupName>Note and octave, lowest string first</GroupName>
+          {draft.strings.map((value, i) => (
+            <StringField
+              key={i}
+              string={draft.strings.length - i}
+              value={value}
+              error={errorAt('strings', i)}
+              onChange={(typed) =>
+                setDraft({
+                  ...draft,
+                  strings: draft.strings.map((old, place) => (place === i ? typed : old)),
+                })
+              }
             />
-            <GroupName>Note and octave, lowest string first</GroupName>
-            {draft.strings.map((value, i) => (
-              <StringField
-                key={i}
-                string={draft.strings.length - i}
-                value={value}
-                error={errorAt('strings', i)}
-                onChange={(typed) =>
-                  setDraft({
-                    ...draft,
-                    strings: draft.strings.map((old, place) => (place === i ? typed : old)),
-                  })
-                }
-              />
-            ))}
-          </Panel>
-          {stage === 'refused' && error && (
-            <FieldError>{`Not saved yet. ${error.issues[0].message}.`}</FieldError>
-          )}
-          <AppButton label="Save" onPress={save} />
-        </Later>
+          ))}
+        </Panel>
+        {status === 'refused' && error && (
+          <FieldError>{`Not saved yet. ${error.issues[0].message}.`}</FieldError>
+        )}
+        <AppButton label="Save" onPress={save} />
       </Scroller>
       {askingToLeave && (
         <ConfirmSheet
           title="Discard your changes?"
           message="This tuning has not been saved."
           confirmLabel="Discard"
-          onConfirm={() => setStage('done')}
+          onConfirm={() => setStatus('done')}
           onClose={() => setAskingToLeave(false)}
         />
       )}

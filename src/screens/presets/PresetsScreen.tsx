@@ -29,7 +29,7 @@ import { SPACE } from '@/theme/sizes';
 
 import { NameSheet } from './NameSheet';
 
-type Question = { kind: 'save' } | { kind: 'rename' | 'delete'; preset: Preset };
+type Dialog = { kind: 'save' } | { kind: 'rename' | 'delete'; preset: Preset };
 
 const describe = (preset: Preset, custom: Tuning[]) =>
   [
@@ -45,8 +45,8 @@ export function PresetsScreen() {
   const newestFirst = useMemo(() => [...presets].reverse(), [presets]);
   const custom = useCustomTunings(({ items }) => items);
   const suggestion = useSetup(({ neckScale }) => scaleTitle(neckScale.tonic, neckScale.scale));
-  const [question, setQuestion] = useState<Question>();
-  const close = () => setQuestion(undefined);
+  const [dialog, setDialog] = useState<Dialog>();
+  const close = () => setDialog(undefined);
   const apply = (preset: Preset) => {
     applyPreset(preset);
     navigation.goBack();
@@ -62,7 +62,7 @@ export function PresetsScreen() {
             label="Save current setup"
             icon="add"
             style={styles.save}
-            onPress={() => setQuestion({ kind: 'save' })}
+            onPress={() => setDialog({ kind: 'save' })}
           />
         }
         ListEmptyComponent={
@@ -75,33 +75,33 @@ export function PresetsScreen() {
             <AppIconButton
               icon="edit"
               label={`Rename ${preset.name}`}
-              onPress={() => setQuestion({ kind: 'rename', preset })}
+              onPress={() => setDialog({ kind: 'rename', preset })}
             />
             <AppIconButton
               icon="delete"
               label={`Delete ${preset.name}`}
-              onPress={() => setQuestion({ kind: 'delete', preset })}
+              onPress={() => setDialog({ kind: 'delete', preset })}
             />
           </ChoiceRow>
         )}
       />
-      {question?.kind === 'save' && (
+      {dialog?.kind === 'save' && (
         <NameSheet title="Name this setup" initial={suggestion} onSave={saveSetupAs} onClose={close} />
       )}
-      {question?.kind === 'rename' && (
+      {dialog?.kind === 'rename' && (
         <NameSheet
           title="Rename preset"
-          initial={question.preset.name}
-          onSave={(name) => renamePreset(question.preset.id, name)}
+          initial={dialog.preset.name}
+          onSave={(name) => renamePreset(dialog.preset.id, name)}
           onClose={close}
         />
       )}
-      {question?.kind === 'delete' && (
+      {dialog?.kind === 'delete' && (
         <ConfirmSheet
-          title={`Delete “${question.preset.name}”?`}
+          title={`Delete “${dialog.preset.name}”?`}
           message="This cannot be undone."
           confirmLabel="Delete"
-          onConfirm={() => deletePreset(question.preset.id)}
+          onConfirm={() => deletePreset(dialog.preset.id)}
           onClose={close}
         />
       )}

@@ -7,15 +7,16 @@ import { CrashGuard } from '@/components/CrashGuard';
 import { Toast } from '@/components/Toast';
 import { TapShield } from '@/components/ui/TapShield';
 import { AppStack } from '@/navigation/AppStack';
-import { syncStorage, watchAppState } from '@/stores/lifecycle';
+import { makeSubscriptions, syncStorage } from '@/stores/lifecycle';
 import { SystemTheme, useColors } from '@/theme/appTheme';
 
 /** Waits for what is stored, so that the neck opens as it was left. */
 function Startup() {
   const [ready, setReady] = useState(false);
   useEffect(() => {
+    const unsubscribe = makeSubscriptions();
     void syncStorage().then(() => setReady(true));
-    return watchAppState();
+    return unsubscribe;
   }, []);
   return (
     <View style={{ flex: 1, backgroundColor: useColors().page }}>

@@ -1,52 +1,57 @@
-/** Runs the metronome, and passes every change of its settings on to it while it plays. */
+/** The metronome's plan, and the changes to it that need more than a setting. */
 import { levelsOf } from '@/lib/rhythm/beatLevels';
-import { metronomeScore, type MetronomePlan, type MetronomeScore } from '@/lib/rhythm/metronome';
+import { metronomeScore, tempoInBar, type MetronomePlan } from '@/lib/rhythm/metronome';
 import { addTap, tappedTempo } from '@/lib/rhythm/tapTempo';
 import type { ClickSound } from '@/lib/sound/sound';
 import { engine } from '@/services/audio/engine';
-import type { Performance } from '@/services/audio/perform';
 
-import { changeSettings, useSettings } from './settingsStore';
-import { startSound, stopSound, usePlayer } from './playerStore';
+import { startSound, stopSound, usePlayer, type PlayerState } from './playerStore';
+import { changeSettings, useSettings, type Settings } from './settingsStore';
 
-let running: Performance<MetronomeScore> | undefined;
-let playedPlan = '';
-let tempoEdits = 0;
 let taps: number[] = [];
 
 const isRunning = () => usePlayer.getState().activity === 'metronome';
 
-function currentPlan(): MetronomePlan {
+function tempoOf(settings: Settings, { activity, rampStart }: PlayerState) {
+  const { metronomeBpm, trainerStep: step, trainerBars: bars, trainerTarget: target } = settings;
+  if (!settings.trainerOn || activity !== 'metronome') return { bpm: metronomeBpm };
+  return { bpm: rampStart?.bpm ?? metronomeBpm, trainer: { step, bars, target, fromBar: rampStart?.from } };
+}
+
+function readPlan(): MetronomePlan {
   const settings = useSettings.getState();
-  const { trainerStep: step, trainerBars: bars, trainerTarget: target } = settings;
   return {
-    bpm: settings.metronomeBpm,
-    tempoEdits: settings.trainerOn ? tempoEdits : undefined,
+    ...tempoOf(settings, usePlayer.getState()),
     sound: settings.metronomeSound,
     levels: levelsOf(settings, settings.beatsPerBar),
     clicksPerBeat: settings.clicksPerBeat,
-    trainer: settings.trainerOn ? { step, bars, target } : undefined,
     silence: settings.silenceOn ? { play: settings.silencePlay, rest: settings.silenceRest } : undefined,
   };
 }
 
-useSettings.subscribe(() => {
-  if (!isRunning()) return;
-  const plan = currentPlan();
-  if (JSON.stringify(plan) === playedPlan) return;
-  playedPlan = JSON.stringify(plan);
-  running?.revise((score, beat) => score.changedAt(beat, plan));
-});
+export const toggleMetronome = () =>
+  isRunning() ? stopSound() : startSound({ activity: 'metronome' }, readPlan, metronomeScore);
 
-export function toggleMetronome(): void {
-  if (isRunning()) return stopSound();
-  const plan = currentPlan();
-  playedPlan = JSON.stringify(plan);
-  running = startSound('metronome', metronomeScore(plan));
+/** The trainer's tempo while it runs, otherwise the one that is set. */
+const shownTempo = (settings = useSettings.getState(), player = usePlayer.getState()) =>
+  tempoInBar(tempoOf(settings, player), player.cue?.kind === 'metronome' ? player.cue.bar : 0);
+
+export function useShownTempo(): number {
+  useSettings((settings) => shownTempo(settings));
+  return usePlayer((player) => shownTempo(undefined, player));
+}
+
+/** The trainer counts afresh from this tempo, in the bar of the next beat. */
+function restartTrainer(bpm: number): void {
+  if (!isRunning()) return;
+  const { cue } = usePlayer.getState();
+  const { beatsPerBar } = useSettings.getState();
+  const from = cue?.kind === 'metronome' ? cue.bar + (cue.beatInBar + 1 < beatsPerBar ? 0 : 1) : 0;
+  usePlayer.setState({ rampStart: { bpm, from } });
 }
 
 export function setTempo(metronomeBpm: number): void {
-  tempoEdits++;
+  restartTrainer(metronomeBpm);
   changeSettings({ metronomeBpm });
 }
 
@@ -56,21 +61,11 @@ export function tapTempo(): void {
   if (bpm) setTempo(bpm);
 }
 
-/** The tempo that the speed trainer has reached, once the latest edit of the tempo is being heard. */
-const trainedTempo = ({ cue }: ReturnType<typeof usePlayer.getState>) =>
-  cue?.tempoEdits === tempoEdits ? cue.bpm : undefined;
-
-/** The tempo to show: the trainer's while it runs, otherwise the one that is set. */
-export function useShownTempo(): number {
-  const set = useSettings(({ metronomeBpm }) => metronomeBpm);
-  return usePlayer(trainedTempo) ?? set;
-}
-
-/** Switched off part-way, the trainer leaves the tempo where it had got to. */
-export function switchTrainer(trainerOn: boolean): void {
-  const metronomeBpm = trainedTempo(usePlayer.getState()) ?? useSettings.getState().metronomeBpm;
-  tempoEdits++;
-  changeSettings({ trainerOn, metronomeBpm });
+/** The trainer goes on from the tempo that it has reached; switched off, it leaves the tempo there. */
+export function changeTrainer(change: Partial<Settings>): void {
+  const metronomeBpm = shownTempo();
+  restartTrainer(metronomeBpm);
+  changeSettings(change.trainerOn === false ? { ...change, metronomeBpm } : change);
 }
 
 /** Plays the sound too, unless the metronome is about to. */

@@ -3,21 +3,14 @@ import { arpeggio, positionRun } from '@/lib/practice/runs';
 import { runScore, type Run } from '@/lib/rhythm/noteScores';
 import type { Chord } from '@/lib/theory/chords';
 
-import { useSettings, watchSettings } from './settingsStore';
+import { useSettings } from './settingsStore';
 import { useSetup } from './setupStore';
-import { startSound, usePlayer, type Activity } from './playerStore';
+import { startSound, type Activity } from './playerStore';
 
-const NOTES_PER_BEAT = 2;
+const readPace = () => ({ bpm: useSettings.getState().playBpm, notesPerBeat: 2 });
 
-let followTempo: (() => void) | undefined;
-
-function playRuns(activity: Activity, runs: Run[]): void {
-  const score = () => runScore(runs, { bpm: useSettings.getState().playBpm, notesPerBeat: NOTES_PER_BEAT });
-  const { revise } = startSound(activity, score());
-  followTempo = () => usePlayer.getState().activity === activity && revise(score);
-}
-
-watchSettings(['playBpm'], () => followTempo?.());
+const playRuns = (activity: Activity, runs: Run[]) =>
+  startSound({ activity }, readPace, (pace) => runScore(runs, pace));
 
 export function playPosition(): void {
   const { position, positions } = useSetup.getState();

@@ -1,36 +1,64 @@
-/** What is playing. Only one thing does at a time; starting another takes over. */
+/** Owns what is playing. Only one thing does at a time; starting another takes over. */
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { create } from 'zustand';
 
 import { NOTE_RING } from '@/lib/rhythm/noteScores';
-import type { Score } from '@/lib/rhythm/score';
+import type { PlannedScore } from '@/lib/rhythm/score';
 import { engine } from '@/services/audio/engine';
-import { perform, type Performance, type TimedCue } from '@/services/audio/perform';
-import { holdScreenAwake } from '@/services/keepAwake';
+import { perform, type TimedCue } from '@/services/audio/perform';
 
-import { useSettings, watchSettings } from './settingsStore';
-import { useSetup } from './setupStore';
+import { useSettings } from './settingsStore';
 
 export type Activity = 'metronome' | 'position' | 'all' | 'chord' | 'drill';
 export type { TimedCue };
 
-interface SoundState {
+export interface PlayerState {
   activity?: Activity;
   /** What the audio clock says is sounding. */
   cue?: TimedCue;
   /** The step at which a paused drill will go on. */
   pausedStep?: number;
+  /** The tempo and the bar that a ramp counts from, once it has been changed while playing. */
+  rampStart?: { bpm: number; from: number };
   soundOff: boolean;
 }
 
-export const usePlayer = create<SoundState>(() => ({ soundOff: false }));
+const IDLE = { activity: undefined, cue: undefined, pausedStep: undefined, rampStart: undefined };
 
-let performance: Performance<Score> | undefined;
+export const usePlayer = create<PlayerState>(() => ({ soundOff: false }));
+
+let playing: { followPlan(): void; stop(): void } | undefined;
+
+/** Plays the score of a plan. `readPlan` is asked again after every change of the settings. */
+export function startSound<Plan>(
+  state: Partial<PlayerState> & { activity: Activity },
+  readPlan: () => Plan,
+  scoreOf: (plan: Plan) => PlannedScore<Plan>,
+): void {
+  playing?.stop();
+  usePlayer.setState({ ...IDLE, ...state });
+  let plan = readPlan();
+  const { revise, stop } = perform(engine, scoreOf(plan), {
+    delay: () => useSettings.getState().lightDelayMs / 1000,
+    onCue: (cue) => usePlayer.setState({ cue }),
+    onEnd: stopSound,
+  });
+  function followPlan(): void {
+    const before = plan;
+    plan = readPlan();
+    if (!isEqual(plan, before)) revise((score, beat) => score.changedAt(beat, plan));
+  }
+  playing = { followPlan, stop };
+}
+
+/** Passes a changed plan on to what is playing. */
+export const followPlan = () => playing?.followPlan();
 
 export function stopSound(): void {
-  if (performance) performance.stop();
+  if (playing) playing.stop();
   else engine.stopAll();
-  performance = undefined;
-  usePlayer.setState({ activity: undefined, cue: undefined, pausedStep: undefined });
+  playing = undefined;
+  usePlayer.setState(IDLE);
 }
 
 /** Stops everything; a drill keeps its place, and its note stays lit. */
@@ -38,7 +66,7 @@ export function pauseSound(): void {
   const { activity, cue, pausedStep } = usePlayer.getState();
   stopSound();
   if (activity === 'drill' || pausedStep !== undefined)
-    usePlayer.setState({ cue, pausedStep: cue?.step ?? pausedStep ?? 0 });
+    usePlayer.setState({ cue, pausedStep: cue?.kind === 'drill' ? cue.step : (pausedStep ?? 0) });
 }
 
 /** Stops every note, and leaves the metronome running. */
@@ -47,42 +75,4 @@ export function stopNotes(): void {
   else engine.stopTaps();
 }
 
-export function startSound<S extends Score>(
-  activity: Activity,
-  score: S,
-  resumedStep?: number,
-): Performance<S> {
-  performance?.stop();
-  const started = perform(engine, score, {
-    delay: () => useSettings.getState().lightDelayMs / 1000,
-    onCue: (cue) => usePlayer.setState({ cue }),
-    onEnd: stopSound,
-  });
-  performance = started;
-  usePlayer.setState({ activity, cue: undefined, pausedStep: resumedStep });
-  return started;
-}
-
 export const tapNote = (midi: number) => engine.playNote(midi, engine.now(), NOTE_RING);
-
-const syncVolume = () => engine.setNoteVolume(useSettings.getState().volume);
-syncVolume();
-watchSettings(['volume'], syncVolume);
-
-const syncAwake = () =>
-  holdScreenAwake(useSettings.getState().keepAwake && usePlayer.getState().activity !== undefined);
-watchSettings(['keepAwake'], syncAwake);
-usePlayer.subscribe(syncAwake);
-
-useSetup.subscribe((now, before) => {
-  if (
-    now.neckScale !== before.neckScale ||
-    now.positions !== before.positions ||
-    now.position !== before.position
-  )
-    stopNotes();
-});
-
-engine.listen((event) =>
-  event === 'interrupted' ? pauseSound() : usePlayer.setState({ soundOff: !engine.isAvailable() }),
-);

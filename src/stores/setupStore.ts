@@ -9,7 +9,7 @@ import { neckScaleOf, type NeckScale } from '@/lib/neckScale';
 import { pitchMidi } from '@/lib/theory/notes';
 import { resolveTuning } from '@/lib/tunings';
 
-import { changeSettings, useSettings, watchSettings } from './settingsStore';
+import { changeSettings, useSettings, type Settings } from './settingsStore';
 import { useCustomTunings } from './tuningStore';
 
 export interface Setup {
@@ -40,9 +40,17 @@ function derive(before?: Setup): Setup {
 
 export const useSetup = create<Setup>(() => derive());
 
-const refresh = () => useSetup.setState(derive);
-watchSettings(['keyName', 'scaleId', 'instrumentId', 'tuningId', 'positionSystem', 'positionIndex'], refresh);
-useCustomTunings.subscribe(refresh);
+export const refreshSetup = () => useSetup.setState(derive);
+
+/** The settings that the setup follows. */
+export const SETUP_SETTINGS: (keyof Settings)[] = [
+  'keyName',
+  'scaleId',
+  'instrumentId',
+  'tuningId',
+  'positionSystem',
+  'positionIndex',
+];
 
 /** Index 0 shows the whole neck with that system's brackets. */
 export const choosePosition = ({ system, index }: { system: PositionSystem | null; index: number }) =>

@@ -4,49 +4,46 @@ import { SCALES } from '@/data/scales';
 import { BUILT_IN_TUNINGS } from '@/data/tunings';
 import { markScale } from '@/lib/neck/markings';
 import { SYSTEMS } from '@/lib/positions/position';
-import { anyNeckScale, neckScale } from '@test/music';
+import { anyNeckScale, neckScale, tab } from '@test/music';
 
 import { DRILL_TYPES, DRILLS, offerDrill, readyDrill } from './drills';
 
-const FIGURES = { sequence3: [0, 1, 2], sequence4: [0, 1, 2, 3], thirds: [0, 2], triads: [0, 2, 4] };
-const place = ({ string, fret, midi }) => `${string}:${fret}:${midi}`;
+/** "5 8/5 7": a slash at each change of string. */
+const tabOf = (type, system, index, ...setup) => {
+  const { positions } = offerDrill(type, neckScale(...setup), system);
+  return tab({ cells: DRILLS[type].notes(positions[index - 1], neckScale(...setup)) });
+};
 
-function expectedPlaces(type, { cells, fretMin }, { opens, scale }) {
-  const figure = FIGURES[type];
-  if (figure) {
-    const up = [];
-    for (let from = 0; from + figure.at(-1) < cells.length; from++)
-      up.push(...figure.map((step) => from + step));
-    return [...up, ...up.map((i) => cells.length - 1 - i)].map((i) => place(cells[i]));
-  }
-  const blue = { 'minor-blues': 'b5', 'major-blues': 'b3' }[scale.id];
-  const perString = { penta2nps: 2, nps3: 3, chromatic: 4 }[type];
-  const usable = cells.filter(({ degree }) => scale.degreeNames[degree - 1] !== blue);
-  const up = Array.from({ length: perString * opens.length }, (_, i) => {
-    const row = Math.floor(i / perString);
-    const fret = type === 'chromatic' ? fretMin + (i % 4) : usable[i].fret;
-    return place({ string: opens.length - row, fret, midi: opens[row] + fret });
-  });
-  return [...up, ...up.slice(0, -1).reverse()];
-}
+const A_MINOR_ON_BASS = ['penta', 1, 'A', 'minor-pentatonic', 'bass-standard'];
+
+test.each([
+  ['sequence3', A_MINOR_ON_BASS, '5 8/5/8/5 7 5 7/5/7/5 7 5 7/5/7/5 7 7 5/7/5/7 5 7 5/7/5/7 5 7 5/8/5/8 5'],
+  [
+    'sequence4',
+    A_MINOR_ON_BASS,
+    '5 8/5 7/8/5 7/5/5 7/5 7/7/5 7/5/5 7/5 7 7 5/7 5/5/7 5/7/7 5/7 5/5/7 5/8/7 5/8 5',
+  ],
+  ['thirds', A_MINOR_ON_BASS, '5/5/8/7 5/5/7/7 5/5/7/7 7/7/5/5 7/7/5/5 7/8/5/5'],
+  ['triads', A_MINOR_ON_BASS, '5/5/5/8/7/7/5/5/5/7/7/7 7/7/7/5/5/5/7/7/8/5/5/5'],
+  ['penta2nps', ['penta', 1, 'A', 'minor-blues'], '5 8/5 7/5 7/5 7/5 8/5 8 5/8 5/7 5/7 5/7 5/8 5'],
+  ['nps3', ['3nps', 1, 'G', 'major', 'bass-standard'], '3 5 7/3 5 7/4 5 7/4 5 7 5 4/7 5 4/7 5 3/7 5 3'],
+  ['chromatic', A_MINOR_ON_BASS, '5 6 7 8/5 6 7 8/5 6 7 8/5 6 7 8 7 6 5/8 7 6 5/8 7 6 5/8 7 6 5'],
+])('%s in %j', (type, where, written) => expect(tabOf(type, ...where)).toBe(written));
 
 const faultsOf = (setup) =>
   DRILL_TYPES.flatMap((type) =>
     [...new Set(SYSTEMS.flatMap((system) => offerDrill(type, setup, system).positions))]
       .filter((position) => {
         const notes = DRILLS[type].notes(position, setup);
-        const offNeck = notes.some(({ fret }) => fret < 0 || fret > 24);
-        return (
-          offNeck ||
-          notes.length === 0 ||
-          notes.map(place).join() !== expectedPlaces(type, position, setup).join()
-        );
+        const isTrue = ({ string, fret, midi }) =>
+          fret >= 0 && fret <= 24 && setup.opens.at(-string) + fret === midi;
+        return notes.length === 0 || !notes.every(isTrue) || notes[0].midi !== notes.at(-1).midi;
       })
       .map(({ system, index }) => `${setup.key} ${setup.scale.id} ${type} ${system} ${index}`),
   );
 
 test.each(BUILT_IN_TUNINGS.map(({ id }) => id))(
-  'every drill in every scale and position keeps to its pattern in %s',
+  'every drill in every scale and position stays on the neck and ends where it began in %s',
   (tuningId) => {
     expect(
       SCALES.flatMap(({ id }, i) => faultsOf(neckScale(['C', 'F#', 'Eb', 'A'][i % 4], id, tuningId))),

@@ -4,7 +4,7 @@ import { range } from 'es-toolkit/math/range';
 import type { Position, Spot } from '@/lib/positions/position';
 import { SEAM_SILENCE, type ClickSound, type Sound } from '@/lib/sound/sound';
 
-import { secondsPerBeat, type Score } from './score';
+import { secondsPerBeat, type PlannedScore } from './score';
 
 /** Seconds that a note rings when nothing follows it. */
 export const NOTE_RING = 1.2;
@@ -32,7 +32,7 @@ export interface Run {
 }
 
 /** Plays the runs one after another, once. Each starts on a beat, after a short rest. */
-export function runScore(runs: Run[], pace: Pace): Score {
+export function runScore(runs: Run[], pace: Pace): PlannedScore<Pace> {
   const { bpm, notesPerBeat } = pace;
   const slots = runs.flatMap(({ spots, position }) =>
     range(Math.ceil((spots.length + 1) / notesPerBeat) * notesPerBeat).map((i) => ({
@@ -43,6 +43,7 @@ export function runScore(runs: Run[], pace: Pace): Score {
   );
   return {
     longestOpening: LONGEST_OPENING,
+    changedAt: (_, next) => runScore(runs, next),
     beatAt(beat) {
       const first = beat * notesPerBeat;
       if (first >= slots.length) return undefined;
@@ -51,7 +52,7 @@ export function runScore(runs: Run[], pace: Pace): Score {
     },
     cueAt(beat) {
       const { spot, position } = slots[Math.min(slots.length - 1, Math.floor(beat * notesPerBeat))];
-      return { spot, position };
+      return { kind: 'run', spot, position };
     },
   };
 }
@@ -68,7 +69,7 @@ export interface DrillPlan extends Pace {
  * A bar of clicks, then the notes, filled out to whole bars, again and again. Started at a later step, it
  * still counts in for one bar, and that note keeps its place in the bar.
  */
-export function drillScore(plan: DrillPlan, firstStep = 0): Score {
+export function drillScore(plan: DrillPlan, firstStep = 0): PlannedScore<DrillPlan> {
   const { spots, bpm, notesPerBeat, beatsPerBar, sound } = plan;
   const cycle = (1 + Math.ceil(spots.length / notesPerBeat / beatsPerBar)) * beatsPerBar;
   const skipped = Math.floor(firstStep / notesPerBeat);
@@ -84,6 +85,7 @@ export function drillScore(plan: DrillPlan, firstStep = 0): Score {
   return {
     longestOpening: LONGEST_OPENING,
     repeat: { from: firstStep > 0 ? beatsPerBar + 1 : 0, beats: cycle },
+    changedAt: (_, next) => drillScore(next, firstStep),
     beatAt(beat) {
       const click: Sound = { kind: 'click', sound, accent: plan.accent && beatInBarOf(beat) === 0, when: 0 };
       const notes = plan.playNotes ? notesOnBeat(plan, (part) => spotOf(stepOn(beat, part))) : [];
@@ -96,7 +98,7 @@ export function drillScore(plan: DrillPlan, firstStep = 0): Score {
       // While a resumed drill counts in, the note that comes next is lit.
       const shownStep = waiting && beat <= beatsPerBar && firstStep > 0 ? firstStep : step;
       const spot = spotOf(shownStep);
-      return { spot, step: spot ? shownStep : 0, beatInBar: beatInBarOf(beat), waiting };
+      return { kind: 'drill', spot, step: spot ? shownStep! : 0, beatInBar: beatInBarOf(beat), waiting };
     },
   };
 }

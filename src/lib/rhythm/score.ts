@@ -15,30 +15,17 @@ export interface Beat {
   opensSection?: boolean;
 }
 
-/** What the screen shows at one moment. */
-export interface Cue {
-  /** The note that is sounding, and its position. */
-  spot?: Spot;
-  position?: Position;
-  /** Which of a drill's notes is sounding, or comes next. */
-  step?: number;
-  /** Bars and beats count from 0. */
-  bar?: number;
-  beatInBar?: number;
-  /** In the first half of the beat. */
-  onBeat?: boolean;
-  bpm?: number;
-  /** Which edit of the tempo the speed trainer is counting from. */
-  tempoEdits?: number;
-  /** In a count-in or a silent bar. */
-  waiting?: boolean;
-}
+/** What the screen shows at one moment. Bars and beats count from 0; `waiting` is a count-in or a silent bar. */
+export type Cue =
+  | { kind: 'run'; spot?: Spot; position?: Position }
+  | { kind: 'metronome'; bar: number; beatInBar: number; onBeat: boolean; waiting: boolean }
+  | { kind: 'drill'; spot?: Spot; step: number; beatInBar: number; waiting: boolean };
 
 /** The note to light. */
-export const litSpot = (cue?: Cue): Spot | undefined => cue?.spot;
+export const litSpot = (cue?: Cue) => (cue?.kind === 'metronome' ? undefined : cue?.spot);
 
 /** The position that is playing, or about to. */
-export const playingPosition = (cue?: Cue): Position | undefined => cue?.position;
+export const playingPosition = (cue?: Cue) => (cue?.kind === 'run' ? cue.position : undefined);
 
 export interface Score {
   /** Undefined after the last beat. */
@@ -49,6 +36,11 @@ export interface Score {
   repeat?: { from: number; beats: number };
   /** Seconds: the longest clip that can be rendered while the user waits for the first sound. */
   longestOpening: number;
+}
+
+export interface PlannedScore<Plan> extends Score {
+  /** The score that goes on from `beat` with another plan, keeping its place. */
+  changedAt(beat: number, plan: Plan): PlannedScore<Plan>;
 }
 
 export const secondsPerBeat = (bpm: number): number => 60 / bpm;

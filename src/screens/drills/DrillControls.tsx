@@ -13,7 +13,7 @@ function Progress() {
   const bpm = useSettings(({ drillBpm }) => drillBpm);
   const text = usePlayer(({ activity, cue, pausedStep }) => {
     if (activity !== 'drill') return pausedStep === undefined ? `${bpm} BPM` : 'Paused';
-    return cue ? `${cue.waiting ? 'Count-in' : 'Beat'} ${cue.beatInBar! + 1}` : '';
+    return cue?.kind === 'drill' ? `${cue.waiting ? 'Count-in' : 'Beat'} ${cue.beatInBar + 1}` : '';
   });
   return (
     <AppText variant="heading" color="mint" singleLine style={FILL}>

@@ -56,3 +56,24 @@ test('a drill that does not suit the scale is disabled with the reason, and anot
   expect(app.getByLabelText('3NPS run').props.accessibilityState.disabled).toBe(true);
   expect(app.getByLabelText('Sequence of 3').props.accessibilityState.checked).toBe(true);
 });
+
+test('it follows a change of tempo, and goes on from the same note', async () => {
+  const app = await open();
+  await app.press('Start');
+  await app.wait(2.2);
+  await app.enter('Tempo', '60');
+  await app.wait(2);
+  const notes = app.engine.heard().filter(({ kind }) => kind === 'note');
+  expect(notes.map(({ midi, when }) => `${midi}@${when.toFixed(2)}`).join(' ')).toBe(
+    '45@2.05 48@2.30 50@2.55 52@3.05 55@3.55 57@4.05',
+  );
+});
+
+test.each(['Sequence of 4', 'Box 3', '4'])('choosing “%s” stops it', async (choice) => {
+  const app = await open();
+  await app.press('Start');
+  await app.wait(2.2);
+  await app.press(choice);
+  expect(app.engine.heard(99)).toEqual(app.engine.heard());
+  expect(app.getByLabelText('Start')).toBeTruthy();
+});

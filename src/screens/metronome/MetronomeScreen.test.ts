@@ -6,6 +6,8 @@ async function open(settings = {}) {
   return { ...app, tempo: () => app.getByLabelText('Tempo').props.value };
 }
 
+const clickTimes = (app) => app.engine.heard().map(({ when }) => Number(when.toFixed(3)));
+
 test('a typed tempo is taken, or refused with the range', async () => {
   const app = await open();
   await app.enter('Tempo', ' 96 ');
@@ -100,4 +102,36 @@ test('with the keyboard still up, + steps from what was typed, and the slider re
   await app.run(() => app.fireEvent(app.getByLabelText('Tempo slider'), 'valueChange', 200));
   await app.run(() => app.fireEvent(app.getByLabelText('Tempo'), 'blur'));
   expect(app.tempo()).toBe('200');
+});
+
+test('silent bars switch on while it plays', async () => {
+  const app = await open({ beatsPerBar: 2, silencePlay: 1, silenceRest: 1 });
+  await app.press('Start', 'Silent bars: Off');
+  await app.flip('Use silent bars');
+  await app.wait(3.5);
+  expect(clickTimes(app)).toEqual([0.05, 0.55, 2.05, 2.55]);
+  expect(app.getByText('Bar 4 · 0:03 · Silent bar')).toBeTruthy();
+});
+
+test('the lights trail the clicks by the light delay', async () => {
+  const app = await open({ lightDelayMs: 400 });
+  const lit = () => [0, 1].map((beat) => app.animatedStyle(`glow-${beat}`).opacity > 0);
+  await app.press('Start');
+  await app.wait(0.9);
+  expect([clickTimes(app), lit()]).toEqual([
+    [0.05, 0.55],
+    [true, false],
+  ]);
+  await app.wait(0.15);
+  expect(lit()).toEqual([false, true]);
+});
+
+test('a change to the trainer goes on from the tempo that it has reached', async () => {
+  const app = await open({ metronomeBpm: 80, trainerOn: true, trainerBars: 1, trainerStep: 10 });
+  await app.press('Start', /^Speed trainer/);
+  await app.wait(6);
+  await app.enter('Step', '1');
+  await app.wait(3);
+  const [before, last] = app.engine.heard().slice(-2);
+  expect([app.tempo(), Math.round(60 / (last.when - before.when))]).toEqual(['101', 101]);
 });

@@ -2,7 +2,6 @@ import { clamp } from 'es-toolkit/math/clamp';
 import { StyleSheet, View } from 'react-native';
 
 import { Page } from '@/components/Page';
-import { Later } from '@/components/ui/Later';
 import { Scroller } from '@/components/ui/Scroller';
 import { useHotkey } from '@/hooks/useHotkey';
 import { useSafeSize } from '@/hooks/useSafeSize';
@@ -27,12 +26,10 @@ export function MetronomeScreen() {
         {wide && <Scroller>{pulse}</Scroller>}
         <Scroller>
           {!wide && pulse}
-          <Later>
-            <BarOptions />
-            <TrainerOptions />
-            <SilenceOptions />
-            <DelayOptions />
-          </Later>
+          <BarOptions />
+          <TrainerOptions />
+          <SilenceOptions />
+          <DelayOptions />
         </Scroller>
       </View>
     </Page>

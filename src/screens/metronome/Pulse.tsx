@@ -9,6 +9,7 @@ import { LIMITS } from '@/constants/limits';
 import { clockText, tempoMarking } from '@/lib/rhythm/tempo';
 import { setTempo, toggleMetronome, useShownTempo } from '@/stores/metronomeStore';
 import { usePlayer } from '@/stores/playerStore';
+import { useSettings } from '@/stores/settingsStore';
 import { SPACE } from '@/theme/sizes';
 
 import { BeatLights } from './BeatLights';
@@ -16,7 +17,7 @@ import { TapButton } from './TapButton';
 
 function Count() {
   const text = usePlayer(({ cue }) =>
-    cue?.bar === undefined
+    cue?.kind !== 'metronome'
       ? undefined
       : `Bar ${cue.bar + 1} · ${clockText(cue.seconds)}${cue.waiting ? ' · Silent bar' : ''}`,
   );
@@ -29,7 +30,8 @@ function Count() {
 
 function Tempo() {
   const bpm = useShownTempo();
-  const training = usePlayer(({ cue }) => cue?.tempoEdits !== undefined);
+  const trainerOn = useSettings((settings) => settings.trainerOn);
+  const training = usePlayer(({ activity }) => trainerOn && activity === 'metronome');
   return (
     <SlidingStepper
       giant

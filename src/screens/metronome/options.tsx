@@ -10,8 +10,8 @@ import { LIMITS, PER_BEAT } from '@/constants/limits';
 import { useSetting } from '@/hooks/useSetting';
 import { levelsOf, withLevel } from '@/lib/rhythm/beatLevels';
 import { CLICK_SOUNDS } from '@/lib/sound/sound';
-import { chooseClickSound, switchTrainer } from '@/stores/metronomeStore';
-import { changeSettings, useSettings } from '@/stores/settingsStore';
+import { changeTrainer, chooseClickSound } from '@/stores/metronomeStore';
+import { changeSettings, useSettings, type Settings } from '@/stores/settingsStore';
 
 const SOUND_NAMES = { click: 'Click', wood: 'Wood', beep: 'Beep' };
 
@@ -39,18 +39,18 @@ export function BarOptions() {
   );
 }
 
+function useTrainerSetting<Field extends keyof Settings>(field: Field) {
+  return { ...useSetting(field), onChange: (value: Settings[Field]) => changeTrainer({ [field]: value }) };
+}
+
 export function TrainerOptions() {
-  const on = useSettings(({ trainerOn }) => trainerOn);
-  const from = useSettings(({ metronomeBpm }) => on && metronomeBpm);
-  const [step, every, target] = [
-    useSetting('trainerStep'),
-    useSetting('trainerBars'),
-    useSetting('trainerTarget'),
-  ];
+  const [on, target] = [useTrainerSetting('trainerOn'), useTrainerSetting('trainerTarget')];
+  const [step, every] = [useTrainerSetting('trainerStep'), useTrainerSetting('trainerBars')];
+  const from = useSettings(({ metronomeBpm }) => on.value && metronomeBpm);
   const summary = `${from} to ${target.value} BPM, by ${step.value} every ${bars(every.value)}`;
   return (
-    <Accordion title="Speed trainer" summary={on ? summary : undefined}>
-      <Toggle label="Use the speed trainer" value={on} onChange={switchTrainer} />
+    <Accordion title="Speed trainer" summary={on.value ? summary : undefined}>
+      <Toggle label="Use the speed trainer" {...on} />
       <Stepper label="Target" unit="BPM" range={LIMITS.bpm} {...target} />
       <Stepper label="Step" unit="BPM" range={LIMITS.trainerStep} {...step} />
       <Stepper label="Bars between steps" range={LIMITS.trainerBars} {...every} />

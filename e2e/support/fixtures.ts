@@ -47,14 +47,7 @@ export const listeningTest = test.extend<object, { speaker: Speaker }>({
 
 /** The labels on the neck that is in view: all of them, or the undimmed ones. */
 export const dots = (page: Page, which: 'dots' | 'bright' = 'dots') =>
-  page
-    .getByTestId(which)
-    .filter({ visible: true })
-    .locator('polyline')
-    // A label is a marker on every point of the line after it but the last.
-    .evaluateAll((lines: SVGPolylineElement[]) =>
-      lines.flatMap((line) => Array<string>(line.points.length - 1).fill(line.previousSibling!.textContent!)),
-    );
+  page.getByTestId(which).filter({ visible: true }).locator('text').allTextContents();
 
 export const distinct = (labels: string[]) => [...new Set(labels)].sort().join(' ');
 

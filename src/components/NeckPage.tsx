@@ -1,8 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Neck } from '@/components/neck/Neck';
-import { Later } from '@/components/ui/Later';
+import { ScaleNeck } from '@/components/ScaleNeck';
 import { FILL } from '@/components/ui/HStack';
 import { Scroller } from '@/components/ui/Scroller';
 import { useSafeSize } from '@/hooks/useSafeSize';
@@ -13,7 +12,7 @@ import { TOOLBAR_HEIGHT, SPACE } from '@/theme/sizes';
 import { Page, PAGE_HEAD } from './Page';
 
 type Props = Omit<ComponentProps<typeof Page>, 'subtitle'> &
-  Pick<ComponentProps<typeof Neck>, 'focus' | 'chord'> & {
+  Pick<ComponentProps<typeof ScaleNeck>, 'focus' | 'chord'> & {
     /** One row of controls that stays under the neck. */
     bar?: ReactNode;
   };
@@ -33,12 +32,10 @@ export function NeckPage({ focus, chord, bar, children, ...page }: Props) {
     <Page {...page} subtitle={subtitle}>
       <View style={[FILL, wide && styles.sideBySide]}>
         <View style={[styles.neck, { width: neckWidth }]}>
-          <Neck width={neckWidth} height={neckHeight} focus={focus} chord={chord} />
+          <ScaleNeck width={neckWidth} height={neckHeight} focus={focus} chord={chord} />
           {bar}
         </View>
-        <Scroller>
-          <Later>{children}</Later>
-        </Scroller>
+        <Scroller>{children}</Scroller>
       </View>
     </Page>
   );

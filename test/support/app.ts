@@ -81,6 +81,30 @@ export async function launch(stored: Record<string, unknown> = {}, storage = cre
     moveTo: (state: string) => run(() => appStateListeners.forEach((listener) => listener(state))),
     /** The labels on the neck's dots: all of them, or the undimmed ones. */
     dots: (which: 'dots' | 'bright' = 'dots') => textsIn(which),
+    /** The dots as they are drawn: "string:fret label", with [ ] round the label of a square one. */
+    markers(which: 'bright' | 'dim' = 'bright') {
+      const frets = view.getAllByLabelText(/^String \d, fret/).map(({ props }) => ({
+        name: props.accessibilityLabel.replace(/String (\d), fret (\d+).*/, '$1:$2'),
+        ...StyleSheet.flatten(props.style),
+      }));
+      const fretAt = (x: number, y: number) =>
+        frets.find(
+          ({ left, top, width, height }) => x > left && x < left + width && y > top && y < top + height,
+        )?.name;
+      return view.getAllByTestId(which, { includeHiddenElements: true }).flatMap((group) => {
+        const partsOf = (type: string) =>
+          group.findAll((node) => String(node.type) === type).map(({ props }) => props);
+        const path: string = partsOf('RNSVGPath')[0].d;
+        const dots = [...path.matchAll(/M([\d.]+) ([\d.]+)/g)].map(([, x, y]) => fretAt(+x, +y));
+        const labels = new Map(
+          partsOf('RNSVGText').map(({ x, y }, i) => [fretAt(x[0], y[0]), partsOf('RNSVGTSpan')[i].content]),
+        );
+        return dots.map((dot) => {
+          const label = labels.get(dot) ?? '';
+          return `${dot} ${path.includes('a4 4') ? `[${label}]` : label}`.trim();
+        });
+      });
+    },
     isAwake: () =>
       keepAwake.activateKeepAwakeAsync.mock.calls.length > keepAwake.deactivateKeepAwake.mock.calls.length,
     notesHeard: () => engine.heard().flatMap((sound) => (sound.kind === 'note' ? [sound.midi] : [])),

@@ -1,4 +1,3 @@
-import { range } from 'es-toolkit/math/range';
 import { memo, useId } from 'react';
 import { Circle, Defs, G, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
 
@@ -7,23 +6,20 @@ import { NUMBERS_HEIGHT, type Geometry } from '@/lib/neck/geometry';
 import { useColors } from '@/theme/appTheme';
 import { TEXT_STYLES } from '@/theme/sizes';
 
-import { Canvas } from './Canvas';
-
 const NUT_WIDTH = 6;
 const isMarked = (fret: number) => fret > 0 && [0, 3, 5, 7, 9].includes(fret % 12);
 
 /** The bare neck: wood, nut, frets, inlays, strings and fret numbers. A change of key never redraws it. */
-export const Board = memo(function Board({ geometry }: { geometry: Geometry }) {
+export const Board = memo(function Board({ geometry, drawn }: { geometry: Geometry; drawn: number[] }) {
   const colors = useColors();
   const { opens, frets, width, boardHeight, rowHeight, across, x, y } = geometry;
   const wood = across(1, frets);
-  const allFrets = range(frets + 1);
-  const inlays = allFrets
+  const inlays = drawn
     .filter(isMarked)
     .flatMap((fret) => (fret % 12 === 0 ? [-1, 1] : [0]).map((row) => ({ fret, row })));
   const paint = `wood-${useId().replace(/\W/g, '')}`;
   return (
-    <Canvas width={width} height={boardHeight + NUMBERS_HEIGHT}>
+    <>
       <Defs>
         <LinearGradient id={paint} x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0" stopColor={colors.woodEdge} />
@@ -42,7 +38,7 @@ export const Board = memo(function Board({ geometry }: { geometry: Geometry }) {
         />
       ))}
       <Path
-        d={allFrets.map((fret) => `M${x(fret + 0.5)} 0v${boardHeight}`).join('')}
+        d={drawn.map((fret) => `M${x(fret + 0.5)} 0v${boardHeight}`).join('')}
         stroke={colors.fretWire}
         strokeWidth={2}
       />
@@ -63,7 +59,7 @@ export const Board = memo(function Board({ geometry }: { geometry: Geometry }) {
         />
       ))}
       <G fontSize={TEXT_STYLES.small.fontSize}>
-        {allFrets.map((fret) => (
+        {drawn.map((fret) => (
           <Text
             key={fret}
             x={x(fret)}
@@ -75,6 +71,6 @@ export const Board = memo(function Board({ geometry }: { geometry: Geometry }) {
           </Text>
         ))}
       </G>
-    </Canvas>
+    </>
   );
 });

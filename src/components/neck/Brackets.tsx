@@ -1,54 +1,25 @@
-import { memo, useDeferredValue } from 'react';
-import { View } from 'react-native';
-import { G, Path } from 'react-native-svg';
+/** A band under the neck for each position, and a button over it. */
+import { Pressable } from 'react-native';
+import { G, Path, Text } from 'react-native-svg';
 
+import type { Bracket } from '@/lib/neck/brackets';
 import { baseline, boxAroundPen } from '@/lib/neck/dots';
-import type { Geometry } from '@/lib/neck/geometry';
-import type { Focus } from '@/lib/neck/markings';
-import { assignLanes } from '@/lib/positions/lanes';
 import type { Position } from '@/lib/positions/position';
 import { positionName } from '@/lib/positions/systems';
-import { choosePosition, useSetup } from '@/stores/setupStore';
 import { useColors } from '@/theme/appTheme';
-import { TEXT_STYLES, SPACE, MIN_TOUCH } from '@/theme/sizes';
-
-import { Canvas } from './Canvas';
-import { Stamps } from './Stamps';
-import { Target } from './Target';
-
-interface Props {
-  geometry: Geometry;
-  shown?: Focus;
-  height: number;
-}
+import { SPACE, TEXT_STYLES } from '@/theme/sizes';
 
 const TALLEST_BAND = 28;
 
-/** Tapping the chosen bracket again goes back to the whole neck. */
-const toggle = (position: Position) =>
-  choosePosition(useSetup.getState().position === position ? { ...position, index: 0 } : position);
-
-function bandsOf(positions: Position[], { geometry, height }: Props) {
-  const lanes = assignLanes(positions);
-  const laneHeight = Math.min(MIN_TOUCH, height / (Math.max(...lanes) + 1));
-  return positions.map((position, i) => ({
-    position,
-    box: {
-      ...geometry.across(position.fretMin, Math.min(position.fretMax, geometry.frets)),
-      top: lanes[i] * laneHeight,
-      height: laneHeight,
-    },
-  }));
+interface Props {
+  brackets: Bracket[];
+  chosen?: object;
 }
 
-function Bands(props: Props) {
+export function Bands({ brackets, chosen }: Props) {
   const colors = useColors();
-  const bands = bandsOf(
-    useSetup(({ positions }) => positions),
-    props,
-  );
-  return [false, true].map((isShown) => {
-    const alike = bands.filter(({ position }) => (position === props.shown) === isShown);
+  return [false, true].map((isChosen) => {
+    const alike = brackets.filter(({ position }) => (position === chosen) === isChosen);
     if (alike.length === 0) return null;
     const height = Math.min(TALLEST_BAND, alike[0].box.height - 2);
     const { fontSize } = height > SPACE.lg ? TEXT_STYLES.small : TEXT_STYLES.tiny;
@@ -58,45 +29,32 @@ function Bands(props: Props) {
         `M${middles[i].join(' ')}${boxAroundPen(box.width - SPACE.xs, height, Math.min(SPACE.sm, height / 2))}`,
     );
     return (
-      <G key={String(isShown)} fontSize={fontSize} fill={isShown ? colors.onFill : colors.action}>
-        <Path d={outlines.join('')} fill={isShown ? colors.action : colors.actionTint} />
+      <G key={String(isChosen)} fontSize={fontSize} fill={isChosen ? colors.onFill : colors.action}>
+        <Path d={outlines.join('')} fill={isChosen ? colors.action : colors.actionTint} />
         {alike.map(({ position }, i) => (
-          <Stamps
-            key={position.index}
-            text={positionName(position)}
-            points={[[middles[i][0], baseline(middles[i][1], fontSize)]]}
-          />
+          <Text key={i} x={middles[i][0]} y={baseline(middles[i][1], fontSize)}>
+            {positionName(position)}
+          </Text>
         ))}
       </G>
     );
   });
 }
 
-const BandTargets = memo(function BandTargets({ positions, ...props }: Props & { positions: Position[] }) {
-  return bandsOf(positions, props).map(({ position, box }) => (
-    <Target
-      key={position.index}
-      label={`${positionName(position)}, frets ${position.fretMin} to ${position.fretMax}`}
-      box={box}
-      selected={position === props.shown}
-      onPress={() => toggle(position)}
+export const BracketButtons = ({
+  brackets,
+  chosen,
+  onPress,
+}: Props & { onPress(position: Position): void }) =>
+  brackets.map(({ position, box }, i) => (
+    <Pressable
+      key={i}
+      role="button"
+      aria-label={`${positionName(position)}, frets ${position.fretMin} to ${position.fretMax}`}
+      // Phones read the first, and browsers the second.
+      accessibilityState={{ selected: position === chosen }}
+      aria-pressed={position === chosen}
+      style={{ position: 'absolute', ...box }}
+      onPress={() => onPress(position)}
     />
   ));
-});
-
-/** The buttons cannot be seen, so they move just after the bands have been drawn. */
-function LaterBandTargets(props: Props) {
-  return <BandTargets {...props} positions={useDeferredValue(useSetup(({ positions }) => positions))} />;
-}
-
-/** A band under the neck for each position, stacked where they overlap. */
-export function Brackets({ geometry, shown, height }: Props) {
-  return (
-    <View style={{ height }}>
-      <Canvas width={geometry.width} height={height}>
-        <Bands geometry={geometry} shown={shown} height={height} />
-      </Canvas>
-      <LaterBandTargets geometry={geometry} shown={shown} height={height} />
-    </View>
-  );
-}

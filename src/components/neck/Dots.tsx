@@ -1,78 +1,62 @@
 import { memo } from 'react';
-import { G, Path } from 'react-native-svg';
+import { G, Path, Text } from 'react-native-svg';
+import { shallow } from 'zustand/shallow';
 
 import { baseline, boxAroundPen, dotFor } from '@/lib/neck/dots';
 import type { Geometry } from '@/lib/neck/geometry';
-import { markScale, type Focus, type Marking } from '@/lib/neck/markings';
+import type { Marker, MarkerAt } from '@/lib/neck/markers';
 import type { Spot } from '@/lib/positions/position';
-import type { Chord } from '@/lib/theory/chords';
-import { useSettings } from '@/stores/settingsStore';
-import { useSetup } from '@/stores/setupStore';
 import { useColors } from '@/theme/appTheme';
 
-import { Canvas } from './Canvas';
-import { Stamps } from './Stamps';
+const SQUARE_CORNER = 4;
 
-const ROOT_CORNER = 4;
-const placeOf = ({ string, fret }: Spot) => `[${string} ${fret}]`;
+interface GroupProps extends Marker {
+  geometry: Geometry;
+  spots: Spot[];
+}
 
-type PitchProps = Omit<Marking, 'bright'> & { geometry: Geometry; bright?: string };
-
-/** Every dot of one pitch class. Its props are plain values, so a note that two keys share is not drawn again. */
-const PitchDots = memo(function PitchDots({ geometry, pitchClass, label, isRoot, bright }: PitchProps) {
-  const colors = useColors();
-  const { x, y, dotSize } = geometry;
-  const { fontSize, width } = dotFor(label, geometry);
-  const outline = boxAroundPen(width, dotSize, isRoot ? ROOT_CORNER : dotSize / 2);
-  return [true, false].map((isBright) => {
-    const spots = geometry.spots.filter(
-      (spot) => spot.midi % 12 === pitchClass && (bright?.includes(placeOf(spot)) ?? true) === isBright,
-    );
+/** Dots that look alike, as one path. Those that two keys share are not drawn again. */
+const DotGroup = memo(
+  function DotGroup({ geometry, spots, label, shape, emphasis }: GroupProps) {
+    const colors = useColors();
+    const { x, y, dotSize } = geometry;
+    const { fontSize, width } = dotFor(label, geometry);
+    const outline = boxAroundPen(width, dotSize, shape === 'square' ? SQUARE_CORNER : dotSize / 2);
+    const bright = emphasis === 'bright';
     return (
-      spots.length > 0 && (
-        <G
-          key={String(isBright)}
-          testID={isBright ? 'bright' : 'dim'}
-          fill={isBright ? colors.onFill : colors.dimText}
-          fontSize={fontSize}
-        >
-          <Path
-            d={spots.map(({ string, fret }) => `M${x(fret)} ${y(string)}${outline}`).join('')}
-            fill={isBright ? (isRoot ? colors.mint : colors.action) : colors.dimDot}
-          />
-          <Stamps
-            text={label}
-            points={spots.map(({ string, fret }) => [x(fret), baseline(y(string), fontSize)])}
-          />
-        </G>
-      )
+      <G testID={emphasis} fill={bright ? colors.onFill : colors.dimText} fontSize={fontSize}>
+        <Path
+          d={spots.map(({ string, fret }) => `M${x(fret)} ${y(string)}${outline}`).join('')}
+          fill={bright ? (shape === 'square' ? colors.mint : colors.action) : colors.dimDot}
+        />
+        {spots.map(({ string, fret }) => (
+          <Text key={`${string} ${fret}`} x={x(fret)} y={baseline(y(string), fontSize)}>
+            {label}
+          </Text>
+        ))}
+      </G>
     );
-  });
-});
+  },
+  (before, now) => shallow(before.spots, now.spots) && shallow({ ...before, spots: now.spots }, now),
+);
 
 interface Props {
   geometry: Geometry;
-  focus?: Focus;
-  chord?: Chord;
+  drawn: number[];
+  markerAt: MarkerAt;
 }
 
-function ScaleDots({ geometry, focus, chord }: Props) {
-  const neckScale = useSetup((setup) => setup.neckScale);
-  const labelMode = useSettings((settings) => settings.labelMode);
-  const solfegeMode = useSettings((settings) => settings.solfegeMode);
-  return markScale(neckScale, { labelMode, solfegeMode, focus, chord }).map(({ bright, ...marking }) => (
-    <PitchDots
-      key={marking.pitchClass}
-      geometry={geometry}
-      {...marking}
-      bright={bright?.map(placeOf).join('')}
-    />
-  ));
+export function Dots({ geometry, drawn, markerAt }: Props) {
+  const groups = new Map<Marker, Spot[]>();
+  for (const spot of geometry.spots) {
+    const marker = drawn.includes(spot.fret) && markerAt(spot);
+    if (marker) groups.set(marker, [...(groups.get(marker) ?? []), spot]);
+  }
+  return (
+    <G testID="dots">
+      {Array.from(groups, ([marker, spots]) => (
+        <DotGroup key={`${spots[0].string} ${spots[0].fret}`} geometry={geometry} spots={spots} {...marker} />
+      ))}
+    </G>
+  );
 }
-
-/** The scale on the neck. Roots are square as well as mint. */
-export const Dots = (props: Props) => (
-  <Canvas testID="dots" width={props.geometry.width} height={props.geometry.boardHeight}>
-    <ScaleDots {...props} />
-  </Canvas>
-);

@@ -1,88 +1,64 @@
-import { memo, useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
-import { View } from 'react-native';
-import { useShallow } from 'zustand/shallow';
+import { memo, useCallback, useEffect, useState } from 'react';
+import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import type { Geometry } from '@/lib/neck/geometry';
 import type { Spot } from '@/lib/positions/position';
 import { formatNote, octaveOf } from '@/lib/theory/notes';
-import { pitchClassNames } from '@/lib/theory/spelling';
-import { useSetup } from '@/stores/setupStore';
-import { tapNote } from '@/stores/playerStore';
 import { themedStyles } from '@/theme/appTheme';
 import { CORNER } from '@/theme/sizes';
 
-import { Target } from './Target';
-
 const NAME_SHOWN_MS = 900;
-
-interface Tapped extends Spot {
-  pitch: string;
-}
-
-const cellBox = ({ across, rowHeight }: Geometry, { string, fret }: Spot) => ({
-  ...across(fret, fret),
-  top: (string - 1) * rowHeight,
-  height: rowHeight,
-});
 
 interface FretProps {
   geometry: Geometry;
   spot: Spot;
   note: string;
-  onTap: (tapped: Tapped) => void;
+  onTap(spot: Spot, pitch: string): void;
 }
 
 const Fret = memo(function Fret({ geometry, spot, note, onTap }: FretProps) {
   const pitch = `${formatNote(note)}${octaveOf(note, spot.midi)}`;
   return (
-    <Target
-      label={`String ${spot.string}, fret ${spot.fret}, ${pitch}`}
-      box={cellBox(geometry, spot)}
-      onPress={() => onTap({ ...spot, pitch })}
+    <Pressable
+      role="button"
+      aria-label={`String ${spot.string}, fret ${spot.fret}, ${pitch}`}
+      style={{ position: 'absolute', ...geometry.cell(spot) }}
+      onPress={() => onTap(spot, pitch)}
     />
   );
 });
 
-/** Every fret as a button that sounds its note and shows its name for a moment. */
-export const Frets = memo(function Frets({ geometry }: { geometry: Geometry }) {
-  // The buttons cannot be seen, so they are built and renamed just after the picture is drawn.
-  const names = useDeferredValue<string[] | null>(
-    useSetup(useShallow(({ neckScale }) => pitchClassNames(neckScale))),
-    null,
-  );
+interface Props {
+  geometry: Geometry;
+  noteNames: string[];
+  onPress(spot: Spot): void;
+}
+
+/** Every fret as a button, which shows its name for a moment. */
+export function Frets({ geometry, noteNames, onPress }: Props) {
   const styles = useStyles();
-  const [tapped, setTapped] = useState<Tapped>();
-  const onTap = useCallback((spot: Tapped) => {
-    tapNote(spot.midi);
-    setTapped(spot);
-  }, []);
+  const [tapped, setTapped] = useState<{ spot: Spot; pitch: string }>();
+  const onTap = useCallback(
+    (spot: Spot, pitch: string) => {
+      onPress(spot);
+      setTapped({ spot, pitch });
+    },
+    [onPress],
+  );
   useEffect(() => {
     if (!tapped) return;
     const timer = setTimeout(() => setTapped(undefined), NAME_SHOWN_MS);
     return () => clearTimeout(timer);
   }, [tapped]);
 
-  const frets = useMemo(
-    () =>
-      names &&
-      geometry.spots.map((spot) => (
-        <Fret
-          key={`${spot.string} ${spot.fret}`}
-          geometry={geometry}
-          spot={spot}
-          note={names[spot.midi % 12]}
-          onTap={onTap}
-        />
-      )),
-    [geometry, names, onTap],
-  );
-
   return (
     <>
-      {frets}
+      {geometry.spots.map((spot, i) => (
+        <Fret key={i} geometry={geometry} spot={spot} note={noteNames[spot.midi % 12]} onTap={onTap} />
+      ))}
       {tapped && (
-        <View style={[styles.tag, cellBox(geometry, tapped)]}>
+        <View style={[styles.tag, geometry.cell(tapped.spot)]}>
           <AppText variant="small" color="page" numberOfLines={1} allowFontScaling={false}>
             {tapped.pitch}
           </AppText>
@@ -90,7 +66,7 @@ export const Frets = memo(function Frets({ geometry }: { geometry: Geometry }) {
       )}
     </>
   );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
   tag: {

@@ -1,68 +1,88 @@
+/** The neck, given what to draw: one picture, with a button over each fret and each bracket. */
 import { useMemo } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
+import Svg, { G } from 'react-native-svg';
 
+import type { StringPitch } from '@/data/tunings';
+import { bracketsOf } from '@/lib/neck/brackets';
 import { fitNeck, neckGeometry, NUMBERS_HEIGHT } from '@/lib/neck/geometry';
-import type { Focus } from '@/lib/neck/markings';
-import type { Chord } from '@/lib/theory/chords';
-import { useSettings } from '@/stores/settingsStore';
-import { useSetup } from '@/stores/setupStore';
+import type { Focus, MarkerAt } from '@/lib/neck/markers';
+import type { Position, Spot } from '@/lib/positions/position';
+import { pitchMidi } from '@/lib/theory/notes';
 
 import { Board } from './Board';
-import { Brackets } from './Brackets';
+import { Bands, BracketButtons } from './Brackets';
 import { Dots } from './Dots';
 import { Flip } from './Flip';
 import { Frets } from './Frets';
-import { Highlight } from './Highlight';
+import { Highlight, type WatchSpot } from './Highlight';
 import { OPEN_STRINGS_WIDTH, OpenStrings } from './OpenStrings';
 import { useNeckScroll } from './useNeckScroll';
-import { useShown } from './useShown';
 
 interface Props {
   /** The room that it may fill. */
   width: number;
   height: number;
-  /** Shown in place of the chosen position, and without brackets. */
+  /** Lowest string first. */
+  strings: StringPitch[];
+  fretCount: number;
+  mirrored: boolean;
+  markerAt: MarkerAt;
+  /** A name for each pitch class. */
+  noteNames: string[];
+  /** Each gets a bracket. */
+  positions: Position[];
   focus?: Focus;
-  chord?: Chord;
+  watchSpot: WatchSpot;
+  onPressFret(spot: Spot): void;
+  onPressBracket(position: Position): void;
 }
 
-/** The current scale on the current tuning: the one neck that every screen shows. */
-export function Neck({ width, height, focus, chord }: Props) {
-  // The layers watch the scale themselves, so that a change of key redraws only them.
-  const tuning = useSetup((setup) => setup.tuning);
-  const opens = useSetup(({ neckScale }) => neckScale.opens);
-  const withBrackets = useSetup(({ positions }) => !focus && positions.length > 0);
-  const shown = useShown(focus);
-  const fretCount = useSettings((settings) => settings.fretCount);
-  const mirrored = useSettings((settings) => settings.leftHanded);
+/** Phones use their system font unasked; a browser would use a serif. */
+const FONT = Platform.select({ web: '-apple-system, "Segoe UI", Roboto, Arial, sans-serif' });
 
+export function Neck(props: Props) {
+  const { width, height, strings, fretCount, mirrored, positions, focus, watchSpot } = props;
   const viewWidth = width - OPEN_STRINGS_WIDTH;
   const { fretWidth, rowHeight, bracketsHeight } = fitNeck(
     { width: viewWidth, height },
-    opens.length,
+    strings.length,
     fretCount,
-    withBrackets,
+    positions.length > 0,
   );
   // A position is never clipped: the neck grows to hold it.
-  const frets = Math.max(fretCount, shown?.fretMax ?? 0);
+  const frets = Math.max(fretCount, focus?.fretMax ?? 0);
   const geometry = useMemo(
-    () => neckGeometry({ opens, frets, fretWidth, rowHeight, mirrored }),
-    [opens, frets, fretWidth, rowHeight, mirrored],
+    () => neckGeometry({ opens: strings.map(pitchMidi), frets, fretWidth, rowHeight, mirrored }),
+    [strings, frets, fretWidth, rowHeight, mirrored],
   );
-  const scrolling = useNeckScroll(geometry, viewWidth, shown);
+  const { drawn, scrolling } = useNeckScroll(geometry, viewWidth, watchSpot, focus);
+  const brackets = bracketsOf(positions, geometry, bracketsHeight);
+  const fullHeight = geometry.boardHeight + NUMBERS_HEIGHT + bracketsHeight;
+  // Android draws the picture into a bitmap of its own size.
+  const picture = geometry.across(drawn[0], drawn[drawn.length - 1]);
 
   return (
     <Flip mirrored={mirrored}>
-      <OpenStrings tuning={tuning} rowHeight={rowHeight} />
+      <OpenStrings strings={strings} rowHeight={rowHeight} />
       <ScrollView horizontal showsHorizontalScrollIndicator={false} style={{ flexGrow: 0 }} {...scrolling}>
-        <View style={{ width: geometry.width }}>
-          <View style={{ height: geometry.boardHeight + NUMBERS_HEIGHT }}>
-            <Board geometry={geometry} />
-            <Dots geometry={geometry} focus={shown} chord={chord} />
-            <Frets geometry={geometry} />
-            <Highlight geometry={geometry} />
+        <View style={{ width: geometry.width, height: fullHeight }}>
+          <View aria-hidden style={{ position: 'absolute', pointerEvents: 'none', left: picture.left }}>
+            <Svg
+              width={picture.width}
+              height={fullHeight}
+              viewBox={`${picture.left} 0 ${picture.width} ${fullHeight}`}
+            >
+              <G fontFamily={FONT} fontWeight="700" textAnchor="middle">
+                <Board geometry={geometry} drawn={drawn} />
+                <Dots geometry={geometry} drawn={drawn} markerAt={props.markerAt} />
+                <Bands brackets={brackets} chosen={focus} />
+              </G>
+            </Svg>
           </View>
-          {withBrackets && <Brackets geometry={geometry} shown={shown} height={bracketsHeight} />}
+          <Frets geometry={geometry} noteNames={props.noteNames} onPress={props.onPressFret} />
+          <BracketButtons brackets={brackets} chosen={focus} onPress={props.onPressBracket} />
+          <Highlight geometry={geometry} watchSpot={watchSpot} />
         </View>
       </ScrollView>
     </Flip>

@@ -2,22 +2,22 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import type { Tuning } from '@/data/tunings';
+import type { StringPitch } from '@/data/tunings';
 import { pitchName } from '@/lib/theory/notes';
 
 export const OPEN_STRINGS_WIDTH = 36;
 
 /** The pitch of each open string, beside the nut and outside the part that scrolls. */
 export const OpenStrings = memo(function OpenStrings({
-  tuning,
+  strings,
   rowHeight,
 }: {
-  tuning: Tuning;
+  strings: StringPitch[];
   rowHeight: number;
 }) {
   return (
     <View testID="open-strings" style={styles.column}>
-      {[...tuning.strings].reverse().map((pitch, i) => (
+      {[...strings].reverse().map((pitch, i) => (
         <View key={i} style={[styles.row, { height: rowHeight }]}>
           <AppText variant="small" color="muted" allowFontScaling={false}>
             {pitchName(pitch)}

@@ -1,54 +1,69 @@
 import { clamp } from 'es-toolkit/math/clamp';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { range } from 'es-toolkit/math/range';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useCue } from '@/hooks/useCue';
 import type { Geometry } from '@/lib/neck/geometry';
-import type { Focus } from '@/lib/neck/markings';
-import { litSpot } from '@/lib/rhythm/score';
+import type { Focus } from '@/lib/neck/markers';
+import type { Spot } from '@/lib/positions/position';
 
-/** Props for the neck's scroll view: it goes to the position shown, or the nut, and follows the playing note. */
-export function useNeckScroll(geometry: Geometry, viewWidth: number, shown?: Focus) {
+import type { WatchSpot } from './Highlight';
+
+/**
+ * Scrolls the neck to its focus, or the nut, and follows the playing note. Only the frets in view are drawn;
+ * once the neck moves, a screenful either side is too, so that a swipe seldom needs another drawing.
+ */
+export function useNeckScroll(geometry: Geometry, viewWidth: number, watchSpot: WatchSpot, focus?: Focus) {
   const ref = useRef<ScrollView>(null);
   const offset = useRef(0);
   const contentWidth = useRef(0);
   const smooth = !useReducedMotion();
-  const { fretMin = 0, fretMax = 0 } = shown ?? {};
+  const within = (x: number) => clamp(x, 0, Math.max(0, geometry.width - viewWidth));
+  const focused = geometry.across(focus?.fretMin ?? 0, focus?.fretMax ?? 0);
+  const home = within(focused.left + (focused.width - viewWidth) / 2);
+
+  const [area, setArea] = useState({ geometry, home, at: home, margin: 0 });
+  const isDrawn = (x: number) => Math.abs(x - area.at) <= area.margin + 1;
+  const drawAround = (at: number) => setArea({ geometry, home, at, margin: viewWidth });
+  if (area.geometry !== geometry) setArea({ geometry, home, at: home, margin: 0 });
+  else if (area.home !== home) drawAround(isDrawn(home) ? area.at : home);
+  const drawn = useMemo(() => {
+    const reach = viewWidth / 2 + area.margin + geometry.fretWidth;
+    return range(geometry.frets + 1).filter(
+      (fret) => Math.abs(geometry.x(fret) - area.at - viewWidth / 2) < reach,
+    );
+  }, [geometry, viewWidth, area.at, area.margin]);
 
   function scrollTo(x: number, animated: boolean): void {
-    offset.current = clamp(x, 0, Math.max(0, geometry.width - viewWidth));
+    offset.current = within(x);
     ref.current?.scrollTo({ x: offset.current, animated });
   }
 
-  function centre(animated: boolean): void {
-    const { left, width } = geometry.across(fretMin, fretMax);
-    scrollTo(left + (width - viewWidth) / 2, animated);
-  }
+  const glide = useEffectEvent(() => scrollTo(home, smooth));
+  useEffect(() => glide(), [home, geometry]);
 
-  const glide = useEffectEvent(() => centre(smooth));
-  useEffect(() => glide(), [fretMin, fretMax, geometry]);
-
-  useCue((cue, before) => {
-    const spot = litSpot(cue);
-    if (!spot || spot === litSpot(before)) return;
-    const { left, width } = geometry.across(spot.fret, spot.fret);
+  const follow = useEffectEvent((spot: Spot) => {
+    const { left, width } = geometry.cell(spot);
     if (left >= offset.current && left + width <= offset.current + viewWidth) return;
     scrollTo(left < offset.current ? left - width / 2 : left + 1.5 * width - viewWidth, smooth);
   });
+  useEffect(() => watchSpot((spot) => spot && follow(spot)), [watchSpot]);
 
-  return {
+  const scrolling = {
     ref,
-    scrollEventThrottle: 100,
+    scrollEventThrottle: 16,
     // The first scroll has to wait for something to scroll. A browser also reports a screen being hidden and shown.
     onContentSizeChange(width: number) {
       if (width === 0) return;
-      if (width === contentWidth.current && !shown) scrollTo(offset.current, false);
-      else centre(false);
+      scrollTo(width === contentWidth.current && !focus ? offset.current : home, false);
       contentWidth.current = width;
     },
     onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-      if (nativeEvent.layoutMeasurement.width > 0) offset.current = nativeEvent.contentOffset.x;
+      if (nativeEvent.layoutMeasurement.width === 0) return;
+      offset.current = within(nativeEvent.contentOffset.x);
+      if (!isDrawn(offset.current)) drawAround(offset.current);
     },
   };
+  return { drawn, scrolling };
 }

@@ -4,6 +4,13 @@ import { range } from 'es-toolkit/math/range';
 
 import { spotAt, type Spot } from '@/lib/positions/position';
 
+export interface Box {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
 export interface NeckSize {
   /** MIDI numbers of the open strings, lowest string first. */
   opens: number[];
@@ -22,6 +29,7 @@ export interface Geometry extends NeckSize {
   y(string: number): number;
   /** The left edge and the width of a run of whole frets. */
   across(from: number, to: number): { left: number; width: number };
+  cell(spot: Spot): Box;
   /** Every place on the neck, string by string. */
   spots: Spot[];
 }
@@ -58,6 +66,10 @@ export function neckGeometry(size: NeckSize): Geometry {
   const { opens, frets, fretWidth, rowHeight, mirrored } = size;
   const width = (frets + 1) * fretWidth;
   const x = (fret: number) => (mirrored ? frets - fret + 0.5 : fret + 0.5) * fretWidth;
+  const across = (from: number, to: number) => ({
+    left: Math.min(x(from), x(to)) - fretWidth / 2,
+    width: (to - from + 1) * fretWidth,
+  });
   const spots = opens.flatMap((_, row) => range(frets + 1).map((fret) => spotAt(opens, row, fret)));
   return {
     ...size,
@@ -66,10 +78,8 @@ export function neckGeometry(size: NeckSize): Geometry {
     dotSize: Math.min(rowHeight - (rowHeight > 30 ? 6 : 2), fretWidth - 12),
     x,
     y: (string) => (string - 0.5) * rowHeight,
-    across: (from, to) => ({
-      left: Math.min(x(from), x(to)) - fretWidth / 2,
-      width: (to - from + 1) * fretWidth,
-    }),
+    across,
+    cell: ({ string, fret }) => ({ ...across(fret, fret), top: (string - 1) * rowHeight, height: rowHeight }),
     spots,
   };
 }

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { SCALES } from '@/data/scales';
 import { BUILT_IN_TUNINGS } from '@/data/tunings';
-import { markScale } from '@/lib/neck/markings';
+import { markScale } from '@/lib/neck/markers';
 import { SYSTEMS } from '@/lib/positions/position';
 import { anyNeckScale, neckScale, tab } from '@test/music';
 

@@ -3,7 +3,7 @@ import { minBy } from 'es-toolkit/array/minBy';
 import { range } from 'es-toolkit/math/range';
 
 import { scaleById } from '@/data/scales';
-import type { Focus } from '@/lib/neck/markings';
+import type { Focus } from '@/lib/neck/markers';
 import { spotAt, type Position, type PositionSystem, type Spot } from '@/lib/positions/position';
 import { NO_FIT, positionsFor } from '@/lib/positions/systems';
 import type { NeckScale } from '@/lib/neckScale';

@@ -11,18 +11,16 @@ import { DRILLS } from '@/lib/practice/drills';
 import { scaleTitle } from '@/lib/theory/spelling';
 import { applyRoll, nextRoll } from '@/stores/diceStore';
 
-import { closeOverlay } from './overlay';
-
-export function DiceSheet() {
+export function DiceSheet({ onClose }: { onClose: () => void }) {
   const navigation = useAppNavigation();
   const [roll, setRoll] = useState(nextRoll);
   const use = () => {
-    closeOverlay();
+    onClose();
     applyRoll(roll!);
     navigation.navigate('Drills');
   };
   return (
-    <Sheet title="Dice" onClose={closeOverlay}>
+    <Sheet title="Dice" onClose={onClose}>
       {roll ? (
         <View testID="roll" aria-live="polite">
           <AppText variant="title">{scaleTitle(roll.keyName, scaleById(roll.scaleId))}</AppText>
@@ -34,7 +32,7 @@ export function DiceSheet() {
         <AppText>No drill fits this tuning. Choose another on the Instrument screen.</AppText>
       )}
       <HStack>
-        <AppButton label="Cancel" tone="quiet" onPress={closeOverlay} />
+        <AppButton label="Cancel" tone="quiet" onPress={onClose} />
         <AppButton
           label="Reroll"
           tone="quiet"

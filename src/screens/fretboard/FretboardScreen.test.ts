@@ -117,3 +117,24 @@ test('left-handed, the highlight is on the first note when the neck grows under 
   for (let frame = 0; frame < 2; frame++) await app.wait(0.1);
   expect(app.isLit({ string: 6, fret: 8 })).toBe(true);
 });
+
+test.each([false, true])(
+  'each label is on its own fret and only roots are square (left-handed: %s)',
+  async (leftHanded) => {
+    const app = await launch({
+      settings: { ...A_PENTATONIC, positionSystem: 'penta', positionIndex: 1, leftHanded },
+    });
+    expect(app.markers().sort().join(', ')).toBe(
+      '1:5 [A], 1:8 C, 2:5 E, 2:8 G, 3:5 C, 3:7 D, 4:5 G, 4:7 [A], 5:5 D, 5:7 E, 6:5 [A], 6:8 C',
+    );
+    expect(app.markers('dim')).toEqual(expect.arrayContaining(['2:10 [A]', '6:3 G']));
+  },
+);
+
+test('only the frets in view are drawn, and the rest are once they are scrolled to', async () => {
+  const app = await launch();
+  expect(app.markers()).not.toContain('1:24 E');
+  const nativeEvent = { contentOffset: { x: 400 }, layoutMeasurement: { width: 714 } };
+  await app.run(() => app.fireEvent.scroll(app.getByLabelText(/^String 1, fret 0,/), { nativeEvent }));
+  expect(app.markers()).toContain('1:24 E');
+});

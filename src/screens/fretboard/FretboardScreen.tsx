@@ -1,7 +1,7 @@
 /** Home. Wide, everything fits round the neck without scrolling; upright, the middle scrolls. */
 import { ScrollView, View } from 'react-native';
 
-import { Neck } from '@/components/neck/Neck';
+import { ScaleNeck } from '@/components/ScaleNeck';
 import { ScreenFrame } from '@/components/Page';
 import { RunningMetronome } from '@/components/RunningMetronome';
 import { FILL, HStack } from '@/components/ui/HStack';
@@ -10,7 +10,7 @@ import { useSafeSize } from '@/hooks/useSafeSize';
 import { themedStyles } from '@/theme/appTheme';
 import { TOOLBAR_HEIGHT, SPACE } from '@/theme/sizes';
 
-import { Overlays } from './Overlays';
+import { OpenPicker } from './pickers';
 import { PlayButtons } from './PlayButtons';
 import { ScaleCard } from './ScaleCard';
 import { Shortcuts } from './Shortcuts';
@@ -44,7 +44,7 @@ function WideLayout({ width, height }: Size) {
       </HStack>
       <View style={[FILL, tall && styles.centred]}>
         <StatusLine withNotes={!tall} />
-        <Neck
+        <ScaleNeck
           width={width}
           height={height - 2 * TOOLBAR_HEIGHT - STATUS_HEIGHT - (tall ? CARD_HEIGHT : SPACE.xs)}
         />
@@ -88,7 +88,7 @@ function UprightLayout({ width, height }: Size) {
           <TempoTile />
         </HStack>
         <StatusLine />
-        <Neck width={width} height={Math.max(LEAST_NECK, NECK_SHARE * height)} />
+        <ScaleNeck width={width} height={Math.max(LEAST_NECK, NECK_SHARE * height)} />
         <ScaleCard />
       </ScrollView>
       <View style={styles.dock}>
@@ -109,7 +109,7 @@ export function FretboardScreen() {
   return (
     <ScreenFrame>
       {wide ? <WideLayout {...room} /> : <UprightLayout {...room} />}
-      <Overlays />
+      <OpenPicker />
     </ScreenFrame>
   );
 }

@@ -8,17 +8,14 @@ import { cagedLetter, positionName, SYSTEM_NAMES } from '@/lib/positions/systems
 import { choosePosition, useSetup } from '@/stores/setupStore';
 import { SPACE, MIN_TOUCH } from '@/theme/sizes';
 
-import { closeOverlay } from './overlay';
-
-function choose(system: PositionSystem | null, index: number): void {
-  closeOverlay();
-  choosePosition({ system, index });
-}
-
 /** All, a system with all its brackets, or one position. A system that does not apply says why. */
-export function PositionPicker() {
+export function PositionPicker({ onClose }: { onClose: () => void }) {
   const { neckScale, positions, position } = useSetup();
   const current = positions[0]?.system ?? null;
+  function choose(system: PositionSystem | null, index: number): void {
+    onClose();
+    choosePosition({ system, index });
+  }
   return (
     <>
       <Pill text="All" chosen={!position} style={styles.name} onPress={() => choose(current, 0)} />

@@ -1,6 +1,6 @@
 /** The scale library. A scale is its formula; every note, label and position is computed from that. */
 
-/** One scale a line: id | name | formula | other names. */
+/** One scale a line: id | name | formula | other names. A blue or passing note is in brackets. */
 const TABLE = {
   major: `
     major | Major | 1 2 3 4 5 6 7 | Ionian, Bilawal
@@ -22,9 +22,9 @@ const TABLE = {
     minor-6-pentatonic | Minor 6 pentatonic | 1 b3 4 5 6
     locrian-pentatonic | Locrian pentatonic | 1 b3 4 b5 b7 | Minor 7 b5 pentatonic`,
   blues: `
-    minor-blues | Minor blues | 1 b3 4 b5 5 b7 | Blues
-    major-blues | Major blues | 1 2 b3 3 5 6 | Country
-    composite-blues | Composite blues | 1 2 b3 3 4 b5 5 6 b7 | Mixo-blues`,
+    minor-blues | Minor blues | 1 b3 4 (b5) 5 b7 | Blues
+    major-blues | Major blues | 1 2 (b3) 3 5 6 | Country
+    composite-blues | Composite blues | 1 2 (b3) 3 4 (b5) 5 6 b7 | Mixo-blues`,
   'harmonic minor': `
     harmonic-minor | Harmonic minor | 1 2 b3 4 5 b6 7 | Kirwani
     locrian-natural-6 | Locrian ♮6 | 1 b2 b3 4 b5 6 b7
@@ -50,11 +50,11 @@ const TABLE = {
     ionian-sharp-2-sharp-5 | Ionian ♯2 ♯5 | 1 #2 3 4 #5 6 7
     locrian-double-flat-3-7 | Locrian ♭♭3 ♭♭7 | 1 b2 bb3 4 b5 b6 bb7`,
   bebop: `
-    bebop-dominant | Bebop dominant | 1 2 3 4 5 6 b7 7
-    bebop-major | Bebop major | 1 2 3 4 5 #5 6 7 | Major sixth diminished
-    bebop-dorian | Bebop Dorian | 1 2 b3 3 4 5 6 b7 | Bebop minor
-    bebop-melodic-minor | Bebop melodic minor | 1 2 b3 4 5 b6 6 7 | Minor sixth diminished
-    bebop-harmonic-minor | Bebop harmonic minor | 1 2 b3 4 5 b6 b7 7`,
+    bebop-dominant | Bebop dominant | 1 2 3 4 5 6 b7 (7)
+    bebop-major | Bebop major | 1 2 3 4 5 (#5) 6 7 | Major sixth diminished
+    bebop-dorian | Bebop Dorian | 1 2 b3 (3) 4 5 6 b7 | Bebop minor
+    bebop-melodic-minor | Bebop melodic minor | 1 2 b3 4 5 (b6) 6 7 | Minor sixth diminished
+    bebop-harmonic-minor | Bebop harmonic minor | 1 2 b3 4 5 b6 (b7) 7`,
   world: `
     hirajoshi | Hirajoshi | 1 2 b3 5 b6
     miyako-bushi | Miyako-bushi | 1 b2 4 5 b6 | In, Sakura, Kumoijoshi
@@ -96,10 +96,10 @@ export interface Scale {
   pentatonicBoxes: boolean;
   /** Index of the note that a blues scale adds to its pentatonic. */
   blueNote?: number;
+  /** Indexes of the blue and passing notes: those added to a plainer scale. */
+  addedNotes: number[];
   otherNames: string[];
 }
-
-const BLUE_NOTES: Record<string, string> = { 'minor-blues': 'b5', 'major-blues': 'b3' };
 
 /** Semitones above the root of each degree of the major scale, which formulas are measured against. */
 export const MAJOR_STEPS = [0, 2, 4, 5, 7, 9, 11];
@@ -110,18 +110,26 @@ export function readDegree(name: string): { number: number; shift: number } {
   return { number: Number(name[signs]), shift: name[0] === 'b' ? -signs : signs };
 }
 
+/** Semitones from the root to a degree: b3 is 3. */
+export function semitonesOf(degree: string): number {
+  const { number, shift } = readDegree(degree);
+  return MAJOR_STEPS[number - 1] + shift;
+}
+
 function readScale(line: string, family: ScaleFamily): Scale {
   const [id, name, formula, others] = line.trim().split(' | ');
-  const degreeNames = formula.split(' ');
-  const blueNote = id in BLUE_NOTES ? degreeNames.indexOf(BLUE_NOTES[id]) : undefined;
+  const degreeNames = formula.replace(/[()]/g, '').split(' ');
+  const addedNotes = formula.split(' ').flatMap((degree, i) => (degree[0] === '(' ? [i] : []));
+  const blueNote = degreeNames.length === 6 ? addedNotes[0] : undefined;
   return {
     id,
     name,
     family,
-    intervals: degreeNames.map(readDegree).map(({ number, shift }) => MAJOR_STEPS[number - 1] + shift),
+    intervals: degreeNames.map(semitonesOf),
     degreeNames,
     pentatonicBoxes: degreeNames.length === 5 || blueNote !== undefined,
     blueNote,
+    addedNotes,
     otherNames: others?.split(', ') ?? [],
   };
 }

@@ -1,10 +1,11 @@
 /** Harmonises a scale by stacking every other note. A stack is named by its semitones. */
-import { get as readNote, simplify } from '@tonaljs/note';
+import { enharmonic, get as readNote } from '@tonaljs/note';
 import { range } from 'es-toolkit/math/range';
 
 import { MAJOR_STEPS } from '@/data/scales';
 import { wrap } from '@/lib/numbers';
 
+import { INVERTIBLE, qualityOf, TRIADS, type Quality } from './chordQualities';
 import { formatNote, noteOnDegree, signsFor, writeFormula } from './notes';
 import type { SpelledScale } from './spelling';
 
@@ -12,32 +13,23 @@ export interface Chord {
   degree: number;
   numeral: string;
   name: string;
-  tones: string[];
+  /** The short name, such as Am, G7 or B°. A stack with no name has none. */
+  symbol?: string;
+  /** For a stack with no name, the triad that it inverts, such as Am/C. */
+  inversionOf?: string;
   formula: string;
+  /** The root first. Each list below has one entry for each tone. */
+  tones: string[];
   /** The scale degree of each tone, from 1. */
   toneDegrees: number[];
+  pitchClasses: number[];
+  /** Counted from the chord's root: 1, b3, 5. */
+  degreeNames: string[];
+  /** What the chord is called with each tone in the bass: Am, Am/C, Am/E. */
+  namesByBass: string[];
 }
 
-/** Semitones above the root → formula, what follows the root in the name, what follows the numeral. */
-const QUALITIES: Record<string, [formula: string, name: string, sign: string]> = {
-  '0 4 7': ['1 3 5', ' major', ''],
-  '0 3 7': ['1 b3 5', ' minor', ''],
-  '0 3 6': ['1 b3 b5', ' diminished', '°'],
-  '0 4 8': ['1 3 #5', ' augmented', '+'],
-  '0 2 7': ['1 2 5', ' sus2', 'sus2'],
-  '0 5 7': ['1 4 5', ' sus4', 'sus4'],
-  '0 4 7 11': ['1 3 5 7', 'maj7', 'maj7'],
-  '0 4 7 10': ['1 3 5 b7', '7', '7'],
-  '0 3 7 10': ['1 b3 5 b7', 'm7', '7'],
-  '0 3 6 10': ['1 b3 b5 b7', 'm7♭5', 'ø7'],
-  '0 3 6 9': ['1 b3 b5 bb7', 'dim7', '°7'],
-  '0 3 7 11': ['1 b3 5 7', 'mMaj7', 'Maj7'],
-  '0 4 8 11': ['1 3 #5 7', 'maj7♯5', '+maj7'],
-  '0 4 8 10': ['1 3 #5 b7', '7♯5', '+7'],
-  '0 4 6 10': ['1 3 b5 b7', '7♭5', '7♭5'],
-};
-
-const NUMERALS = 'I II III IV V VI VII VIII IX X XI XII'.split(' ');
+const NUMERALS = 'I II III IV V VI VII'.split(' ');
 
 /** The degree that a tone is above a root, by its letter and its pitch. */
 function degreeAbove(root: string, tone: string): string {
@@ -47,33 +39,83 @@ function degreeAbove(root: string, tone: string): string {
   return `${signsFor(shift)}${letters + 1}`;
 }
 
-/** Nobody writes a triple accidental, so B♯ augmented is spelled from C. */
-function spellFromRoot(root: string, formula: string): string[] {
-  const from = (note: string) => formula.split(' ').map((degree) => noteOnDegree(note, degree));
+/** From the root, or from its twin where that avoids a double accidental: E♭ G B, not D♯ F♯♯ A♯♯. */
+function spellFromRoot(root: string, { degreeNames }: Quality): string[] {
+  const from = (note: string) => degreeNames.map((degree) => noteOnDegree(note, degree));
+  const isPlain = (tones: string[]) => tones.every((tone) => Math.abs(readNote(tone).alt) < 2);
   const tones = from(root);
-  return tones.some((tone) => Math.abs(readNote(tone).alt) > 2) ? from(simplify(root)) : tones;
+  return isPlain(tones) ? tones : ([from(enharmonic(root))].find(isPlain) ?? tones);
 }
 
-function stackOn({ scale, notes }: SpelledScale, index: number, size: number): Chord {
-  const members = range(size).map((place) => (index + 2 * place) % notes.length);
-  const semitones = members.map((member) => wrap(scale.intervals[member] - scale.intervals[index], 12));
-  const [knownFormula, knownName, sign = ''] = QUALITIES[semitones.join(' ')] ?? [];
+const withEachBass = (name: string, tones: string[]) =>
+  tones.map((tone, i) => (i === 0 ? name : `${name}/${formatNote(tone)}`));
+
+/** If the tones invert a triad, its name with each of them in the bass: C E A gives Am/C, Am/E, Am. */
+function inversionNames(tones: string[], pitchClasses: number[]): string[] | undefined {
+  for (const turn of [1, 2]) {
+    const quality = qualityOf([...pitchClasses.slice(turn), ...pitchClasses.slice(0, turn)]);
+    if (!quality || !INVERTIBLE.includes(quality)) continue;
+    const triad = spellFromRoot(tones[turn], quality);
+    const names = withEachBass(formatNote(triad[0]) + quality.symbol, triad);
+    return [...names.slice(-turn), ...names.slice(0, -turn)];
+  }
+  return undefined;
+}
+
+/** With seven notes, numerals count the degrees. Otherwise they follow the formula, so b5 is ♭V. */
+function numeralOn({ scale }: SpelledScale, index: number, isMinor: boolean): string {
+  const degree = scale.degreeNames.length === 7 ? `${index + 1}` : scale.degreeNames[index];
+  const numeral = NUMERALS[Number(degree.slice(-1)) - 1];
+  return formatNote(degree.slice(0, -1)) + (isMinor ? numeral.toLowerCase() : numeral);
+}
+
+/** `members` are indexes into the scale's notes, the root first. */
+function chordOf(spelled: SpelledScale, members: number[]): Chord {
+  const { root, scale, notes } = spelled;
+  const pitchClasses = members.map((member) => (root + scale.intervals[member]) % 12);
+  const quality = qualityOf(pitchClasses);
   const tones =
-    knownFormula && notes.length !== 7
-      ? spellFromRoot(notes[index], knownFormula)
+    quality && notes.length !== 7
+      ? spellFromRoot(notes[members[0]], quality)
       : members.map((member) => notes[member]);
-  const formula = writeFormula(tones.map((tone) => degreeAbove(tones[0], tone)));
+  const degreeNames = tones.map((tone) => degreeAbove(tones[0], tone));
+  const formula = writeFormula(degreeNames);
+  const name = formatNote(tones[0]) + (quality?.name ?? ` ${formula}`);
+  const symbol = quality && formatNote(tones[0]) + quality.symbol;
+  const inversions = quality ? undefined : inversionNames(tones, pitchClasses);
+  const isMinor = wrap(pitchClasses[1] - pitchClasses[0], 12) === 3;
   return {
-    degree: index + 1,
-    numeral: (semitones[1] === 3 ? NUMERALS[index].toLowerCase() : NUMERALS[index]) + sign,
-    name: formatNote(tones[0]) + (knownName ?? ` ${formula}`),
-    tones: tones.map(formatNote),
+    degree: members[0] + 1,
+    numeral: numeralOn(spelled, members[0], isMinor) + (quality?.sign ?? ''),
+    name,
+    symbol,
+    inversionOf: inversions?.[0],
     formula,
+    tones: tones.map(formatNote),
     toneDegrees: members.map((member) => member + 1),
+    pitchClasses,
+    degreeNames,
+    namesByBass: inversions ?? withEachBass(symbol ?? name, tones),
   };
 }
+
+const stackOn = (spelled: SpelledScale, index: number, size: number) =>
+  chordOf(
+    spelled,
+    range(size).map((place) => (index + 2 * place) % spelled.notes.length),
+  );
 
 export function harmonise(spelled: SpelledScale): { triads: Chord[]; sevenths: Chord[] } {
   const stacks = (size: number) => spelled.notes.map((_, index) => stackOn(spelled, index, size));
   return { triads: stacks(3), sevenths: spelled.notes.length === 7 ? stacks(4) : [] };
+}
+
+/** The first triad of a seven-note scale. In other scales, the first common triad that it holds on its root. */
+export function tonicChord(spelled: SpelledScale): Chord | undefined {
+  const { intervals } = spelled.scale;
+  if (intervals.length === 7) return stackOn(spelled, 0, 3);
+  const members = TRIADS.map((quality) => quality.intervals.map((step) => intervals.indexOf(step))).find(
+    (indexes) => !indexes.includes(-1),
+  );
+  return members && chordOf(spelled, members);
 }

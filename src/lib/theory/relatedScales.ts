@@ -1,0 +1,84 @@
+/** How a scale is related to the others in the library. Scales are compared as sets of pitches, one bit a semitone. */
+import { simplify } from '@tonaljs/note';
+
+import { SCALES, type Scale } from '@/data/scales';
+import { wrap } from '@/lib/numbers';
+
+import { formatNote } from './notes';
+import type { SpelledScale } from './spelling';
+
+export interface Mode {
+  /** The parent scale's tonic, written like `SpelledScale.tonic`. */
+  tonic: string;
+  scaleId: string;
+  /** The parent's degree that the mode starts on. */
+  degree: number;
+}
+
+export interface RelatedScale {
+  /** One of `KEYS`. */
+  keyName: string;
+  scale: Scale;
+}
+
+export interface NearScale extends RelatedScale {
+  /** The degree that it has instead ("♭6"), adds ("add ♭5") or lacks ("no ♭5"). */
+  change: string;
+}
+
+const PARENTS = [
+  'major',
+  'harmonic-minor',
+  'melodic-minor',
+  'harmonic-major',
+  'double-harmonic-major',
+  'major-pentatonic',
+];
+
+const bitsOf = (intervals: number[], from = 0) =>
+  intervals.reduce((bits, step) => bits | (1 << wrap(step - from, 12)), 0);
+
+const BY_BITS = new Map(SCALES.map((scale) => [bitsOf(scale.intervals), scale]));
+
+/** For each of the scale's notes, the library scale that starts there, if there is one. */
+const rotationsOf = ({ intervals }: Scale) => intervals.map((step) => BY_BITS.get(bitsOf(intervals, step)));
+
+const isParent = (scale?: Scale) => scale !== undefined && PARENTS.includes(scale.id);
+
+/** The scale that this one is a mode of. A parent is not called a mode of itself. */
+export function modeOf({ scale, notes }: SpelledScale): Mode | undefined {
+  const rotations = rotationsOf(scale);
+  const start = rotations.findIndex(isParent);
+  if (start < 1) return undefined;
+  return { tonic: notes[start], scaleId: rotations[start]!.id, degree: notes.length - start + 1 };
+}
+
+/** The library's other rotations, going up from the parent scale. */
+export function sameNotes({ scale, notes }: SpelledScale): RelatedScale[] {
+  const rotations = rotationsOf(scale);
+  const start = Math.max(0, rotations.findIndex(isParent));
+  return notes.flatMap((_, step) => {
+    const index = (start + step) % notes.length;
+    const rotation = rotations[index];
+    return index > 0 && rotation ? [{ keyName: simplify(notes[index]), scale: rotation }] : [];
+  });
+}
+
+const atMostOne = (bits: number) => (bits & (bits - 1)) === 0;
+
+const degreeAt = ({ intervals, degreeNames }: Scale, bit: number) =>
+  formatNote(degreeNames[intervals.indexOf(Math.log2(bit))]);
+
+/** The library's scales on the same root that move, add or drop one note. */
+export function oneNoteAway({ key, scale }: SpelledScale): NearScale[] {
+  const own = bitsOf(scale.intervals);
+  const found: NearScale[] = [];
+  BY_BITS.forEach((other, bits) => {
+    const gained = bits & ~own;
+    const lost = own & ~bits;
+    if (other === scale || !atMostOne(gained) || !atMostOne(lost)) return;
+    const change = gained ? (lost ? '' : 'add ') + degreeAt(other, gained) : `no ${degreeAt(scale, lost)}`;
+    found.push({ keyName: key, scale: other, change });
+  });
+  return found;
+}

@@ -8,7 +8,7 @@ const TABLE = {
     mixolydian | Mixolydian | 1 2 3 4 5 6 b7 | Dominant, Khamaj
     harmonic-major | Harmonic major | 1 2 3 4 5 b6 7`,
   minor: `
-    natural-minor | Natural minor | 1 2 b3 4 5 b6 b7 | Aeolian, Asavari
+    natural-minor | Natural minor | 1 2 b3 4 5 b6 b7 | Minor, Aeolian, Asavari
     dorian | Dorian | 1 2 b3 4 5 6 b7 | Kafi
     phrygian | Phrygian | 1 b2 b3 4 5 b6 b7 | Bhairavi
     locrian | Locrian | 1 b2 b3 4 b5 b6 b7`,
@@ -30,7 +30,7 @@ const TABLE = {
     locrian-natural-6 | Locrian ♮6 | 1 b2 b3 4 b5 6 b7
     ionian-sharp-5 | Ionian ♯5 | 1 2 3 4 #5 6 7 | Ionian augmented
     dorian-sharp-4 | Dorian ♯4 | 1 2 b3 #4 5 6 b7 | Ukrainian Dorian, Romanian minor
-    phrygian-dominant | Phrygian dominant | 1 b2 3 4 5 b6 b7 | Spanish, Freygish, Hijaz
+    phrygian-dominant | Phrygian dominant | 1 b2 3 4 5 b6 b7 | Spanish, Flamenco, Spanish gypsy, Freygish, Jewish, Hijaz
     lydian-sharp-2 | Lydian ♯2 | 1 #2 3 #4 5 6 7 | Lydian #9
     ultralocrian | Ultralocrian | 1 b2 b3 b4 b5 b6 bb7 | Super Locrian bb7`,
   'melodic minor': `
@@ -38,14 +38,14 @@ const TABLE = {
     dorian-flat-2 | Dorian ♭2 | 1 b2 b3 4 5 6 b7 | Phrygian natural 6
     lydian-augmented | Lydian augmented | 1 2 3 #4 #5 6 7 | Lydian #5
     lydian-dominant | Lydian dominant | 1 2 3 #4 5 6 b7 | Overtone, Acoustic, Lydian b7
-    mixolydian-flat-6 | Mixolydian ♭6 | 1 2 3 4 5 b6 b7 | Aeolian dominant
+    mixolydian-flat-6 | Mixolydian ♭6 | 1 2 3 4 5 b6 b7 | Aeolian dominant, Melodic major, Hindu
     locrian-natural-2 | Locrian ♮2 | 1 2 b3 4 b5 b6 b7 | Half-diminished, Locrian #2
-    altered | Altered | 1 b2 b3 b4 b5 b6 b7 | Super Locrian`,
+    altered | Altered | 1 b2 b3 b4 b5 b6 b7 | Super Locrian, Altered dominant, Diminished whole tone`,
   'double harmonic': `
-    double-harmonic-major | Double harmonic major | 1 b2 3 4 5 b6 7 | Byzantine, Bhairav
+    double-harmonic-major | Double harmonic major | 1 b2 3 4 5 b6 7 | Byzantine, Arabic, Gypsy major, Bhairav
     lydian-sharp-2-sharp-6 | Lydian ♯2 ♯6 | 1 #2 3 #4 5 #6 7
     ultraphrygian | Ultraphrygian | 1 b2 b3 b4 5 b6 bb7
-    hungarian-minor | Hungarian minor | 1 2 b3 #4 5 b6 7 | Double harmonic minor
+    hungarian-minor | Hungarian minor | 1 2 b3 #4 5 b6 7 | Double harmonic minor, Gypsy, Gypsy minor
     oriental | Oriental | 1 b2 3 4 b5 6 b7
     ionian-sharp-2-sharp-5 | Ionian ♯2 ♯5 | 1 #2 3 4 #5 6 7
     locrian-double-flat-3-7 | Locrian ♭♭3 ♭♭7 | 1 b2 bb3 4 b5 b6 bb7`,
@@ -56,15 +56,15 @@ const TABLE = {
     bebop-melodic-minor | Bebop melodic minor | 1 2 b3 4 5 (b6) 6 7 | Minor sixth diminished
     bebop-harmonic-minor | Bebop harmonic minor | 1 2 b3 4 5 b6 (b7) 7`,
   world: `
-    hirajoshi | Hirajoshi | 1 2 b3 5 b6
-    miyako-bushi | Miyako-bushi | 1 b2 4 5 b6 | In, Sakura, Kumoijoshi
-    insen | Insen | 1 b2 4 5 b7 | In-sen
-    iwato | Iwato | 1 b2 4 b5 b7
-    kumoi | Kumoi | 1 2 b3 5 6
+    hirajoshi | Hirajoshi | 1 2 b3 5 b6 | Japanese
+    miyako-bushi | Miyako-bushi | 1 b2 4 5 b6 | In, Sakura, Kumoijoshi, Japanese
+    insen | Insen | 1 b2 4 5 b7 | In-sen, Japanese
+    iwato | Iwato | 1 b2 4 b5 b7 | Japanese
+    kumoi | Kumoi | 1 2 b3 5 6 | Japanese
     pelog | Pelog | 1 b2 b3 5 b6 | Balinese
     chinese | Chinese | 1 3 #4 5 7 | Lydian pentatonic
     persian | Persian | 1 b2 3 4 b5 b6 7
-    major-locrian | Major Locrian | 1 2 3 4 b5 b6 b7 | Arabian
+    major-locrian | Major Locrian | 1 2 3 4 b5 b6 b7 | Arabian, Arabic
     hungarian-major | Hungarian major | 1 #2 3 #4 5 6 b7
     neapolitan-major | Neapolitan major | 1 b2 b3 4 5 6 7
     neapolitan-minor | Neapolitan minor | 1 b2 b3 4 5 b6 7

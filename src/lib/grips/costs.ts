@@ -16,12 +16,12 @@ export const COST = {
 
   finger: 2,
   barre: 3,
-  stretch: 4,
+  stretch: 6,
   fourFrets: 10,
   /** For all but an easy chord with open strings, which is what a beginner learns first. */
   notOpenChord: 18,
   /** A stretch is harder where the fingers must also arch over open strings. */
-  archedStretch: 12,
+  archedStretch: 7,
   /** Open strings where the hand cannot keep clear of them. */
   awkwardOpens: 36,
 
@@ -52,7 +52,7 @@ const hasOpenBetweenFingers = (frets: Frets, bassRow: number) =>
   frets.some((fret, row) => fret === 0 && row > bassRow && frets.slice(row).some(Boolean));
 
 /** For what the hand has to do. */
-export function handCost({ frets, bassRow }: Voicing, { presses, barreTo }: Hand): number {
+export function handCost({ frets, bassRow, mutedInside }: Voicing, { presses, barreTo }: Hand): number {
   if (presses.length === 0) return 0;
   const low = presses[0].fret;
   const high = presses[presses.length - 1].fret;
@@ -63,7 +63,7 @@ export function handCost({ frets, bassRow }: Voicing, { presses, barreTo }: Hand
   const liesFlat = frets[bassRow] === low && (high > low || presses.length === 4);
   const isAwkward =
     hasOpens &&
-    (liesFlat || high > LAST_OPEN_CHORD_FRET || (isWide && hasOpenBetweenFingers(frets, bassRow)));
+    (liesFlat || mutedInside || high > LAST_OPEN_CHORD_FRET || (isWide && hasOpenBetweenFingers(frets, bassRow)));
   return (
     presses.length * COST.finger +
     (barreTo === undefined ? 0 : COST.barre) +

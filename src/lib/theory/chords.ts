@@ -39,13 +39,17 @@ function degreeAbove(root: string, tone: string): string {
   return `${signsFor(shift)}${letters + 1}`;
 }
 
-/** From the root, or from its twin where that avoids a double accidental: E♭ G B, not D♯ F♯♯ A♯♯. */
-function spellFromRoot(root: string, { degreeNames }: Quality): string[] {
+/** A chord's tones from its root, or from the root's twin if only those pass the test. */
+function spellChord(root: string, { degreeNames }: Quality, passes: (tones: string[]) => boolean): string[] {
   const from = (note: string) => degreeNames.map((degree) => noteOnDegree(note, degree));
-  const isPlain = (tones: string[]) => tones.every((tone) => Math.abs(readNote(tone).alt) < 2);
   const tones = from(root);
-  return isPlain(tones) ? tones : ([from(enharmonic(root))].find(isPlain) ?? tones);
+  if (passes(tones)) return tones;
+  const twin = from(enharmonic(root));
+  return passes(twin) ? twin : tones;
 }
+
+/** So that it is E♭ G B, not D♯ F♯♯ A♯♯. */
+const hasNoDoubles = (tones: string[]) => tones.every((tone) => Math.abs(readNote(tone).alt) < 2);
 
 const withEachBass = (name: string, tones: string[]) =>
   tones.map((tone, i) => (i === 0 ? name : `${name}/${formatNote(tone)}`));
@@ -55,7 +59,7 @@ function inversionNames(tones: string[], pitchClasses: number[]): string[] | und
   for (const turn of [1, 2]) {
     const quality = qualityOf([...pitchClasses.slice(turn), ...pitchClasses.slice(0, turn)]);
     if (!quality || !INVERTIBLE.includes(quality)) continue;
-    const triad = spellFromRoot(tones[turn], quality);
+    const triad = spellChord(tones[turn], quality, (spelling) => spelling.includes(tones[0]));
     const names = withEachBass(formatNote(triad[0]) + quality.symbol, triad);
     return [...names.slice(-turn), ...names.slice(0, -turn)];
   }
@@ -76,7 +80,7 @@ function chordOf(spelled: SpelledScale, members: number[]): Chord {
   const quality = qualityOf(pitchClasses);
   const tones =
     quality && notes.length !== 7
-      ? spellFromRoot(notes[members[0]], quality)
+      ? spellChord(notes[members[0]], quality, hasNoDoubles)
       : members.map((member) => notes[member]);
   const degreeNames = tones.map((tone) => degreeAbove(tones[0], tone));
   const formula = writeFormula(degreeNames);

@@ -1,6 +1,5 @@
 /** How far a shape is from one that a chord book would print. The cheapest shape wins. */
-import type { Hand, Press } from './hand';
-import type { Frets, Voicing } from './voicings';
+import type { Frets, Hand, Press } from './hand';
 
 export const COST = {
   /** More than all the rest together. */
@@ -12,7 +11,7 @@ export const COST = {
   extraString: 25,
   droppedFifth: 9,
   /** The same pitch on neighbouring strings. */
-  unison: 20,
+  unison: 30,
 
   finger: 2,
   barre: 3,
@@ -27,20 +26,12 @@ export const COST = {
 
   /** Each note that is in a position's frets but is not one of its own. */
   outsidePosition: 1,
-  fretFromNut: 3,
+  /** Each note, for each fret that it is from the nut. */
+  fretFromNut: 0.5,
 };
 
-const GUITAR_STRINGS = 6;
-const LAST_OPEN_CHORD_FRET = 4;
-
-/** For what is heard. It is quick to work out, so most voicings are ruled out before they are fingered. */
-export const soundCost = ({ bassRow, strings, bassTone, unisons, mutedInside, dropsFifth, frets }: Voicing) =>
-  (bassTone > 0 ? COST.otherBass : 0) +
-  (mutedInside ? COST.mutedInside : 0) +
-  (dropsFifth ? COST.droppedFifth : 0) +
-  unisons * COST.unison +
-  Math.max(0, GUITAR_STRINGS - strings) * COST.unplayedString +
-  Math.max(0, frets.length - GUITAR_STRINGS - bassRow) * COST.extraString;
+/** An easy open chord stays within the first three frets, and no open chord goes past the next. */
+const EASY_FRETS = 3;
 
 /** Grows fast with each fret beyond a finger a fret. The second and third fingers part least easily. */
 function stretchBetween(a: Press, b: Press): number {
@@ -52,8 +43,9 @@ const hasOpenBetweenFingers = (frets: Frets, bassRow: number) =>
   frets.some((fret, row) => fret === 0 && row > bassRow && frets.slice(row).some(Boolean));
 
 /** For what the hand has to do. */
-export function handCost({ frets, bassRow, mutedInside }: Voicing, { presses, barreTo }: Hand): number {
+export function handCost(frets: Frets, { presses, barreTo }: Hand, mutedInside: boolean): number {
   if (presses.length === 0) return 0;
+  const bassRow = frets.findIndex((fret) => fret !== null);
   const low = presses[0].fret;
   const high = presses[presses.length - 1].fret;
   const isWide = high - low === 3;
@@ -63,13 +55,13 @@ export function handCost({ frets, bassRow, mutedInside }: Voicing, { presses, ba
   const liesFlat = frets[bassRow] === low && (high > low || presses.length === 4);
   const isAwkward =
     hasOpens &&
-    (liesFlat || mutedInside || high > LAST_OPEN_CHORD_FRET || (isWide && hasOpenBetweenFingers(frets, bassRow)));
+    (liesFlat || mutedInside || high > EASY_FRETS + 1 || (isWide && hasOpenBetweenFingers(frets, bassRow)));
   return (
     presses.length * COST.finger +
     (barreTo === undefined ? 0 : COST.barre) +
     stretch * (COST.stretch + (hasOpens ? COST.archedStretch : 0)) +
     (isWide ? COST.fourFrets : 0) +
-    (isWide || !hasOpens ? COST.notOpenChord : 0) +
+    (hasOpens && high <= EASY_FRETS ? 0 : COST.notOpenChord) +
     (isAwkward ? COST.awkwardOpens : 0)
   );
 }

@@ -4,9 +4,9 @@ import { minBy } from 'es-toolkit/array/minBy';
 import { spotAt, type Position, type Spot } from '@/lib/positions/position';
 import type { Chord } from '@/lib/theory/chords';
 
-import { COST, handCost, soundCost } from './costs';
-import { handFor, type Hand } from './hand';
-import { eachVoicing, type Frets } from './voicings';
+import { cheapestShape, type Area } from './cheapest';
+import { COST } from './costs';
+import type { Frets, Hand } from './hand';
 
 export interface Grip {
   /** With a slash when the bass is not the root. */
@@ -26,9 +26,9 @@ export interface Grip {
 
 type FretRange = Pick<Position, 'fretMin' | 'fretMax'>;
 
-const NEAR_NUT = { fretMin: 0, fretMax: 6 };
-/** Holds every shape that the neck has, give or take an octave. */
-const ANYWHERE = { fretMin: 0, fretMax: 15 };
+const NEAR_NUT = 6;
+/** Past this fret, shapes only repeat an octave higher. */
+const ANYWHERE = 15;
 
 function gripOf(chord: Chord, opens: number[], frets: Frets, { presses, barreTo }: Hand): Grip {
   // A fretted string with no finger of its own is under the barre.
@@ -56,18 +56,8 @@ function gripOf(chord: Chord, opens: number[], frets: Frets, { presses, barreTo 
   };
 }
 
-function bestGrip(chord: Chord, opens: number[], within: FretRange, placeCost: (frets: Frets) => number) {
-  let best: { frets: Frets; hand: Hand } | undefined;
-  let least = Infinity;
-  eachVoicing(chord.pitchClasses, opens, within, (voicing) => {
-    const sound = soundCost(voicing);
-    const hand = sound < least && handFor(voicing.frets);
-    if (!hand) return;
-    const cost = sound + handCost(voicing, hand) + placeCost(voicing.frets);
-    if (cost >= least) return;
-    least = cost;
-    best = { frets: [...voicing.frets], hand };
-  });
+function bestGrip(chord: Chord, opens: number[], area: Area): Grip | undefined {
+  const best = cheapestShape(chord.pitchClasses, opens, area);
   return best && gripOf(chord, opens, best.frets, best.hand);
 }
 
@@ -75,16 +65,20 @@ function bestGrip(chord: Chord, opens: number[], within: FretRange, placeCost: (
 export function gripIn(
   chord: Chord,
   opens: number[],
-  position: FretRange & { cells: Spot[] },
+  { fretMin, fretMax, cells }: FretRange & { cells: Spot[] },
 ): Grip | undefined {
-  const own = opens.map((): number[] => []);
-  for (const { string, fret } of position.cells) own[opens.length - string].push(fret);
-  const outside = (frets: Frets) => frets.filter((fret, row) => fret !== null && !own[row].includes(fret));
-  return bestGrip(chord, opens, position, (frets) => outside(frets).length * COST.outsidePosition);
+  const isOwn = (row: number, fret: number) =>
+    cells.some((cell) => cell.fret === fret && cell.string === opens.length - row);
+  return bestGrip(chord, opens, {
+    fretMin,
+    fretMax,
+    costAt: (row, fret) => (isOwn(row, fret) ? 0 : COST.outsidePosition),
+  });
 }
 
 /** The easiest shape near the nut, or further up if the tuning has none there. */
 export function gripNearNut(chord: Chord, opens: number[]): Grip | undefined {
-  const distance = (frets: Frets) => Math.max(...frets.map(Number)) * COST.fretFromNut;
-  return bestGrip(chord, opens, NEAR_NUT, distance) ?? bestGrip(chord, opens, ANYWHERE, distance);
+  const upTo = (fretMax: number) =>
+    bestGrip(chord, opens, { fretMin: 0, fretMax, costAt: (_, fret) => fret * COST.fretFromNut });
+  return upTo(NEAR_NUT) ?? upTo(ANYWHERE);
 }

@@ -1,5 +1,7 @@
 /** Puts the fingers on a chord shape. */
-import type { Frets } from './voicings';
+
+/** The fret of each string, lowest string first. An unplayed string is null. */
+export type Frets = (number | null)[];
 
 /** A finger that is down. `row` counts strings from the lowest as 0; a barre gives the lowest that it covers. */
 export interface Press {
@@ -15,7 +17,7 @@ export interface Hand {
   barreTo?: number;
 }
 
-const FINGERS = 4;
+export const FINGERS = 4;
 
 /** Numbers the presses in order, a finger a fret as long as enough are left for the rest. */
 function numberFingers(presses: Press[], first: number): void {

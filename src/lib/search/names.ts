@@ -21,7 +21,7 @@ const NAMES = SCALES.flatMap((scale) => {
   });
 });
 
-const FILLERS = 'scale scales mode modes raga raag rag maqam guitar the key of'.split(' ');
+const FILLERS = 'scale scales mode modes raga raag rag maqam guitar the key of on'.split(' ');
 const SHORT_FORMS = new Map([
   ['hw', ['half', 'whole']],
   ['dbl', ['double']],

@@ -1,6 +1,6 @@
 import { accidentalsOf, EVERY_KEY_AND_SCALE, pitchClassOf, neckScale } from '@test/music';
 
-import { harmonise } from './chords';
+import { harmonise, tonicChord } from './chords';
 import { formatNote } from './notes';
 import { spellScale } from './spelling';
 
@@ -42,16 +42,72 @@ test('unusual stacks', () => {
   expect(line(chords('A', 'minor-blues').triads[2])).toBe('D sus2: D E A, 1–2–5');
 });
 
+test('a sharp or flat root gives way to its twin only to avoid a double accidental', () => {
+  expect(line(chords('G', 'whole-tone').triads[4])).toBe('E♭ augmented: E♭ G B, 1–3–#5');
+  expect(line(chords('G', 'whole-tone').triads[2])).toBe('B augmented: B D♯ F♯♯, 1–3–#5');
+  expect(line(chords('A', 'harmonic-minor').sevenths[6])).toBe('G♯dim7: G♯ B D F, 1–b3–b5–bb7');
+  expect(line(chords('G#', 'harmonic-minor').triads[4])).toBe('D♯ major: D♯ F♯♯ A♯, 1–3–5');
+});
+
+test('without seven notes, numerals follow the formula', () => {
+  const numerals = chords('A', 'minor-blues').triads.map(({ numeral }) => numeral);
+  expect(numerals.join(' ')).toBe('Isus4 ♭iii IVsus2 ♭V V ♭VII');
+});
+
+test('a chord has a short name, and its tones are counted from its root', () => {
+  const { triads, sevenths } = chords('C', 'harmonic-minor');
+  expect(triads.map(({ symbol }) => symbol).join(' ')).toBe('Cm D° E♭+ Fm G A♭ B°');
+  expect(sevenths[4]).toMatchObject({
+    symbol: 'G7',
+    pitchClasses: [7, 11, 2, 5],
+    degreeNames: ['1', '3', '5', 'b7'],
+    namesByBass: ['G7', 'G7/B', 'G7/D', 'G7/F'],
+  });
+});
+
+test('a stack with no name says which triad it inverts', () => {
+  const { triads } = chords('C', 'major-pentatonic');
+  expect(triads.map(({ inversionOf }) => inversionOf ?? '-').join(' ')).toBe('Am/C - - C/G -');
+  expect(triads[0]).toMatchObject({
+    formula: '1–3–6',
+    symbol: undefined,
+    namesByBass: ['Am/C', 'Am/E', 'Am'],
+  });
+  expect(chords('B', 'locrian-pentatonic').triads[1].inversionOf).toBe('B°/D');
+  expect(chords('C', 'enigmatic').triads[1]).toMatchObject({
+    tones: ['D♭', 'F♯', 'A♯'],
+    inversionOf: 'G♭/D♭',
+  });
+  expect(chords('C', 'major').triads[0].inversionOf).toBeUndefined();
+});
+
+test.each([
+  ['locrian', 'A diminished: A C E♭, 1–b3–b5'],
+  ['oriental', 'A 1–3–b5: A C♯ E♭, 1–3–b5'],
+  ['minor-pentatonic', 'A minor: A C E, 1–b3–5'],
+  ['minor-blues', 'A minor: A C E, 1–b3–5'],
+  ['major-blues', 'A major: A C♯ E, 1–3–5'],
+  ['whole-half-diminished', 'A diminished: A C E♭, 1–b3–b5'],
+  ['whole-tone', 'A augmented: A C♯ E♯, 1–3–#5'],
+  ['suspended-pentatonic', 'A sus4: A D E, 1–4–5'],
+])('the tonic chord of A %s is %s', (scaleId, expected) =>
+  expect(line(tonicChord(neckScale('A', scaleId)))).toBe(expected),
+);
+
+test('a scale with no triad on its root has no tonic chord', () =>
+  expect(tonicChord(neckScale('A', 'iwato'))).toBeUndefined());
+
 test('in every key and scale, chords stack every other note, and tones and formula agree', () => {
   for (const { key, scale } of EVERY_KEY_AND_SCALE) {
     const spelled = spellScale(key, scale);
     const size = spelled.notes.length;
     const { triads, sevenths } = harmonise(spelled);
     expect([triads.length, sevenths.length]).toEqual([size, size === 7 ? 7 : 0]);
-    for (const { degree, tones, formula } of [...triads, ...sevenths]) {
+    for (const { degree, tones, formula, pitchClasses } of [...triads, ...sevenths]) {
       const stacked = tones.map((_, i) => formatNote(spelled.notes[(degree - 1 + 2 * i) % size]));
       if (size === 7) expect(tones).toEqual(stacked);
       expect(tones.map(pitchClassOf)).toEqual(stacked.map(pitchClassOf));
+      expect(pitchClasses).toEqual(stacked.map(pitchClassOf));
       const fromFormula = formula.split('–').map((step) => {
         const asInC = 'CDEFGAB'[step.at(-1) - 1] + step.slice(0, -1);
         const letter = 'CDEFGAB'[('CDEFGAB'.indexOf(tones[0][0]) + (step.at(-1) - 1)) % 7];

@@ -4,45 +4,55 @@ import { range } from 'es-toolkit/math/range';
 
 import { wrap } from '@/lib/numbers';
 
-import { fretRange, pitchOnRung, type Layout, type Shape } from './position';
+import type { Layout } from './position';
+import { fretRange, scaleFrets, type Shape } from './shape';
 
-const dealEvenly = ({ root, opens }: Layout, intervals: number[], perString: number): Shape[] =>
-  intervals.map((_, start) =>
-    opens.map((_, string) =>
-      range(perString).map((note) => pitchOnRung(root, intervals, start + string * perString + note)),
+/** A shape for each note of `intervals`, which starts the string `firstRow`. */
+function dealEvenly({ root, opens }: Layout, intervals: number[], perString: number, firstRow = 0): Shape[] {
+  const pitchOf = (step: number) =>
+    root + 12 * Math.floor(step / intervals.length) + intervals[wrap(step, intervals.length)];
+  const notes = range(perString);
+  return intervals.map((_, start) =>
+    opens.map((open, row) =>
+      notes.map((note) => pitchOf(start + (row - firstRow) * perString + note) - open),
     ),
   );
+}
 
 export const threeNoteShapes = (layout: Layout): Shape[] => dealEvenly(layout, layout.scale.intervals, 3);
 
-/** A blue note between two strings can end the lower one or begin the upper one; the narrowest box wins. */
-function addBlueNote(box: Shape, bluePitchClass: number, opens: number[]): Shape {
-  const blueBetween = (below: number, above: number) => {
-    const pitch = below + wrap(bluePitchClass - below, 12);
-    return pitch < above ? [pitch] : [];
-  };
-  let options = [box.map(([first, second]) => [first, ...blueBetween(first, second), second])];
-  for (let upper = 1; upper < box.length; upper++) {
-    const blue = blueBetween(box[upper - 1][1], box[upper][0]);
-    if (blue.length === 0) continue;
-    options = options.flatMap((shape) => [
-      shape.map((pitches, string) => (string === upper - 1 ? [...pitches, ...blue] : pitches)),
-      shape.map((pitches, string) => (string === upper ? [...blue, ...pitches] : pitches)),
-    ]);
-  }
-  return minBy(options, (shape) => {
-    const { low, high } = fretRange(shape, opens);
-    return high - low;
-  })!;
+function width(shape: Shape): number {
+  const { fretMin, fretMax } = fretRange(shape);
+  return fretMax - fretMin;
 }
 
+/** A blue note lies a fret from both its neighbours, so it is the only scale note next to a box's string. */
+function addBlueNotes(layout: Layout, box: Shape): Shape {
+  const top = box.length - 1;
+  const before = box.map(([first], row) => scaleFrets(layout, row, first - 1, first - 1));
+  const after = box.map(([, last], row) => scaleFrets(layout, row, last + 1, last + 1));
+
+  // Between two strings it can end the lower one or begin the upper one.
+  let options = [box.map(([first, last], row) => scaleFrets(layout, row, first, last))];
+  for (let row = 0; row < top; row++) {
+    if (after[row].length === 0) continue;
+    options = options.flatMap((shape) => [
+      shape.map((frets, i) => (i === row ? [...frets, ...after[i]] : frets)),
+      shape.map((frets, i) => (i === row + 1 ? [...before[i], ...frets] : frets)),
+    ]);
+  }
+  const narrowest = minBy(options, width)!;
+
+  const { fretMin, fretMax } = fretRange(narrowest);
+  narrowest[0].unshift(...before[0].filter((fret) => fret >= fretMin));
+  narrowest[top].push(...after[top].filter((fret) => fret <= fretMax));
+  return narrowest;
+}
+
+/** Numbered from string 6, so that extra low strings leave a guitarist's boxes their numbers. */
 export function pentatonicShapes(layout: Layout): Shape[] {
   const { intervals, blueNote } = layout.scale;
-  const boxes = dealEvenly(
-    layout,
-    intervals.filter((_, index) => index !== blueNote),
-    2,
-  );
-  if (blueNote === undefined) return boxes;
-  return boxes.map((box) => addBlueNote(box, layout.root + intervals[blueNote], layout.opens));
+  const pentatonic = intervals.filter((_, index) => index !== blueNote);
+  const boxes = dealEvenly(layout, pentatonic, 2, Math.max(0, layout.opens.length - 6));
+  return blueNote === undefined ? boxes : boxes.map((box) => addBlueNotes(layout, box));
 }

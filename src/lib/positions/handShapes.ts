@@ -4,7 +4,8 @@ import { minBy } from 'es-toolkit/array/minBy';
 import { gapsOf, wrap } from '@/lib/numbers';
 
 import { easiestShape, HAND_FRETS } from './easiestShape';
-import type { Layout, Shape } from './position';
+import type { Layout } from './position';
+import { scaleFrets, type Shape } from './shape';
 import { spreadShapes } from './spread';
 
 const _ = undefined;
@@ -39,11 +40,16 @@ function aroundChord(
   return minBy(found, ({ effort, stray }) => effort + 3 * stray)!.shape;
 }
 
+/** Standard tuning's intervals, with or without a dropped lowest string. */
+export function hasChordShapes(opens: number[]): boolean {
+  const [lowestGap, ...upperGaps] = gapsOf(opens);
+  return lowestGap >= FOURTH && upperGaps.join() === '5,5,4,5';
+}
+
 export function cagedShapes(layout: Layout): Shape[] {
   const { root, opens } = layout;
   const rootFret = wrap(root - opens[1], 12);
-  const [lowestGap, ...upperGaps] = gapsOf(opens);
-  if (lowestGap < FOURTH || upperGaps.join() !== '5,5,4,5') {
+  if (!hasChordShapes(opens)) {
     return spreadShapes(
       layout,
       CAGED.map(({ middle }) => rootFret + middle),
@@ -57,7 +63,14 @@ export function cagedShapes(layout: Layout): Shape[] {
       rootFret + middle,
       roots.map((fret) => (fret === undefined ? undefined : rootFret + fret)),
     ),
-  );
+  ).map(([lowest, ...upper]) => [lowest.map((fret) => fret + standard.opens[0] - opens[0]), ...upper]);
+}
+
+export function openShapes(layout: Layout): Shape[] {
+  const gaps = gapsOf(layout.opens);
+  return [
+    layout.opens.map((_, row) => scaleFrets(layout, row, 0, row < gaps.length ? gaps[row] - 1 : HAND_FRETS)),
+  ];
 }
 
 export function boxShapes(layout: Layout): Shape[] {

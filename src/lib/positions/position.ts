@@ -3,9 +3,8 @@
  * differ only in where the run starts and how many notes each string takes.
  */
 import type { Scale } from '@/data/scales';
-import { wrap } from '@/lib/numbers';
 
-export const SYSTEMS = ['penta', 'caged', '3nps', 'box'] as const;
+export const SYSTEMS = ['penta', 'caged', '3nps', 'box', 'open'] as const;
 export type PositionSystem = (typeof SYSTEMS)[number];
 
 export interface Spot {
@@ -20,12 +19,21 @@ export interface Cell extends Spot {
   degree: number;
 }
 
-export interface Position {
-  system: PositionSystem;
-  index: number;
+export interface FretRange {
   fretMin: number;
   fretMax: number;
-  /** In rising pitch. */
+}
+
+export interface Position extends FretRange {
+  system: PositionSystem;
+  index: number;
+  /** As the screen shows it: "CAGED 2 (A)", "Box 1". */
+  name: string;
+  /** The CAGED chord shape that it holds, in the tunings that have those. */
+  letter?: string;
+  /** Twelve frets above its lowest place. */
+  upper: boolean;
+  /** From the lowest string up. The pitches are the true ones, so they need not rise in a re-entrant tuning. */
   cells: Cell[];
 }
 
@@ -38,43 +46,9 @@ export interface Layout {
   opens: number[];
 }
 
-/** The pitches that each string plays, lowest string first, in any octave. */
-export type Shape = number[][];
-
-/** The scale as an endless ladder: rung 0 is a root, and each rung is the next note. */
-export const pitchOnRung = (root: number, intervals: number[], rung: number): number =>
-  root + 12 * Math.floor(rung / intervals.length) + intervals[wrap(rung, intervals.length)];
-
 /** A fret on a string, the string counted from the lowest as 0. */
 export const spotAt = (opens: number[], row: number, fret: number): Spot => ({
   string: opens.length - row,
   fret,
   midi: opens[row] + fret,
 });
-
-export function fretRange(shape: Shape, opens: number[]): { low: number; high: number } {
-  return {
-    low: Math.min(...shape.map((pitches, i) => pitches[0] - opens[i])),
-    high: Math.max(...shape.map((pitches, i) => pitches[pitches.length - 1] - opens[i])),
-  };
-}
-
-/** Moves a shape by octaves to the lowest place where no fret is negative. */
-export function placeShape(
-  { root, scale, opens }: Layout,
-  shape: Shape,
-  system: PositionSystem,
-  index: number,
-): Position {
-  const { low, high } = fretRange(shape, opens);
-  const shift = wrap(low, 12) - low;
-  const cells: Cell[] = [];
-  shape.forEach((pitches, i) => {
-    for (const pitch of pitches) {
-      const midi = pitch + shift;
-      const degree = scale.intervals.indexOf(wrap(midi - root, 12)) + 1;
-      cells.push({ string: opens.length - i, fret: midi - opens[i], midi, degree });
-    }
-  });
-  return { system, index, fretMin: low + shift, fretMax: high + shift, cells };
-}

@@ -5,11 +5,11 @@
 import { minBy } from 'es-toolkit/array/minBy';
 import { range } from 'es-toolkit/math/range';
 
-import { LIMITS } from '@/constants/limits';
 import { gapsOf, wrap } from '@/lib/numbers';
 
 import { easiestShape, STRETCHED_HAND, type PlayableShape } from './easiestShape';
-import { fretRange, type Layout, type Shape } from './position';
+import type { Layout } from './position';
+import { fretRange, type Shape } from './shape';
 
 interface Candidate extends PlayableShape {
   middle: number;
@@ -22,13 +22,13 @@ const STRAY_EFFORT = 12;
 function startingOn(layout: Layout, fret: number, widest: number): Candidate[] {
   const { root, opens } = layout;
   const isRoot = (pitch: number) => wrap(pitch - root, 12) === 0;
-  const furthest = Math.min(fret + widest - 1, LIMITS.frets.max);
+  const furthest = fret + widest - 1;
   // Leaps between strings allow many widths, and one try at the widest can rule them all out.
   if (widest > 2 * STRETCHED_HAND && !easiestShape(layout, fret, furthest, [])) return [];
   for (let last = fret + STRETCHED_HAND - 1; last <= furthest; last++) {
     const playable = easiestShape(layout, fret, last, []);
-    if (!playable?.shape.some((pitches) => pitches.some(isRoot))) continue;
-    const { low, high } = fretRange(playable.shape, opens);
+    if (!playable?.shape.some((frets, row) => frets.some((each) => isRoot(opens[row] + each)))) continue;
+    const { fretMin: low, fretMax: high } = fretRange(playable.shape);
     return low === fret ? [{ ...playable, middle: (low + high) / 2 }] : [];
   }
   return [];
@@ -36,10 +36,10 @@ function startingOn(layout: Layout, fret: number, widest: number): Candidate[] {
 
 /** One shape for each of the rising `middles`, or none when the tuning has too few. */
 export function spreadShapes(layout: Layout, middles: number[]): Shape[] {
-  const widest = Math.max(STRETCHED_HAND, ...gapsOf(layout.opens).map(Math.abs));
+  const widest = Math.max(STRETCHED_HAND, ...gapsOf(layout.opens));
   const ring = range(12).flatMap((fret) => startingOn(layout, fret, widest));
   const spare = ring.length - middles.length;
-  if (spare < 0) return [];
+  if (spare < 0) return ring.map(({ shape }) => shape);
   const costs = middles.map((wanted) =>
     ring.map(({ effort, middle }) => effort + STRAY_EFFORT * (wrap(middle - wanted + 6, 12) - 6) ** 2),
   );

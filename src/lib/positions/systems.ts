@@ -1,16 +1,116 @@
 /** Which position systems a scale has on a tuning, and why the others are disabled. */
+import { once } from 'es-toolkit/function/once';
+
 import { LIMITS } from '@/constants/limits';
 
 import { pentatonicShapes, threeNoteShapes } from './countedShapes';
-import { boxShapes, cagedShapes } from './handShapes';
-import { placeShape, type Layout, type Position, type PositionSystem, type Shape } from './position';
+import { boxShapes, cagedShapes, hasChordShapes, openShapes } from './handShapes';
+import type { Layout, Position, PositionSystem } from './position';
+import { foldOctaves, placeShape, type Shape } from './shape';
 
+/** Reading `positions` or `reason` is what works the system out, once. */
 export interface SystemOffer {
   system: PositionSystem;
-  /** All of the system's positions, or none. */
-  positions: Position[];
+  name: string;
+  /** All of the system's positions at their lowest places, or none. */
+  readonly positions: Position[];
   /** Why there are none. */
-  reason?: string;
+  readonly reason?: string;
+}
+
+interface Recipe {
+  system: PositionSystem;
+  name: string;
+  shapes(layout: Layout): Shape[];
+  title(index: number): Pick<Position, 'name' | 'letter'>;
+  /** Why the scale rules it out, if it does. */
+  unsuited?(layout: Layout): string | undefined;
+}
+
+const numbered = (word: string) => (index: number) => ({ name: `${word} ${index}` });
+
+const PENTATONIC: Recipe = {
+  system: 'penta',
+  name: 'Pentatonic boxes',
+  shapes: pentatonicShapes,
+  title: numbered('Box'),
+  unsuited: ({ scale }) =>
+    scale.pentatonicBoxes ? undefined : 'Needs a pentatonic, minor blues or major blues scale',
+};
+const CAGED: Recipe = {
+  system: 'caged',
+  name: 'CAGED',
+  shapes: cagedShapes,
+  title(index) {
+    const letter = 'CAGED'[index - 1];
+    return { name: `CAGED ${index} (${letter})`, letter };
+  },
+};
+const POSITIONS: Recipe = {
+  system: 'caged',
+  name: 'Positions',
+  shapes: cagedShapes,
+  title: numbered('Position'),
+};
+const THREE_NOTES: Recipe = {
+  system: '3nps',
+  name: '3NPS',
+  shapes: threeNoteShapes,
+  title: numbered('3NPS'),
+  unsuited: ({ scale }) => (scale.intervals.length === 7 ? undefined : 'Needs a 7-note scale'),
+};
+const BOXES: Recipe = { system: 'box', name: 'Boxes', shapes: boxShapes, title: numbered('Box') };
+const OPEN: Recipe = {
+  system: 'open',
+  name: 'Open',
+  shapes: openShapes,
+  title: () => ({ name: 'Open position' }),
+};
+
+export const NO_FIT = `Does not fit this tuning within ${LIMITS.frets.max} frets`;
+
+/** In order of preference. */
+export function offerSystems(layout: Layout): SystemOffer[] {
+  const folded = { ...layout, opens: foldOctaves(layout.opens) };
+
+  function offer({ system, name, shapes, title, unsuited }: Recipe): SystemOffer {
+    const ruledOut = unsuited?.(layout);
+    const positions = once(() => {
+      const all = (ruledOut ? [] : shapes(folded)).map((shape, i): Position => ({
+        system,
+        index: i + 1,
+        ...title(i + 1),
+        upper: false,
+        ...placeShape(layout, shape),
+      }));
+      return all.every(({ fretMax }) => fretMax <= LIMITS.frets.max) ? all : [];
+    });
+    return {
+      system,
+      name,
+      get positions() {
+        return positions();
+      },
+      get reason() {
+        return ruledOut ?? (positions().length === 0 ? NO_FIT : undefined);
+      },
+    };
+  }
+
+  const penta = offer(PENTATONIC);
+  const others =
+    layout.opens.length === 6
+      ? [hasChordShapes(folded.opens) ? CAGED : POSITIONS, THREE_NOTES]
+      : [THREE_NOTES, ...(penta.reason ? [BOXES] : [])];
+  return [penta, ...[...others, OPEN].map(offer)];
+}
+
+/** The positions of the wanted system, or else of the first that has any. The open one is never the default. */
+export function positionsFor(offers: SystemOffer[], wanted: PositionSystem | null): Position[] {
+  const chosen =
+    offers.find((offer) => offer.system === wanted && !offer.reason) ??
+    offers.find((offer) => offer.system !== 'open' && !offer.reason);
+  return chosen?.positions ?? [];
 }
 
 export const SYSTEM_NAMES: Record<PositionSystem, string> = {
@@ -18,43 +118,9 @@ export const SYSTEM_NAMES: Record<PositionSystem, string> = {
   caged: 'CAGED',
   '3nps': '3NPS',
   box: 'Boxes',
+  open: 'Open',
 };
-
-export const NO_FIT = `Does not fit this tuning within ${LIMITS.frets.max} frets`;
-
-const disabled = (system: PositionSystem, reason: string): SystemOffer => ({ system, positions: [], reason });
-
-function offer(layout: Layout, system: PositionSystem, shapes: Shape[]): SystemOffer {
-  const positions = shapes.map((shape, i) => placeShape(layout, shape, system, i + 1));
-  const fits = positions.length > 0 && positions.every(({ fretMax }) => fretMax <= LIMITS.frets.max);
-  return fits ? { system, positions } : disabled(system, NO_FIT);
-}
-
-/** In order of preference: the first one with positions is the default. */
-export function offerSystems(layout: Layout): SystemOffer[] {
-  const { scale, opens } = layout;
-  const offers = [
-    scale.pentatonicBoxes
-      ? offer(layout, 'penta', pentatonicShapes(layout))
-      : disabled('penta', 'Needs a pentatonic, minor blues or major blues scale'),
-    ...(opens.length === 6 ? [offer(layout, 'caged', cagedShapes(layout))] : []),
-    scale.intervals.length === 7
-      ? offer(layout, '3nps', threeNoteShapes(layout))
-      : disabled('3nps', 'Needs a 7-note scale'),
-  ];
-  if (offers.every(({ reason }) => reason)) offers.push(offer(layout, 'box', boxShapes(layout)));
-  return offers;
-}
 
 export const cagedLetter = (index: number): string => 'CAGED'[index - 1];
 
-export function positionName({ system, index }: Position): string {
-  if (system === 'caged') return `CAGED ${index} (${cagedLetter(index)})`;
-  return `${system === '3nps' ? '3NPS' : 'Box'} ${index}`;
-}
-
-/** The positions of the wanted system, or of the default one when the wanted one has none. */
-export function positionsFor(offers: SystemOffer[], wanted: PositionSystem | null): Position[] {
-  const playable = offers.filter(({ reason }) => !reason);
-  return (playable.find(({ system }) => system === wanted) ?? playable[0])?.positions ?? [];
-}
+export const positionName = ({ name }: Position): string => name;

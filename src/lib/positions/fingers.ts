@@ -1,0 +1,75 @@
+/**
+ * Which finger plays each note. Every step from one note to the next has a cost, and the fingering is the
+ * cheapest path through the notes, with four fingers to choose from at each.
+ */
+import { countBy } from 'es-toolkit/array/countBy';
+import { minBy } from 'es-toolkit/array/minBy';
+
+import type { Cell, Position } from './position';
+
+export interface FingeredCell extends Cell {
+  /** 0 is an open string, 1 to 4 the index to the little finger. */
+  finger: number;
+  /** The hand gets here from the note before by shifting along the string. */
+  slide: boolean;
+}
+
+const FINGERS = [1, 2, 3, 4];
+
+/** How many frets each finger can lie from the index. Between any two fingers it is the difference. */
+const REACH = [NaN, 0, 2, 3, 5];
+
+/** With this many notes on a string, the hand slides rather than stretches. */
+const CROWDED = 4;
+
+/** Each outweighs all that follow it. */
+const COST = { uncrowdedSlide: 1e9, stretch: 1e7, slide: 1e5, shift: 1e3, innerSlide: 10, weakerFinger: 1 };
+
+/** The cost of going to a note `frets` higher on the same string. */
+function alongString(from: number, to: number, frets: number, crowded: boolean): number {
+  const beyond = frets - (to - from);
+  if (to > from) return beyond < 0 || frets > REACH[to] - REACH[from] ? Infinity : beyond * COST.stretch;
+  const inner = to === 2 || to === 3;
+  return (crowded ? COST.slide : COST.uncrowdedSlide) + beyond * COST.shift + (inner ? COST.innerSlide : 0);
+}
+
+const acrossStrings = (from: number, to: number, frets: number) => Math.abs(frets - (to - from)) * COST.shift;
+
+interface Path {
+  finger: number;
+  cost: number;
+  before?: Path;
+}
+
+function easiestFingers(fretted: Cell[]): number[] {
+  const notesOn = countBy(fretted, ({ string }) => string);
+  let paths = FINGERS.map((finger): Path => ({ finger, cost: finger * COST.weakerFinger }));
+  for (let i = 1; i < fretted.length; i++) {
+    const { string, fret } = fretted[i];
+    const frets = fret - fretted[i - 1].fret;
+    const step = string === fretted[i - 1].string ? alongString : acrossStrings;
+    const crowded = notesOn[string] >= CROWDED;
+    paths = FINGERS.map((finger) => {
+      let best: Path = { finger, cost: Infinity };
+      for (const before of paths) {
+        const cost = before.cost + step(before.finger, finger, frets, crowded) + finger * COST.weakerFinger;
+        if (cost < best.cost) best = { finger, cost, before };
+      }
+      return best;
+    });
+  }
+  const fingers = [];
+  for (let path = minBy(paths, ({ cost }) => cost); path; path = path.before) fingers.unshift(path.finger);
+  return fingers;
+}
+
+export function fingersOf({ cells, fretMin, fretMax }: Position): FingeredCell[] {
+  const fretted = cells.filter(({ fret }) => fret > 0);
+  const atNut = fretMin === 0 && fretMax <= FINGERS.length;
+  const fingers = atNut ? fretted.map(({ fret }) => fret) : easiestFingers(fretted);
+  return cells.map((cell) => {
+    const i = fretted.indexOf(cell);
+    const slide = i > 0 && fretted[i - 1].string === cell.string && fingers[i] <= fingers[i - 1];
+    return { ...cell, finger: i < 0 ? 0 : fingers[i], slide };
+  });
+}

@@ -1,0 +1,42 @@
+/** A shape is a position before it is put on the neck: only frets, which may be negative or far too high. */
+import { gapsOf, wrap } from '@/lib/numbers';
+
+import type { Cell, FretRange, Layout } from './position';
+
+/** The rising frets of each string, lowest string first. */
+export type Shape = number[][];
+
+/** Shapes ignore octaves: each string counts as lying within an octave above the one before it. */
+export function foldOctaves(opens: number[]): number[] {
+  const folded = [opens[0]];
+  gapsOf(opens).forEach((gap, row) => folded.push(folded[row] + wrap(gap - 1, 12) + 1));
+  return folded;
+}
+
+/** The frets from `low` to `high` at which a string sounds a note of the scale. */
+export function scaleFrets({ root, scale, opens }: Layout, row: number, low: number, high: number): number[] {
+  const frets = [];
+  for (let fret = low; fret <= high; fret++) {
+    if (scale.intervals.includes(wrap(opens[row] + fret - root, 12))) frets.push(fret);
+  }
+  return frets;
+}
+
+export function fretRange(shape: Shape): FretRange {
+  const frets = shape.flat();
+  return { fretMin: Math.min(...frets), fretMax: Math.max(...frets) };
+}
+
+/** Moves a shape by octaves to the lowest place where no fret is negative. */
+export function placeShape({ root, scale, opens }: Layout, shape: Shape): FretRange & { cells: Cell[] } {
+  const { fretMin, fretMax } = fretRange(shape);
+  const shift = wrap(fretMin, 12) - fretMin;
+  const cells = shape.flatMap((frets, row) =>
+    frets.map((fret) => {
+      const midi = opens[row] + fret + shift;
+      const degree = scale.intervals.indexOf(wrap(midi - root, 12)) + 1;
+      return { string: opens.length - row, fret: fret + shift, midi, degree };
+    }),
+  );
+  return { fretMin: fretMin + shift, fretMax: fretMax + shift, cells };
+}

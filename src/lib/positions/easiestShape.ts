@@ -2,10 +2,10 @@
  * Finds the easiest way to play an unbroken run inside a window of frets. Where two strings both reach a
  * note there is a choice, so this is a shortest path over "which note does the next string start on".
  */
-import type { Layout } from './position';
-import { scaleFrets, type Shape } from './shape';
+import type { FretRange, Layout } from './position';
+import { fretRange, scaleFrets, type Shape } from './shape';
 
-export interface PlayableShape {
+export interface PlayableShape extends FretRange {
   shape: Shape;
   effort: number;
 }
@@ -16,45 +16,62 @@ export const STRETCHED_HAND = 5;
 
 const EFFORT = { stretchedFret: 10, skippedNote: 4, notesSquared: 0.25, offCentre: 0.5 };
 
+/** No scale leaps further from one note to the next. */
+const WIDEST_STEP = 4;
+
+/** A string plays `frets` from index `first` to index `last`. */
+interface Path {
+  effort: number;
+  frets: number[];
+  first: number;
+  last: number;
+  below?: Path;
+}
+
 /** `pins` gives, by string, a fret that the string has to play. */
 export function easiestShape(
   layout: Layout,
   low: number,
   high: number,
-  pins: (number | undefined)[],
+  pins: (number | undefined)[] = [],
 ): PlayableShape | undefined {
   const { opens } = layout;
-  /** The easiest shape on the strings so far, by the pitch that it leaves for the next string. */
-  let paths = new Map<number, PlayableShape>();
+  /** The easiest path over the strings so far, by the pitch that it leaves for the next string. */
+  let paths = new Map<number, Path>();
 
   for (let row = 0; row < opens.length; row++) {
-    const frets = scaleFrets(layout, row, low, high + 4);
-    const count = frets.filter((fret) => fret <= high).length;
+    const frets = scaleFrets(layout, row, low, high + WIDEST_STEP);
+    const count = frets.findIndex((fret) => fret > high);
     const pin = pins[row];
     const isTop = row === opens.length - 1;
-    const extended = new Map<number, PlayableShape>();
+    const extended = new Map<number, Path>();
 
-    for (let i = 0; i < count; i++) {
-      const below =
-        row === 0 ? { shape: [], effort: i * EFFORT.skippedNote } : paths.get(opens[row] + frets[i]);
-      if (!below) continue;
-      for (let j = i; j < count; j++) {
-        if (pin !== undefined && (pin < frets[i] || pin > frets[j])) continue;
+    for (let first = 0; first < count; first++) {
+      const below = paths.get(opens[row] + frets[first]);
+      if (row > 0 && !below) continue;
+      for (let last = first; last < count; last++) {
+        if (pin !== undefined && (pin < frets[first] || pin > frets[last])) continue;
         const effort =
-          below.effort +
-          (isTop ? (count - 1 - j) * EFFORT.skippedNote : 0) +
-          Math.max(0, frets[j] - frets[i] + 1 - HAND_FRETS) * EFFORT.stretchedFret +
-          (j - i + 1) ** 2 * EFFORT.notesSquared +
-          Math.abs(frets[i] + frets[j] - low - high) * EFFORT.offCentre;
+          (below ? below.effort : first * EFFORT.skippedNote) +
+          (isTop ? (count - 1 - last) * EFFORT.skippedNote : 0) +
+          Math.max(0, frets[last] - frets[first] + 1 - HAND_FRETS) * EFFORT.stretchedFret +
+          (last - first + 1) ** 2 * EFFORT.notesSquared +
+          Math.abs(frets[first] + frets[last] - low - high) * EFFORT.offCentre;
         // Nothing follows the top string, so all its endings compete for one place.
-        const next = isTop ? 0 : opens[row] + frets[j + 1];
+        const next = isTop ? 0 : opens[row] + frets[last + 1];
         if (effort < (extended.get(next)?.effort ?? Infinity)) {
-          extended.set(next, { effort, shape: [...below.shape, frets.slice(i, j + 1)] });
+          extended.set(next, { effort, frets, first, last, below });
         }
       }
     }
     if (extended.size === 0) return undefined;
     paths = extended;
   }
-  return paths.get(0);
+
+  const [best] = paths.values();
+  const shape: Shape = [];
+  for (let path: Path | undefined = best; path; path = path.below) {
+    shape.unshift(path.frets.slice(path.first, path.last + 1));
+  }
+  return { shape, effort: best.effort, ...fretRange(shape) };
 }

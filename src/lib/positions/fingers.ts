@@ -29,6 +29,8 @@ const COST = { uncrowdedSlide: 1e9, stretch: 1e7, slide: 1e5, shift: 1e3, innerS
 function alongString(from: number, to: number, frets: number, crowded: boolean): number {
   const beyond = frets - (to - from);
   if (to > from) return beyond < 0 || frets > REACH[to] - REACH[from] ? Infinity : beyond * COST.stretch;
+  // The hand shifts on the finger that is down, or on to the index.
+  if (to !== from && to !== 1) return Infinity;
   const inner = to === 2 || to === 3;
   return (crowded ? COST.slide : COST.uncrowdedSlide) + beyond * COST.shift + (inner ? COST.innerSlide : 0);
 }

@@ -1,12 +1,12 @@
-/** Shapes that keep the hand in one place: CAGED on six strings, and plain boxes on anything else. */
-import { minBy } from 'es-toolkit/array/minBy';
+/** Shapes that keep the hand in one place: CAGED, the plain positions of other tunings, and the open position. */
+import { range } from 'es-toolkit/math/range';
 
 import { gapsOf, wrap } from '@/lib/numbers';
 
-import { easiestShape, HAND_FRETS } from './easiestShape';
+import { easiestShape, HAND_FRETS, STRETCHED_HAND, type PlayableShape } from './easiestShape';
 import type { Layout } from './position';
+import { cheapestRing, type Candidate } from './ring';
 import { scaleFrets, type Shape } from './shape';
-import { spreadShapes } from './spread';
 
 const _ = undefined;
 /** In frets from the root on string 5: the middle of each shape, and its chord's roots on strings 6 to 1. */
@@ -21,23 +21,24 @@ const CAGED = [
 /** The middle of each plain box, in frets from the root on the lowest string. */
 const BOX_MIDDLES = [1, 3.4, 5.8, 8.2, 10.6];
 
+/** Against the effort of playing a shape: a fifth fret, and each fret between it and where it belongs. */
+const COST = { fifthFret: 50, chordStray: 3, straySquared: 12 };
+
 const FOURTH = 5;
 
-/** The easiest shape that holds the chord's roots: in four frets if it can be, else in five. */
-function aroundChord(
-  layout: Layout,
-  middle: number,
-  pins: (number | undefined)[],
-  width = HAND_FRETS,
-): Shape {
-  const rootFrets = pins.filter((fret) => fret !== undefined);
-  const found = [];
-  for (let low = Math.max(...rootFrets) - width + 1; low <= Math.min(...rootFrets); low++) {
-    const playable = easiestShape(layout, low, low + width - 1, pins);
-    if (playable) found.push({ ...playable, stray: Math.abs(low + (width - 1) / 2 - middle) });
-  }
-  if (found.length === 0) return aroundChord(layout, middle, pins, width + 1);
-  return minBy(found, ({ effort, stray }) => effort + 3 * stray)!.shape;
+const rootFretOn = ({ root, opens }: Layout, row: number) => wrap(root - opens[row], 12);
+
+/** A drop tuning plays the pitches that it would play undropped; only the lowest string's frets move. */
+function allowingDrop(shapesOf: (layout: Layout) => Shape[]) {
+  return (layout: Layout): Shape[] => {
+    const [lowestGap, ...upperGaps] = gapsOf(layout.opens);
+    const drop = Math.max(...upperGaps) > FOURTH ? 0 : Math.max(0, lowestGap - FOURTH);
+    const opens = layout.opens.map((open, row) => (row === 0 ? open + drop : open));
+    return shapesOf({ ...layout, opens }).map(([lowest, ...upper]) => [
+      lowest.map((fret) => fret + drop),
+      ...upper,
+    ]);
+  };
 }
 
 /** Standard tuning's intervals, with or without a dropped lowest string. */
@@ -46,37 +47,69 @@ export function hasChordShapes(opens: number[]): boolean {
   return lowestGap >= FOURTH && upperGaps.join() === '5,5,4,5';
 }
 
-export function cagedShapes(layout: Layout): Shape[] {
-  const { root, opens } = layout;
-  const rootFret = wrap(root - opens[1], 12);
-  if (!hasChordShapes(opens)) {
-    return spreadShapes(
-      layout,
-      CAGED.map(({ middle }) => rootFret + middle),
-    );
+/** The easiest shape in each window of four or five frets that holds the chord's roots. */
+function aroundChord(layout: Layout, { middle, roots }: (typeof CAGED)[number]): Candidate[] {
+  const rootFret = rootFretOn(layout, 1);
+  const pins = roots.map((fret) => (fret === undefined ? undefined : rootFret + fret));
+  const pinned = pins.filter((fret) => fret !== undefined);
+  const candidates = [];
+  for (const width of [HAND_FRETS, STRETCHED_HAND]) {
+    for (let low = Math.max(...pinned) - width + 1; low <= Math.min(...pinned); low++) {
+      const playable = easiestShape(layout, low, low + width - 1, pins);
+      if (!playable) continue;
+      const stray = Math.abs(low + (width - 1) / 2 - rootFret - middle);
+      const cost = playable.effort + stray * COST.chordStray + (width - HAND_FRETS) * COST.fifthFret;
+      candidates.push({ ...playable, cost });
+    }
   }
-  // A drop tuning plays the pitches of the standard shape; only the lowest string's frets move.
-  const standard = { ...layout, opens: [opens[1] - FOURTH, ...opens.slice(1)] };
-  return CAGED.map(({ middle, roots }) =>
-    aroundChord(
-      standard,
-      rootFret + middle,
-      roots.map((fret) => (fret === undefined ? undefined : rootFret + fret)),
+  return candidates;
+}
+
+export const cagedShapes = allowingDrop((layout) =>
+  cheapestRing(CAGED.map((chord) => aroundChord(layout, chord))),
+);
+
+/** The easiest shape with a root that starts on this fret, in the narrowest window that has one. */
+function startingOn(layout: Layout, fret: number, widest: number): PlayableShape | undefined {
+  const holdsRoot = (frets: number[], row: number) =>
+    frets.some((each) => wrap(each, 12) === rootFretOn(layout, row));
+  for (let width = HAND_FRETS; width <= widest; width++) {
+    const playable = easiestShape(layout, fret, fret + width - 1);
+    if (playable?.shape.some(holdsRoot)) return playable.fretMin === fret ? playable : undefined;
+  }
+  return undefined;
+}
+
+/** A shape near each of `middles`, counted from the root on string `row`; or all that there are, if fewer. */
+function spread(layout: Layout, row: number, middles: number[]): Shape[] {
+  const rootFret = rootFretOn(layout, row);
+  const widest = Math.max(STRETCHED_HAND, ...gapsOf(layout.opens));
+  const first = rootFret + Math.floor(middles[0]) - 2;
+  const found = range(first, first + 12).flatMap((fret) => startingOn(layout, fret, widest) ?? []);
+  if (found.length < middles.length) return found.map(({ shape }) => shape);
+  return cheapestRing(
+    middles.map((middle) =>
+      found.map(({ shape, effort, fretMin, fretMax }) => {
+        const stray = wrap((fretMin + fretMax) / 2 - rootFret - middle + 6, 12) - 6;
+        return { shape, fretMin, cost: effort + stray ** 2 * COST.straySquared };
+      }),
     ),
-  ).map(([lowest, ...upper]) => [lowest.map((fret) => fret + standard.opens[0] - opens[0]), ...upper]);
-}
-
-export function openShapes(layout: Layout): Shape[] {
-  const gaps = gapsOf(layout.opens);
-  return [
-    layout.opens.map((_, row) => scaleFrets(layout, row, 0, row < gaps.length ? gaps[row] - 1 : HAND_FRETS)),
-  ];
-}
-
-export function boxShapes(layout: Layout): Shape[] {
-  const rootFret = wrap(layout.root - layout.opens[0], 12);
-  return spreadShapes(
-    layout,
-    BOX_MIDDLES.map((middle) => rootFret + middle),
   );
+}
+
+/** For six strings without chord shapes: hand positions about where CAGED's would be. */
+export const positionShapes = allowingDrop((layout) =>
+  spread(
+    layout,
+    1,
+    CAGED.map(({ middle }) => middle),
+  ),
+);
+
+export const boxShapes = allowingDrop((layout) => spread(layout, 0, BOX_MIDDLES));
+
+/** Each string plays up to the pitch of the next open string, and the top one up to fret 4. */
+export function openShapes(layout: Layout): Shape[] {
+  const lastFrets = [...gapsOf(layout.opens).map((gap) => gap - 1), HAND_FRETS];
+  return [lastFrets.map((last, row) => scaleFrets(layout, row, 0, last))];
 }

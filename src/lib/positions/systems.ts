@@ -4,7 +4,7 @@ import { once } from 'es-toolkit/function/once';
 import { LIMITS } from '@/constants/limits';
 
 import { pentatonicShapes, threeNoteShapes } from './countedShapes';
-import { boxShapes, cagedShapes, hasChordShapes, openShapes } from './handShapes';
+import { boxShapes, cagedShapes, hasChordShapes, openShapes, positionShapes } from './handShapes';
 import type { Layout, Position, PositionSystem } from './position';
 import { foldOctaves, placeShape, type Shape } from './shape';
 
@@ -49,7 +49,7 @@ const CAGED: Recipe = {
 const POSITIONS: Recipe = {
   system: 'caged',
   name: 'Positions',
-  shapes: cagedShapes,
+  shapes: positionShapes,
   title: numbered('Position'),
 };
 const THREE_NOTES: Recipe = {

@@ -1,4 +1,4 @@
-/** Everything that follows from a key, a scale and a tuning: the spelling and every position. */
+/** Everything that follows from a key, a scale and a tuning: the spelling, and the position systems on offer. */
 import type { Scale } from '@/data/scales';
 import { offerSystems, type SystemOffer } from '@/lib/positions/systems';
 import { spellScale, type SpelledScale } from '@/lib/theory/spelling';

@@ -5,10 +5,29 @@ import { KEYS } from '@/data/keys';
 import { SCALES, scaleById } from '@/data/scales';
 import { BUILT_IN_TUNINGS } from '@/data/tunings';
 import { neckScaleOf } from '@/lib/neckScale';
+import { fingersOf } from '@/lib/positions/fingers';
 import { pitchMidi } from '@/lib/theory/notes';
 
 export const opensOf = (tuningId: string) =>
   BUILT_IN_TUNINGS.find(({ id }) => id === tuningId)!.strings.map(pitchMidi);
+
+/** Tunings that people play and the app does not ship, as MIDI numbers. */
+export const REAL_TUNINGS = {
+  Nashville: [52, 57, 62, 67, 59, 64],
+  'major thirds': [40, 44, 48, 52, 56, 60],
+  'new standard': [36, 43, 50, 57, 64, 67],
+  'open A': [40, 45, 52, 57, 61, 64],
+  'open D minor': [38, 45, 50, 53, 57, 62],
+  'lap steel C6': [48, 52, 55, 57, 60, 64],
+  'dobro G': [43, 47, 50, 55, 59, 62],
+  'double drop D': [38, 45, 50, 55, 59, 62],
+  Orkney: [36, 43, 50, 55, 60, 62],
+  lute: [40, 45, 50, 54, 59, 64],
+  ostrich: [38, 50, 50, 50, 62, 62],
+  ukulele: [67, 60, 64, 69],
+  'bass in fifths': [24, 31, 38, 45],
+  Russian: [38, 43, 47, 50, 55, 59, 62],
+};
 
 export const neckScale = (key: string, scaleId: string, tuningId = 'guitar-standard') =>
   neckScaleOf(key, scaleById(scaleId), opensOf(tuningId));
@@ -20,6 +39,15 @@ export const positionsOf = (system: string, ...setup: Parameters<typeof neckScal
 export const tab = ({ cells }: { cells: { string: number; fret: number }[] }) =>
   cells
     .map((cell, i) => (i === 0 ? '' : cell.string === cells[i - 1].string ? ' ' : '/') + cell.fret)
+    .join('');
+
+/** "14/1-134/…", lowest string first, with a dash for a slide. */
+export const fingering = (position: Parameters<typeof fingersOf>[0]) =>
+  fingersOf(position)
+    .map(
+      ({ string, finger, slide }, i, cells) =>
+        (slide ? '-' : i > 0 && string !== cells[i - 1].string ? '/' : '') + finger,
+    )
     .join('');
 
 export const EVERY_KEY_AND_SCALE = KEYS.flatMap((key) => SCALES.map((scale) => ({ key, scale })));

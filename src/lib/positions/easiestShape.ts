@@ -2,17 +2,13 @@
  * Finds the easiest way to play an unbroken run inside a window of frets. Where two strings both reach a
  * note there is a choice, so this is a shortest path over "which note does the next string start on".
  */
-import type { FretRange, Layout } from './position';
+import { HAND_FRETS, type FretRange, type Layout } from './position';
 import { fretRange, scaleFrets, type Shape } from './shape';
 
 export interface PlayableShape extends FretRange {
   shape: Shape;
   effort: number;
 }
-
-/** One finger a fret. */
-export const HAND_FRETS = 4;
-export const STRETCHED_HAND = 5;
 
 const EFFORT = { stretchedFret: 10, skippedNote: 4, notesSquared: 0.25, offCentre: 0.5 };
 
@@ -73,5 +69,6 @@ export function easiestShape(
   for (let path: Path | undefined = best; path; path = path.below) {
     shape.unshift(path.frets.slice(path.first, path.last + 1));
   }
-  return { shape, effort: best.effort, ...fretRange(shape) };
+  const { fretMin, fretMax } = fretRange(shape);
+  return { shape, effort: best.effort, fretMin, fretMax };
 }

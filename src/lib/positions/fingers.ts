@@ -5,7 +5,7 @@
 import { countBy } from 'es-toolkit/array/countBy';
 import { minBy } from 'es-toolkit/array/minBy';
 
-import type { Cell, Position } from './position';
+import { HAND_FRETS, type Cell, type Position } from './position';
 
 export interface FingeredCell extends Cell {
   /** 0 is an open string, 1 to 4 the index to the little finger. */
@@ -19,20 +19,20 @@ const FINGERS = [1, 2, 3, 4];
 /** How many frets each finger can lie from the index. Between any two fingers it is the difference. */
 const REACH = [NaN, 0, 2, 3, 5];
 
-/** With this many notes on a string, the hand slides rather than stretches. */
+/** With this many fretted notes on a string, the hand slides rather than stretches. */
 const CROWDED = 4;
 
 /** Each outweighs all that follow it. */
 const COST = { uncrowdedSlide: 1e9, stretch: 1e7, slide: 1e5, shift: 1e3, innerSlide: 10, weakerFinger: 1 };
 
-/** The cost of going to a note `frets` higher on the same string. */
+/** The cost of going from one finger to another `frets` higher on the same string. */
 function alongString(from: number, to: number, frets: number, crowded: boolean): number {
-  const beyond = frets - (to - from);
-  if (to > from) return beyond < 0 || frets > REACH[to] - REACH[from] ? Infinity : beyond * COST.stretch;
-  // The hand shifts on the finger that is down, or on to the index.
+  const extra = frets - (to - from);
+  if (to > from) return extra < 0 || frets > REACH[to] - REACH[from] ? Infinity : extra * COST.stretch;
+  // The hand slides on the finger that is down, or moves up to start again with the index.
   if (to !== from && to !== 1) return Infinity;
   const inner = to === 2 || to === 3;
-  return (crowded ? COST.slide : COST.uncrowdedSlide) + beyond * COST.shift + (inner ? COST.innerSlide : 0);
+  return (crowded ? COST.slide : COST.uncrowdedSlide) + extra * COST.shift + (inner ? COST.innerSlide : 0);
 }
 
 const acrossStrings = (from: number, to: number, frets: number) => Math.abs(frets - (to - from)) * COST.shift;
@@ -51,27 +51,34 @@ function easiestFingers(fretted: Cell[]): number[] {
     const frets = fret - fretted[i - 1].fret;
     const step = string === fretted[i - 1].string ? alongString : acrossStrings;
     const crowded = notesOn[string] >= CROWDED;
-    paths = FINGERS.map((finger) => {
-      let best: Path = { finger, cost: Infinity };
-      for (const before of paths) {
-        const cost = before.cost + step(before.finger, finger, frets, crowded) + finger * COST.weakerFinger;
-        if (cost < best.cost) best = { finger, cost, before };
+    const extended = FINGERS.map((finger): Path => ({ finger, cost: Infinity, before: undefined }));
+    for (let from = 1; from <= FINGERS.length; from++) {
+      const before = paths[from - 1];
+      if (before.cost === Infinity) continue;
+      for (let to = 1; to <= FINGERS.length; to++) {
+        const cost = before.cost + step(from, to, frets, crowded) + to * COST.weakerFinger;
+        if (cost < extended[to - 1].cost) extended[to - 1] = { finger: to, cost, before };
       }
-      return best;
-    });
+    }
+    paths = extended;
   }
   const fingers = [];
-  for (let path = minBy(paths, ({ cost }) => cost); path; path = path.before) fingers.unshift(path.finger);
-  return fingers;
+  for (let path = minBy(paths, ({ cost }) => cost); path; path = path.before) fingers.push(path.finger);
+  return fingers.reverse();
 }
 
 export function fingersOf({ cells, fretMin, fretMax }: Position): FingeredCell[] {
   const fretted = cells.filter(({ fret }) => fret > 0);
-  const atNut = fretMin === 0 && fretMax <= FINGERS.length;
-  const fingers = atNut ? fretted.map(({ fret }) => fret) : easiestFingers(fretted);
-  return cells.map((cell) => {
-    const i = fretted.indexOf(cell);
-    const slide = i > 0 && fretted[i - 1].string === cell.string && fingers[i] <= fingers[i - 1];
-    return { ...cell, finger: i < 0 ? 0 : fingers[i], slide };
+  const indexFret = Math.max(1, fretMin);
+  const fingers =
+    fretMax < indexFret + HAND_FRETS
+      ? fretted.map(({ fret }) => fret - indexFret + 1)
+      : easiestFingers(fretted);
+  let i = -1;
+  return cells.map(({ string, fret, midi, degree }) => {
+    if (fret === 0) return { string, fret, midi, degree, finger: 0, slide: false };
+    i++;
+    const slide = i > 0 && fretted[i - 1].string === string && fingers[i] <= fingers[i - 1];
+    return { string, fret, midi, degree, finger: fingers[i], slide };
   });
 }

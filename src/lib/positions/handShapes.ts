@@ -3,8 +3,8 @@ import { range } from 'es-toolkit/math/range';
 
 import { gapsOf, wrap } from '@/lib/numbers';
 
-import { easiestShape, HAND_FRETS, STRETCHED_HAND, type PlayableShape } from './easiestShape';
-import type { Layout } from './position';
+import { easiestShape, type PlayableShape } from './easiestShape';
+import { HAND_FRETS, type Layout } from './position';
 import { cheapestRing, type Candidate } from './ring';
 import { scaleFrets, type Shape } from './shape';
 
@@ -24,6 +24,7 @@ const BOX_MIDDLES = [1, 3.4, 5.8, 8.2, 10.6];
 /** Against the effort of playing a shape: a fifth fret, and each fret between it and where it belongs. */
 const COST = { fifthFret: 50, chordStray: 3, straySquared: 12 };
 
+const STRETCHED_HAND = HAND_FRETS + 1;
 const FOURTH = 5;
 
 const rootFretOn = ({ root, opens }: Layout, row: number) => wrap(root - opens[row], 12);
@@ -59,7 +60,7 @@ function aroundChord(layout: Layout, { middle, roots }: (typeof CAGED)[number]):
       if (!playable) continue;
       const stray = Math.abs(low + (width - 1) / 2 - rootFret - middle);
       const cost = playable.effort + stray * COST.chordStray + (width - HAND_FRETS) * COST.fifthFret;
-      candidates.push({ ...playable, cost });
+      candidates.push({ shape: playable.shape, fretMin: playable.fretMin, cost });
     }
   }
   return candidates;

@@ -7,6 +7,9 @@ import type { Scale } from '@/data/scales';
 export const SYSTEMS = ['penta', 'caged', '3nps', 'box', 'open'] as const;
 export type PositionSystem = (typeof SYSTEMS)[number];
 
+/** One finger a fret. */
+export const HAND_FRETS = 4;
+
 export interface Spot {
   /** As guitarists count: 1 is the thinnest. */
   string: number;

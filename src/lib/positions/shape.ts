@@ -16,8 +16,9 @@ export function foldOctaves(opens: number[]): number[] {
 /** The frets from `low` to `high` at which a string sounds a note of the scale. */
 export function scaleFrets({ root, scale, opens }: Layout, row: number, low: number, high: number): number[] {
   const frets = [];
+  const lowAboveRoot = wrap(opens[row] + low - root, 12);
   for (let fret = low; fret <= high; fret++) {
-    if (scale.intervals.includes(wrap(opens[row] + fret - root, 12))) frets.push(fret);
+    if (scale.intervals.includes((lowAboveRoot + fret - low) % 12)) frets.push(fret);
   }
   return frets;
 }
@@ -31,11 +32,12 @@ export function fretRange(shape: Shape): FretRange {
 export function placeShape({ root, scale, opens }: Layout, shape: Shape): FretRange & { cells: Cell[] } {
   const { fretMin, fretMax } = fretRange(shape);
   const shift = wrap(fretMin, 12) - fretMin;
-  const cells = shape.flatMap((frets, row) =>
-    frets.map((fret) => {
+  const cells: Cell[] = [];
+  shape.forEach((frets, row) =>
+    frets.forEach((fret) => {
       const midi = opens[row] + fret + shift;
       const degree = scale.intervals.indexOf(wrap(midi - root, 12)) + 1;
-      return { string: opens.length - row, fret: fret + shift, midi, degree };
+      cells.push({ string: opens.length - row, fret: fret + shift, midi, degree });
     }),
   );
   return { fretMin: fretMin + shift, fretMax: fretMax + shift, cells };

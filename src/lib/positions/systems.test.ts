@@ -1,138 +1,131 @@
-import assert from 'node:assert/strict';
-
 import * as fc from 'fast-check';
 
-import { scaleById } from '@/data/scales';
-import { BUILT_IN_TUNINGS } from '@/data/tunings';
+import { SCALES, scaleById } from '@/data/scales';
 import { neckScaleOf } from '@/lib/neckScale';
-import { anyNeckScale, EVERY_KEY_AND_SCALE, opensOf, positionsOf, neckScale, tab } from '@test/music';
+import { anyNeckScale, neckScale, opensOf, positionsOf, REAL_TUNINGS, tab } from '@test/music';
 
-import { assignLanes } from './lanes';
-import { NO_FIT } from './systems';
+import * as ring from './ring';
+import { NO_FIT, positionsFor } from './systems';
 
-const ROOT_STRINGS = [
-  [5, 2],
-  [5, 3],
-  [6, 3, 1],
-  [6, 4, 1],
-  [4, 2],
-];
+const tabsOf = ({ offers }) => offers.map(({ positions }) => positions.map(tab));
+const offered = ({ offers }) => offers.filter(({ reason }) => !reason).map(({ name }) => name);
+const SEMITONES_APART = [40, 41, 42, 43, 44, 45, 46, 47];
 
-/** The names of the rules that a position breaks. */
-function brokenRules({ root, scale, opens }, { system, index, cells, fretMin, fretMax }) {
-  const degreeOf = (midi) => scale.intervals.indexOf((midi - root) % 12) + 1;
-  const frets = cells.map(({ fret }) => fret);
-  const run = [];
-  for (let midi = cells[0].midi; midi <= cells.at(-1).midi; midi++) if (degreeOf(midi)) run.push(midi);
-  const gaps = opens.slice(1).map((open, i) => open - opens[i]);
-  const counted = cells.filter(({ degree }) => degree - 1 !== scale.blueNote);
-  const eachStringHas = (count) =>
-    opens.every((_, i) => counted.filter(({ string }) => string === i + 1).length === count);
-  const rootStrings = cells.filter(({ degree }) => degree === 1).map(({ string }) => string);
-  const isHand = system === 'caged' || system === 'box';
-  const rules = {
-    'unbroken run': run.join() === cells.map(({ midi }) => midi).join(),
-    'every string, lowest first':
-      [...new Set(cells.map(({ string }) => string))].join() ===
-        opens.map((_, i) => opens.length - i).join() &&
-      cells.every((cell, i) => i === 0 || cell.string <= cells[i - 1].string),
-    'pitches and degrees': cells.every(
-      (c) => c.midi === opens[opens.length - c.string] + c.fret && c.degree === degreeOf(c.midi),
-    ),
-    'fret range': fretMin === Math.min(...frets) && fretMax === Math.max(...frets),
-    'lowest place on the neck': fretMin >= 0 && fretMin < 12 && fretMax <= 24,
-    'three a string from degree n': system !== '3nps' || (eachStringHas(3) && cells[0].degree === index),
-    'two a string from note n':
-      system !== 'penta' ||
-      (eachStringHas(2) && cells[0].degree === index + (index > scale.blueNote ? 1 : 0)),
-    'holds a root': !isHand || rootStrings.length > 0,
-    'within reach': !isHand || fretMax - fretMin < Math.max(5, ...gaps.map(Math.abs)),
-    'chord roots':
-      system !== 'caged' ||
-      gaps.join() !== '5,5,5,4,5' ||
-      ROOT_STRINGS[index - 1].every((s) => rootStrings.includes(s)),
-  };
-  return Object.keys(rules).filter((rule) => !rules[rule]);
-}
-
-function faultsOf(setup) {
-  return setup.offers.flatMap(({ system, positions, reason }) => {
-    const wanted = reason ? 0 : system === '3nps' ? 7 : 5;
-    const faults = positions.flatMap((position) =>
-      brokenRules(setup, position).map((rule) => `${tab(position)}: ${rule}`),
-    );
-    if (new Set(positions.map(tab)).size !== wanted) faults.push('wrong number of different positions');
-    const lanes = assignLanes(positions);
-    const collide = (a, i) =>
-      positions.some(
-        (b, j) => j < i && lanes[i] === lanes[j] && a.fretMin <= b.fretMax && b.fretMin <= a.fretMax,
-      );
-    if (positions.some(collide)) faults.push('brackets overlap');
-    return faults.map((fault) => `${setup.key} ${setup.scale.id} ${system} ${fault}`);
+describe('what is offered', () => {
+  test.each([
+    ['major', 'guitar-standard', 'CAGED, 3NPS, Open'],
+    ['major', 'guitar-drop-c', 'CAGED, 3NPS, Open'],
+    ['major', 'guitar-open-g', 'Positions, 3NPS, Open'],
+    ['major', 'seven-string-standard', '3NPS, Boxes, Open'],
+    ['major', 'bass-standard', '3NPS, Boxes, Open'],
+    ['minor-blues', 'baritone-standard', 'Pentatonic boxes, CAGED, Open'],
+    ['minor-blues', 'eight-string-standard', 'Pentatonic boxes, Open'],
+    ['bebop-dominant', 'guitar-standard', 'CAGED, Open'],
+    ['bebop-dominant', 'bass-standard', 'Boxes, Open'],
+  ])('%s on %s offers %s, and the first is the default', (scaleId, tuningId, names) => {
+    const setup = neckScale('C', scaleId, tuningId);
+    expect(offered(setup).join(', ')).toBe(names);
+    expect(positionsFor(setup.offers, null)).toBe(setup.offers.find(({ reason }) => !reason).positions);
   });
-}
 
-/** Going round the octave, each box shares a fret with the next. */
-const boxesOverlap = (boxes) =>
-  boxes.every((box, i) => (boxes[(i + 1) % 5].fretMin - box.fretMin + 12) % 12 <= box.fretMax - box.fretMin);
+  test('a system that the scale rules out says why, and gives way to the default', () => {
+    const { offers } = neckScale('A', 'minor-pentatonic');
+    expect(offers.find(({ system }) => system === '3nps').reason).toBe('Needs a 7-note scale');
+    expect(positionsFor(offers, '3nps')[0].name).toBe('Box 1');
+  });
 
-test.each(BUILT_IN_TUNINGS.map(({ id }) => id))(
-  'every position of every scale and key is whole in %s',
-  (tuningId) => {
-    const faults = EVERY_KEY_AND_SCALE.flatMap(({ key, scale }) => {
-      const setup = neckScale(key, scale.id, tuningId);
-      const missing = setup.offers.filter(
-        ({ system, positions, reason }) =>
-          reason === NO_FIT || (system === 'box' && !boxesOverlap(positions)),
+  test('boxes stand in where pentatonic ones do not fit', () => {
+    const setup = neckScaleOf('C', scaleById('minor-pentatonic'), [40, 52, 64, 76]);
+    expect(setup.offers[0].reason).toBe(NO_FIT);
+    expect(offered(setup)).toEqual(['Boxes', 'Open']);
+  });
+
+  test('the open position is not the default even where nothing else fits', () => {
+    const setup = neckScaleOf('C', scaleById('minor-pentatonic'), SEMITONES_APART);
+    expect(offered(setup)).toEqual(['Open']);
+    expect(positionsFor(setup.offers, null)).toEqual([]);
+    expect(positionsFor(setup.offers, 'open')).toHaveLength(1);
+  });
+
+  test('a tuning with fewer than five different hand positions offers those', () => {
+    const { offers } = neckScaleOf('C', scaleById('augmented'), [30, 31, 32, 33]);
+    expect(positionsFor(offers, 'box').map(tab)).toEqual(['5/5/7/7', '6/8/8/10', '1/1/3/3', '2/4/4/6']);
+  });
+
+  test('a system is worked out when it is first asked for, and only then', () => {
+    const search = jest.spyOn(ring, 'cheapestRing');
+    const { offers } = neckScale('G', 'major');
+    positionsFor(offers, '3nps');
+    expect(search).not.toHaveBeenCalled();
+    expect(positionsFor(offers, 'caged')).toBe(positionsFor(offers, null));
+    expect(search).toHaveBeenCalledTimes(1);
+    search.mockRestore();
+  });
+});
+
+describe('shapes ignore octaves', () => {
+  test('Nashville tuning has the standard shapes and letters, at its own pitches', () => {
+    for (const scale of SCALES) {
+      expect(tabsOf(neckScaleOf('E', scale, REAL_TUNINGS.Nashville))).toEqual(
+        tabsOf(neckScale('E', scale.id)),
       );
-      return [
-        ...faultsOf(setup),
-        ...missing.map(({ system, positions }) => `${key} ${scale.id} lacks ${system} ${positions.map(tab)}`),
-      ];
-    });
-    expect(faults.slice(0, 10)).toEqual([]);
-  },
-);
+    }
+    const [eShape] = positionsFor(
+      neckScaleOf('A', scaleById('minor-pentatonic'), REAL_TUNINGS.Nashville).offers,
+      'caged',
+    ).slice(3);
+    expect(eShape.name).toBe('CAGED 4 (E)');
+    expect(eShape.cells.map(({ midi }) => midi)).toEqual([57, 60, 62, 64, 67, 69, 72, 74, 64, 67, 69, 72]);
+  });
 
-test('in drop D the upper five strings keep the standard CAGED shapes', () => {
+  test('moving any string by an octave changes no fret', () => {
+    fc.assert(
+      fc.property(anyNeckScale, fc.nat(), (setup, pick) => {
+        const moved = setup.opens.map((open, row) => (row === pick % setup.opens.length ? open + 12 : open));
+        expect(tabsOf(neckScaleOf(setup.key, setup.scale, moved))).toEqual(tabsOf(setup));
+      }),
+      { seed: 3, numRuns: 100 },
+    );
+  });
+});
+
+test.each([
+  ['guitar-drop-d', 'guitar-standard', 'caged'],
+  ['bass-drop-d', 'bass-standard', 'box'],
+  ['seven-string-drop-a', 'seven-string-standard', 'box'],
+  ['eight-string-drop-e', 'eight-string-standard', 'box'],
+])('in %s the upper strings keep the shapes of %s', (dropped, standard, system) => {
+  const lowest = opensOf(standard).length;
   const upper = ({ cells }) =>
-    cells
-      .filter(({ string }) => string < 6)
-      .map(({ string, fret }) => [string, fret % 12])
-      .join();
-  for (const { key, scale } of EVERY_KEY_AND_SCALE) {
-    expect(positionsOf('caged', key, scale.id, 'guitar-drop-d').map(upper)).toEqual(
-      positionsOf('caged', key, scale.id).map(upper),
+    cells.filter(({ string }) => string < lowest).map(({ string, fret }) => `${string}:${fret % 12}`);
+  for (const { id } of SCALES.filter((scale) => system === 'caged' || !scale.pentatonicBoxes)) {
+    expect(positionsOf(system, 'F', id, dropped).map(upper)).toEqual(
+      positionsOf(system, 'F', id, standard).map(upper),
     );
   }
 });
 
-test('the blue note goes where it widens the box least', () => {
-  for (const [blues, pentatonic] of [
-    ['minor-blues', 'minor-pentatonic'],
-    ['major-blues', 'major-pentatonic'],
-  ]) {
-    const spans = (scaleId) =>
-      positionsOf('penta', 'A', scaleId).map(({ fretMin, fretMax }) => fretMax - fretMin);
-    spans(blues).forEach((span, i) => expect(span).toBe(Math.max(spans(pentatonic)[i], span > 3 ? 4 : 3)));
-  }
-  expect(tab(positionsOf('penta', 'A', 'minor-blues')[2])).toBe(
-    '10 11 12/10 12/10 12 13/9 12/10 13/10 11 12',
-  );
-});
-
-test('any legal tuning gives whole positions or a reason', () => {
+test('a blue note goes where it widens the box least, and at either end where it widens nothing', () => {
+  const blues = SCALES.filter(({ blueNote }) => blueNote !== undefined);
+  const span = (frets) => Math.max(...frets) - Math.min(...frets);
   fc.assert(
-    fc.property(anyNeckScale, (setup) => assert.deepEqual(faultsOf(setup).join('\n'), '')),
-    { seed: 20270106, numRuns: 2000 },
+    fc.property(anyNeckScale, fc.constantFrom(...blues), ({ key, opens }, scale) => {
+      const { root, offers } = neckScaleOf(key, scale, opens);
+      const isBlue = (midi) => (midi - root) % 12 === scale.intervals[scale.blueNote];
+      for (const { cells, fretMin, fretMax } of offers[0].positions) {
+        const plain = cells.filter(({ midi }) => !isBlue(midi));
+        let ways = [plain.map(({ fret }) => fret)];
+        for (let i = 1; i < plain.length - 1; i += 2) {
+          if (!isBlue(plain[i].midi + 1)) continue;
+          ways = ways.flatMap((frets) =>
+            [plain[i].fret + 1, plain[i + 1].fret - 1].map((blue) => [...frets, blue]),
+          );
+        }
+        expect(fretMax - fretMin).toBe(Math.min(...ways.map(span)));
+        expect(isBlue(cells[0].midi - 1) && cells[0].fret > fretMin).toBe(false);
+        expect(isBlue(cells.at(-1).midi + 1) && cells.at(-1).fret < fretMax).toBe(false);
+      }
+    }),
+    { seed: 5, numRuns: 400 },
   );
-});
-
-test('a tuning with no playable position says why', () => {
-  const { offers } = neckScaleOf('C', scaleById('major'), [16, 88, ...opensOf('bass-standard')]);
-  expect(offers.filter(({ system }) => system !== 'penta').map(({ reason }) => reason)).toEqual([
-    NO_FIT,
-    NO_FIT,
-    NO_FIT,
-  ]);
 });

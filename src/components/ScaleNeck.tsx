@@ -7,7 +7,7 @@ import type { Chord } from '@/lib/theory/chords';
 import { pitchClassNames } from '@/lib/theory/spelling';
 import { tapNote, usePlayer } from '@/stores/playerStore';
 import { useSettings } from '@/stores/settingsStore';
-import { choosePosition, useSetup } from '@/stores/setupStore';
+import { choosePosition, showWholeNeck, useSetup } from '@/stores/setupStore';
 
 interface Props {
   width: number;
@@ -21,7 +21,7 @@ const playFret = ({ midi }: Spot) => tapNote(midi);
 
 /** Tapping the chosen bracket again goes back to the whole neck. */
 const togglePosition = (position: Position) =>
-  choosePosition(useSetup.getState().position === position ? { ...position, index: 0 } : position);
+  useSetup.getState().position === position ? showWholeNeck() : choosePosition(position);
 
 const watchSpot: WatchSpot = (listener) => {
   listener(litSpot(usePlayer.getState().cue));

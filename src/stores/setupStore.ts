@@ -1,11 +1,13 @@
 /** What follows from the settings: the tuning, the spelled scale and its positions. Worked out once a change. */
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import { scaleById } from '@/data/scales';
 import type { Tuning } from '@/data/tunings';
+import { neckScaleOf, type NeckScale } from '@/lib/neckScale';
+import { nearestPlace, placesOf } from '@/lib/positions/places';
 import type { Position, PositionSystem } from '@/lib/positions/position';
 import { positionsFor } from '@/lib/positions/systems';
-import { neckScaleOf, type NeckScale } from '@/lib/neckScale';
 import { pitchMidi } from '@/lib/theory/notes';
 import { resolveTuning } from '@/lib/tunings';
 
@@ -15,32 +17,13 @@ import { useCustomTunings } from './tuningStore';
 export interface Setup {
   tuning: Tuning;
   neckScale: NeckScale;
-  /** The chosen system's positions. */
+  /** The chosen system's positions, at their lowest places. */
   positions: Position[];
+  /** Every place that has a bracket, in order up the neck. */
+  places: Position[];
   /** Undefined for the whole neck. */
   position?: Position;
 }
-
-/** What has not changed keeps its identity, so that it is not drawn again. */
-function derive(before?: Setup): Setup {
-  const settings = useSettings.getState();
-  const { keyName, scaleId, positionSystem, positionIndex } = settings;
-  const tuning = resolveTuning(settings, useCustomTunings.getState().items);
-  const kept = before?.tuning === tuning ? before.neckScale : undefined;
-  const neckScale =
-    kept?.key === keyName && kept.scale.id === scaleId
-      ? kept
-      : neckScaleOf(keyName, scaleById(scaleId), kept?.opens ?? tuning.strings.map(pitchMidi));
-  const positions = positionsFor(neckScale.offers, positionSystem);
-  const position = positions.find(
-    ({ system, index }) => system === positionSystem && index === positionIndex,
-  );
-  return { tuning, neckScale, positions, position };
-}
-
-export const useSetup = create<Setup>(() => derive());
-
-export const refreshSetup = () => useSetup.setState(derive);
 
 /** The settings that the setup follows. */
 export const SETUP_SETTINGS: (keyof Settings)[] = [
@@ -48,10 +31,80 @@ export const SETUP_SETTINGS: (keyof Settings)[] = [
   'scaleId',
   'instrumentId',
   'tuningId',
+  'fretCount',
   'positionSystem',
   'positionIndex',
+  'positionUpper',
 ];
 
-/** Index 0 shows the whole neck with that system's brackets. */
-export const choosePosition = ({ system, index }: { system: PositionSystem | null; index: number }) =>
-  changeSettings({ positionSystem: system, positionIndex: index });
+let latest: NeckScale | undefined;
+
+/** The same object for as long as its key, scale and tuning stay the same. */
+function neckScaleFor(
+  { keyName, scaleId }: Pick<Settings, 'keyName' | 'scaleId'>,
+  tuning: Tuning,
+): NeckScale {
+  const opens = tuning.strings.map(pitchMidi);
+  if (latest?.key !== keyName || latest.scale.id !== scaleId || latest.opens.join() !== opens.join())
+    latest = neckScaleOf(keyName, scaleById(scaleId), opens);
+  return latest;
+}
+
+/** What has not changed keeps its identity, so that it is not drawn again. */
+function derive(before?: Setup): Setup {
+  const settings = useSettings.getState();
+  const { fretCount, positionSystem, positionIndex, positionUpper } = settings;
+  const tuning = resolveTuning(settings, useCustomTunings.getState().items);
+  const neckScale = neckScaleFor(settings, tuning);
+  const positions = positionsFor(neckScale.offers, positionSystem);
+  // From the open position, the way up the neck is through the usual ones.
+  const onward = positionSystem === 'open' ? positionsFor(neckScale.offers, null) : [];
+  const places = [...placesOf(positions, fretCount), ...placesOf(onward, fretCount)];
+  const chosen = places.filter(({ system, index }) => system === positionSystem && index === positionIndex);
+  return {
+    tuning,
+    neckScale,
+    positions,
+    places: before && shallow(before.places, places) ? before.places : places,
+    position: chosen.at(positionUpper ? -1 : 0),
+  };
+}
+
+export const useSetup = create<Setup>(() => derive());
+
+export const refreshSetup = () => useSetup.setState(derive);
+
+const settingsFor = ({ system, index, upper }: Position) => ({
+  positionSystem: system,
+  positionIndex: index,
+  positionUpper: upper,
+});
+
+export const choosePosition = (position: Position) => changeSettings(settingsFor(position));
+
+/** The whole neck, with one system's brackets. */
+export const chooseSystem = (positionSystem: PositionSystem | null) =>
+  changeSettings({ positionSystem, positionIndex: 0 });
+
+export function showWholeNeck(): void {
+  const { positionSystem } = useSettings.getState();
+  chooseSystem(positionSystem === 'open' ? null : positionSystem);
+}
+
+/**
+ * Changes the key, the scale or both, and keeps the hand on its frets. A system that was merely the old scale's
+ * usual one gives way to the new scale's, so a pentatonic scale comes up in boxes.
+ */
+export function changeScale(change: Partial<Pick<Settings, 'keyName' | 'scaleId'>>): void {
+  const settings = useSettings.getState();
+  const { tuning, neckScale, position } = useSetup.getState();
+  const wasUsual = settings.positionSystem === positionsFor(neckScale.offers, null)[0]?.system;
+  const system = wasUsual ? null : settings.positionSystem;
+  const { offers } = neckScaleFor({ ...settings, ...change }, tuning);
+  const place =
+    position && nearestPlace(placesOf(positionsFor(offers, system), settings.fretCount), position);
+  changeSettings({
+    ...change,
+    ...(place ? settingsFor(place) : { positionSystem: system, positionIndex: 0 }),
+  });
+}

@@ -5,7 +5,6 @@ import { G, Path, Text } from 'react-native-svg';
 import type { Bracket } from '@/lib/neck/brackets';
 import { baseline, boxAroundPen } from '@/lib/neck/dots';
 import type { Position } from '@/lib/positions/position';
-import { positionName } from '@/lib/positions/systems';
 import { useColors } from '@/theme/appTheme';
 import { SPACE, TEXT_STYLES } from '@/theme/sizes';
 
@@ -33,7 +32,7 @@ export function Bands({ brackets, chosen }: Props) {
         <Path d={outlines.join('')} fill={isChosen ? colors.action : colors.actionTint} />
         {alike.map(({ position }, i) => (
           <Text key={i} x={middles[i][0]} y={baseline(middles[i][1], fontSize)}>
-            {positionName(position)}
+            {position.name}
           </Text>
         ))}
       </G>
@@ -50,7 +49,7 @@ export const BracketButtons = ({
     <Pressable
       key={i}
       role="button"
-      aria-label={`${positionName(position)}, frets ${position.fretMin} to ${position.fretMax}`}
+      aria-label={`${position.name}, frets ${position.fretMin} to ${position.fretMax}`}
       // Phones read the first, and browsers the second.
       accessibilityState={{ selected: position === chosen }}
       aria-pressed={position === chosen}

@@ -1,59 +1,91 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { HStack } from '@/components/ui/HStack';
 import { Pill } from '@/components/ui/Pill';
-import { AppText } from '@/components/ui/AppText';
-import type { PositionSystem } from '@/lib/positions/position';
-import { cagedLetter, positionName, SYSTEM_NAMES } from '@/lib/positions/systems';
-import { choosePosition, useSetup } from '@/stores/setupStore';
-import { SPACE, MIN_TOUCH } from '@/theme/sizes';
+import { placesOf } from '@/lib/positions/places';
+import type { Position } from '@/lib/positions/position';
+import { useSettings } from '@/stores/settingsStore';
+import { choosePosition, chooseSystem, showWholeNeck, useSetup } from '@/stores/setupStore';
+import { MIN_TOUCH, SPACE } from '@/theme/sizes';
 
-/** All, a system with all its brackets, or one position. A system that does not apply says why. */
+/** All, a system with all its brackets, or one position in either octave. A system that does not apply says why. */
 export function PositionPicker({ onClose }: { onClose: () => void }) {
   const { neckScale, positions, position } = useSetup();
-  const current = positions[0]?.system ?? null;
-  function choose(system: PositionSystem | null, index: number): void {
+  const fretCount = useSettings((settings) => settings.fretCount);
+  const [upper, setUpper] = useState(position?.upper ?? false);
+  const [open] = neckScale.offers.find(({ system }) => system === 'open')!.positions;
+  const placeOf = (lowest: Position, higher: boolean) => placesOf([lowest], fretCount).at(higher ? 1 : 0);
+
+  const closeAnd = (act: () => void) => () => {
     onClose();
-    choosePosition({ system, index });
+    act();
+  };
+  function switchOctave(): void {
+    const moved = position && placeOf(positions[position.index - 1], !upper);
+    if (moved) choosePosition(moved);
+    setUpper(!upper);
   }
+
   return (
     <>
-      <Pill text="All" chosen={!position} style={styles.name} onPress={() => choose(current, 0)} />
-      {neckScale.offers.map(({ system, positions: own, reason }) => (
-        <HStack key={system} wraps>
-          <Pill
-            text={SYSTEM_NAMES[system]}
-            chosen={system === current}
-            disabled={!!reason}
-            style={styles.name}
-            onPress={() => choose(system, 0)}
-          />
-          {reason ? (
-            <View style={styles.reason}>
-              <AppText variant="small" color="muted">
-                {reason}
-              </AppText>
-            </View>
-          ) : (
-            <HStack wraps style={styles.numbers}>
-              {own.map((each) => (
-                <Pill
-                  key={each.index}
-                  text={system === 'caged' ? `${each.index} ${cagedLetter(each.index)}` : String(each.index)}
-                  aria-label={positionName(each)}
-                  chosen={each === position}
-                  onPress={() => choose(system, each.index)}
-                />
-              ))}
-            </HStack>
-          )}
-        </HStack>
-      ))}
+      <HStack wraps>
+        <Pill text="All" chosen={!position} style={styles.all} onPress={closeAnd(showWholeNeck)} />
+        {open && (
+          <Pill text={open.name} chosen={position === open} onPress={closeAnd(() => choosePosition(open))} />
+        )}
+        <Pill
+          role="checkbox"
+          text="12 frets higher"
+          chosen={upper}
+          style={styles.octave}
+          onPress={switchOctave}
+        />
+      </HStack>
+      {neckScale.offers
+        .filter(({ system }) => system !== 'open')
+        .map(({ system, name, positions: own, reason }) => (
+          <HStack key={system} wraps>
+            <Pill
+              text={name}
+              chosen={own === positions}
+              disabled={!!reason}
+              style={styles.name}
+              onPress={closeAnd(() => chooseSystem(system))}
+            />
+            {reason ? (
+              <View style={styles.reason}>
+                <AppText variant="small" color="muted">
+                  {reason}
+                </AppText>
+              </View>
+            ) : (
+              <HStack wraps style={styles.numbers}>
+                {own.map((lowest) => {
+                  const place = placeOf(lowest, upper);
+                  return (
+                    <Pill
+                      key={lowest.index}
+                      text={[lowest.index, lowest.letter].join(' ').trim()}
+                      aria-label={lowest.name}
+                      chosen={place !== undefined && place === position}
+                      disabled={!place}
+                      onPress={closeAnd(() => choosePosition(place!))}
+                    />
+                  );
+                })}
+              </HStack>
+            )}
+          </HStack>
+        ))}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  all: { minWidth: 1.5 * MIN_TOUCH },
+  octave: { marginLeft: 'auto' },
   name: { alignSelf: 'flex-start', minWidth: 3.5 * MIN_TOUCH },
   reason: { flex: 1, minWidth: 2 * MIN_TOUCH },
   numbers: { flexShrink: 1, gap: SPACE.xs },

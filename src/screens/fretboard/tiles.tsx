@@ -6,7 +6,6 @@ import { AppText } from '@/components/ui/AppText';
 import { FILL } from '@/components/ui/HStack';
 import { Tappable } from '@/components/ui/Tappable';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { positionName } from '@/lib/positions/systems';
 import { LABEL_MODE_NAMES } from '@/lib/theory/labels';
 import { formatNote } from '@/lib/theory/notes';
 import { useSettings } from '@/stores/settingsStore';
@@ -61,7 +60,7 @@ export function LabelsTile() {
 }
 
 export function PositionTile({ fills }: { fills?: boolean }) {
-  const value = useSetup(({ position }) => (position ? positionName(position) : 'All'));
+  const value = useSetup(({ position }) => (position ? position.name : 'All'));
   return (
     <Tile
       label="Position"

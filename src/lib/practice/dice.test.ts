@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { scaleById } from '@/data/scales';
 import { neckScaleOf } from '@/lib/neckScale';
-import { anyNeckScale, opensOf } from '@test/music';
+import { anyNeckScale } from '@test/music';
 
 import { rollDice } from './dice';
 import { offerDrill } from './drills';

@@ -51,14 +51,18 @@ function easiestFingers(fretted: Cell[]): number[] {
     const frets = fret - fretted[i - 1].fret;
     const step = string === fretted[i - 1].string ? alongString : acrossStrings;
     const crowded = notesOn[string] >= CROWDED;
-    const extended = FINGERS.map((finger): Path => ({ finger, cost: Infinity, before: undefined }));
-    for (let from = 1; from <= FINGERS.length; from++) {
-      const before = paths[from - 1];
-      if (before.cost === Infinity) continue;
-      for (let to = 1; to <= FINGERS.length; to++) {
-        const cost = before.cost + step(from, to, frets, crowded) + to * COST.weakerFinger;
-        if (cost < extended[to - 1].cost) extended[to - 1] = { finger: to, cost, before };
+    const extended: Path[] = [];
+    for (let finger = 1; finger <= FINGERS.length; finger++) {
+      let least = Infinity;
+      let before;
+      for (let each = 0; each < paths.length; each++) {
+        const cost = paths[each].cost + step(paths[each].finger, finger, frets, crowded);
+        if (cost < least) {
+          least = cost;
+          before = paths[each];
+        }
       }
+      if (before) extended.push({ finger, cost: least + finger * COST.weakerFinger, before });
     }
     paths = extended;
   }

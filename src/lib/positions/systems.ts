@@ -113,14 +113,4 @@ export function positionsFor(offers: SystemOffer[], wanted: PositionSystem | nul
   return chosen?.positions ?? [];
 }
 
-export const SYSTEM_NAMES: Record<PositionSystem, string> = {
-  penta: 'Pentatonic boxes',
-  caged: 'CAGED',
-  '3nps': '3NPS',
-  box: 'Boxes',
-  open: 'Open',
-};
-
-export const cagedLetter = (index: number): string => 'CAGED'[index - 1];
-
 export const positionName = ({ name }: Position): string => name;

@@ -5,7 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { CrashGuard } from '@/components/CrashGuard';
 import { Toast } from '@/components/Toast';
-import { TapShield } from '@/components/ui/TapShield';
+import { TapGuard } from '@/components/ui/TapGuard';
 import { AppStack } from '@/navigation/AppStack';
 import { makeSubscriptions, syncStorage } from '@/stores/lifecycle';
 import { SystemTheme, useColors } from '@/theme/appTheme';
@@ -21,9 +21,10 @@ function Startup() {
   return (
     <View style={{ flex: 1, backgroundColor: useColors().page }}>
       <StatusBar style="auto" />
-      <CrashGuard>{ready && <AppStack />}</CrashGuard>
-      <TapShield />
-      <Toast />
+      <TapGuard>
+        <CrashGuard>{ready && <AppStack />}</CrashGuard>
+        <Toast />
+      </TapGuard>
     </View>
   );
 }

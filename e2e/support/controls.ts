@@ -1,5 +1,5 @@
 /** Uses the app as a person does: by the names of the controls that are in view. */
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 type Name = string | RegExp;
 
@@ -7,11 +7,20 @@ export const button = (page: Page, name: Name) => page.getByRole('button', { nam
 export const choice = (page: Page, name: Name) => page.getByRole('radio', { name, exact: true });
 export const field = (page: Page, name: Name) => page.getByRole('textbox', { name, exact: true });
 
+/** Waits only if the control lies under the last tap. A click would wait too, but in longer steps. */
+const waitUntilUnguarded = (control: Locator) =>
+  control.evaluate(async (element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    while (document.elementFromPoint(x + width / 2, y + height / 2)?.matches('[data-testid=tap-shield]'))
+      await new Promise(requestAnimationFrame);
+  });
+
 /** Presses buttons and choices in turn. */
 export async function press(page: Page, ...names: Name[]): Promise<void> {
   for (const name of names) {
-    await page.getByTestId('tap-shield').first().waitFor({ state: 'detached' });
-    await button(page, name).or(choice(page, name)).last().click();
+    const control = button(page, name).or(choice(page, name)).last();
+    await waitUntilUnguarded(control);
+    await control.click();
   }
 }
 

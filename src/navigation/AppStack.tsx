@@ -12,7 +12,7 @@ import { MetronomeScreen } from '@/screens/metronome/MetronomeScreen';
 import { PresetsScreen } from '@/screens/presets/PresetsScreen';
 import { ScalePickerScreen } from '@/screens/scales/ScalePickerScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
-import { noteSceneChange } from '@/stores/sceneStore';
+import { guardLastTouch } from '@/stores/tapGuardStore';
 import { navigatorTheme, useColors } from '@/theme/appTheme';
 
 const { Navigator, Screen } = createNativeStackNavigator<Routes>();
@@ -25,7 +25,7 @@ export function AppStack() {
     <NavigationContainer
       theme={navigatorTheme(useColors())}
       documentTitle={KEEP_TAB_TITLE}
-      onStateChange={noteSceneChange}
+      onStateChange={guardLastTouch}
     >
       {/* Pages draw their own one-row head, which leaves a phone on its side more room. */}
       {/* iOS's swipe back from anywhere would fight the sliders and the neck, so it starts at the edge only. */}

@@ -1,15 +1,15 @@
-import { useEffect, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import type { ReactNode } from 'react';
+import { Modal as NativeModal, Pressable, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { noteSceneChange } from '@/stores/sceneStore';
+import { useTapGuard } from '@/hooks/useTapGuard';
 import { useColors } from '@/theme/appTheme';
 import { MAX_WIDTH, SPACE } from '@/theme/sizes';
 
 import { Panel } from './Panel';
-import { TapShield } from './TapShield';
+import { TapGuard } from './TapGuard';
 import { AppText } from './AppText';
 
 interface Props {
@@ -26,10 +26,7 @@ const ENTRANCE_MS = 160;
 export function Sheet({ title, onClose, typing, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  useEffect(() => {
-    noteSceneChange();
-    return noteSceneChange;
-  }, []);
+  useTapGuard();
   const entrance = useReducedMotion() ? 1 : ENTRANCE_MS;
   const place = {
     justifyContent: typing ? 'flex-start' : 'flex-end',
@@ -46,30 +43,38 @@ export function Sheet({ title, onClose, typing, children }: Props) {
     />
   );
   return (
-    <Modal
-      isVisible
+    // The window is ours, so that the guard holds the backdrop too and stays still while the sheet slides in.
+    <NativeModal
+      transparent
       aria-label={title}
       statusBarTranslucent
-      deviceWidth={width}
-      deviceHeight={height}
-      animationIn={typing ? 'fadeIn' : 'fadeInUp'}
-      animationInTiming={entrance}
-      backdropTransitionInTiming={entrance}
-      customBackdrop={backdrop}
-      backdropOpacity={1}
-      onBackButtonPress={onClose}
-      style={[styles.modal, place]}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
     >
-      <ScrollView style={styles.sheet} keyboardShouldPersistTaps="handled" bounces={false}>
-        <Panel style={styles.panel}>
-          <AppText role="heading" aria-level={2} variant="heading">
-            {title}
-          </AppText>
-          {children}
-        </Panel>
-      </ScrollView>
-      <TapShield />
-    </Modal>
+      <TapGuard>
+        <Modal
+          isVisible
+          coverScreen={false}
+          deviceWidth={width}
+          deviceHeight={height}
+          animationIn={typing ? 'fadeIn' : 'fadeInUp'}
+          animationInTiming={entrance}
+          backdropTransitionInTiming={entrance}
+          customBackdrop={backdrop}
+          backdropOpacity={1}
+          style={[styles.modal, place]}
+        >
+          <ScrollView style={styles.sheet} keyboardShouldPersistTaps="handled" bounces={false}>
+            <Panel style={styles.panel}>
+              <AppText role="heading" aria-level={2} variant="heading">
+                {title}
+              </AppText>
+              {children}
+            </Panel>
+          </ScrollView>
+        </Modal>
+      </TapGuard>
+    </NativeModal>
   );
 }
 

@@ -1,0 +1,99 @@
+/** The second half of a double tap does nothing to what has just appeared under the finger. */
+import { button, field, press } from '@e2e/controls';
+import { expect, test } from '@e2e/fixtures';
+
+import v1 from '@test/stored-v1.json';
+
+test.use({ viewport: { width: 390, height: 844 }, hasTouch: true });
+
+// The page's timers move only when told to, so that a busy machine cannot stretch the gap between two taps.
+async function stopClock(page) {
+  await page.waitForTimeout(700);
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+}
+
+async function centreOf(control) {
+  const { x, y, width, height } = await control.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** A finger never lands on quite the same point twice. */
+async function tapTwice(page, { x, y }, gapMs = 450) {
+  await stopClock(page);
+  await page.touchscreen.tap(x, y);
+  await page.clock.runFor(gapMs);
+  await page.touchscreen.tap(x + 6, y - 6);
+  await page.clock.runFor(100);
+}
+
+const stored = (page, key) => page.evaluate((name) => JSON.parse(localStorage.getItem(name)), key);
+
+const isAt = (control, { x, y }) =>
+  control.evaluate((element, point) => document.elementsFromPoint(point.x, point.y).includes(element), {
+    x,
+    y,
+  });
+
+for (const gapMs of [40, 450]) {
+  test(`two taps on a tuning’s bin, ${gapMs} ms apart, only ask`, async ({ page, open }) => {
+    await open({ tunings: v1.tunings, presets: v1.presets });
+    await press(page, 'Instrument');
+    await page.mouse.move(200, 500);
+    await expect(async () => {
+      await page.mouse.wheel(0, 2000);
+      await expect(button(page, 'Delete Open D minor')).toBeInViewport({ ratio: 1, timeout: 500 });
+    }).toPass();
+    await page.waitForTimeout(300);
+    const bin = await centreOf(button(page, 'Delete Open D minor'));
+    await tapTwice(page, bin, gapMs);
+    await page.clock.runFor(1000);
+    expect(await isAt(button(page, 'Delete'), bin)).toBe(true);
+    expect([await stored(page, 'tunings'), await stored(page, 'presets')]).toEqual([v1.tunings, v1.presets]);
+
+    await page.touchscreen.tap(bin.x, bin.y);
+    await expect.poll(() => stored(page, 'tunings')).toEqual([]);
+  });
+}
+
+for (const tile of ['Tempo', 'Labels']) {
+  test(`two taps on the ${tile} tile only open its picker`, async ({ page, open }) => {
+    await open({ settings: { labelMode: 'degree' } });
+    await tapTwice(page, await centreOf(button(page, new RegExp(`^${tile}: `))));
+    await expect(page.getByRole('dialog', { name: `${tile} picker` })).toBeVisible();
+    expect(await stored(page, 'settings')).toEqual({ labelMode: 'degree' });
+  });
+}
+
+test('two taps on a key only choose it', async ({ page, open }) => {
+  await open();
+  await press(page, /^Key: /);
+  await tapTwice(page, await centreOf(page.getByRole('radio', { name: 'D', exact: true })));
+  await expect(button(page, 'Key: D')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByRole('heading', { name: 'Scales' })).toHaveCount(0);
+});
+
+test('a second click leaves the keyboard with the field that took it', async ({ page, open }) => {
+  await open();
+  await press(page, 'Presets');
+  const { x, y } = await centreOf(button(page, 'Save current setup'));
+  await stopClock(page);
+  await page.mouse.click(x, y);
+  await page.clock.runFor(300);
+  await page.mouse.click(x, y);
+  await page.keyboard.type('Mine');
+  await expect(field(page, 'Name')).toHaveValue('Mine');
+});
+
+test('a tap elsewhere, or a key, answers at once', async ({ page, open }) => {
+  await open();
+  const metronome = await centreOf(button(page, 'Metronome'));
+  await stopClock(page);
+  await page.touchscreen.tap(metronome.x, metronome.y);
+  const faster = await centreOf(button(page, 'Increase tempo'));
+  await page.touchscreen.tap(faster.x, faster.y);
+  await page.keyboard.press('Enter');
+  await expect(field(page, 'Tempo')).toHaveValue('122');
+  await expect(page.getByTestId('tap-shield')).toBeAttached();
+});

@@ -5,7 +5,7 @@ import * as z from 'zod/mini';
 
 import { LIMITS } from '@/constants/limits';
 import { readPitch, type StringPitch } from '@/data/tunings';
-import { formatNote, pitchMidi, tidyNote } from '@/lib/theory/notes';
+import { formatNote, pitchMidi, pitchName, tidyNote } from '@/lib/theory/notes';
 
 import { nameField } from './name';
 
@@ -35,6 +35,13 @@ export const pitchField = z.pipe(
 
 export const tuningForm = (takenNames: string[]) =>
   z.object({ name: nameField(takenNames), strings: z.array(pitchField) });
+
+/** A string below the one before it is usually a slip of the octave, but re-entrant tunings have them. */
+export function lowerStringNotice(typed: string[], index: number): string | undefined {
+  const [before, pitch] = [index - 1, index].map((place) => pitchField.safeParse(typed[place]).data);
+  if (!before || !pitch || pitchMidi(pitch) >= pitchMidi(before)) return undefined;
+  return `Lower than string ${typed.length - index + 1} (${pitchName(before)}). Check the octave.`;
+}
 
 /** The pitch some semitones away, in sharps going up and flats going down. */
 export const nudgePitch = (pitch: StringPitch, semitones: number): string =>

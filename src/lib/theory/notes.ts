@@ -3,12 +3,18 @@ import { get as readNote, transpose } from '@tonaljs/note';
 
 import { readDegree } from '@/data/scales';
 import type { StringPitch } from '@/data/tunings';
+import { plainText } from '@/lib/typedText';
 
 export const formatNote = (note: string): string => note.replace(/#/g, '♯').replace(/b/g, '♭');
 
-/** A typed note in the form that tonal reads: " b♭ 2" becomes "Bb2". */
+/** A typed note in the form that tonal reads: " b♭ 2" becomes "Bb2", and "E♮２" "E2". */
 export function tidyNote(typed: string): string {
-  const text = typed.replace(/\s/g, '').toLowerCase().replace(/♯/g, '#').replace(/♭/g, 'b');
+  const text = plainText(typed)
+    .replace(/ /g, '')
+    .toLowerCase()
+    .replace(/^(.)♮/, '$1')
+    .replace(/♯/g, '#')
+    .replace(/♭/g, 'b');
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -17,7 +23,7 @@ export const signsFor = (shift: number): string => (shift < 0 ? 'b' : '#').repea
 /** The interval from the root to a degree: b3 is a minor third, #4 an augmented fourth. */
 export function intervalOf(degree: string): { number: number; quality: string } {
   const { number, shift } = readDegree(degree);
-  const qualities = [1, 4, 5].includes(number) ? ['dd', 'd', 'P', 'A'] : ['d', 'm', 'M', 'A'];
+  const qualities = [1, 4, 5].includes(number) ? ['dd', 'd', 'P', 'A', 'AA'] : ['d', 'm', 'M', 'A', 'AA'];
   return { number, quality: qualities[shift + 2] };
 }
 

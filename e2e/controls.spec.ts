@@ -105,3 +105,13 @@ test('a screen reader hears which segment is chosen, and whether a panel is open
   await expect(page.getByRole('radio', { checked: true })).toHaveText(['Wood', '1']);
   await expect(page.getByRole('button', { expanded: true })).toHaveAccessibleName('Silent bars: Off');
 });
+
+test('a trainer’s step does not spoil a tempo that is about to be typed', async ({ page, open }) => {
+  await open({ settings: { metronomeBpm: 200, trainerOn: true, trainerBars: 1, trainerTarget: 300 } });
+  await press(page, 'Metronome', 'Start');
+  await expect(field(page, 'Tempo')).not.toHaveValue('200');
+  await field(page, 'Tempo').click();
+  await page.waitForTimeout(2000);
+  await page.keyboard.type('90');
+  await expect(field(page, 'Tempo')).toHaveValue('90');
+});

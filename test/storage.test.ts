@@ -10,9 +10,18 @@ const [preset, bassPreset] = v1.presets;
 async function open(storage, ...failures) {
   freshDevice(storage);
   storage.failOnce(...failures);
-  const modules = ['settingsStore', 'presetStore', 'tuningStore', 'setupStore', 'toastStore', 'lifecycle'];
+  const modules = [
+    'settingsStore',
+    'presetStore',
+    'tuningStore',
+    'setupStore',
+    'toastStore',
+    'beatLevelStore',
+    'instrumentStore',
+    'lifecycle',
+  ];
   const stores = Object.assign({}, ...modules.map((name) => jest.requireActual(`@/stores/${name}`)));
-  stores.makeSubscriptions?.();
+  stores.makeSubscriptions();
   await stores.syncStorage();
   return {
     ...stores,
@@ -34,7 +43,7 @@ test('a read that throws once gives defaults and the toast, and a later save mer
   const storage = createMemoryStorage(v1);
   const app = await open(storage, 'read presets', 'read settings');
   expect([app.names(), app.useSettings.getState().keyName]).toEqual([[], 'C']);
-  expect(app.toast()).toMatch(/^Couldn’t read or save/);
+  expect(app.toast()).toBe('Couldn’t read or save your presets and settings. You can keep playing.');
   app.saveSetupAs('New');
   app.changeSettings({ fretCount: 20 });
   await app.syncStorage();
@@ -61,6 +70,8 @@ test.each([
   const app = await open(storage, 'write presets.unreadable');
   expect([storage.texts.get('presets'), app.toast()]).toEqual([text, expect.any(String)]);
   app.saveSetupAs('New');
+  await app.syncStorage();
+  expect(storage.texts.get('presets')).toBe(text);
   await app.syncStorage();
   expect(
     [...storage.texts].filter(([key]) => key.startsWith('presets.unreadable.')).map(([, kept]) => kept),
@@ -128,25 +139,53 @@ test("a preset whose tuning is gone uses the instrument's default, and is left a
   expect(storage.json('presets')[0].tuningId).toBe('gone');
 });
 
-test.each(['write presets', 'write settings', 'write tunings', 'read presets'])(
-  'when a %s fails midway through deleting a tuning, nothing stored points at a missing tuning',
-  async (failure) => {
-    const storage = createMemoryStorage(v1);
-    const app = await open(storage);
-    storage.failOnce(failure);
-    await app.deleteTuning(tuning);
-    expect(app.toast()).toBeDefined();
-    expect(storage.json('tunings')).toEqual(v1.tunings);
-    expect(storage.json('presets').map(({ name }) => name)).toEqual([preset.name, bassPreset.name]);
+/** The custom tunings, the first preset's tuning and the current one, as a restart would show them. */
+async function tuningsAfterRestart(storage) {
+  const app = await open(createMemoryStorage(Object.fromEntries(storage.texts)));
+  const current = app.useSetup.getState().tuning.id;
+  app.applyPreset(app.usePresets.getState().items[0]);
+  return [app.useCustomTunings.getState().items.length, app.useSetup.getState().tuning.id, current];
+}
 
-    await app.deleteTuning(tuning);
-    expect([
-      storage.json('tunings'),
-      storage.json('presets')[0].tuningId,
-      storage.json('settings').tuningId,
-    ]).toEqual([[], 'guitar-standard', 'guitar-standard']);
-  },
-);
+/** Lets every read and write that is under way finish, without asking for another. */
+const idle = () => jest.advanceTimersByTimeAsync(0);
+
+const UNTOUCHED = [1, tuning.id, tuning.id];
+const DELETED = [0, 'guitar-standard', 'guitar-standard'];
+
+test.each([
+  ['write', UNTOUCHED],
+  ['write tunings', UNTOUCHED],
+  ['read tunings', UNTOUCHED],
+  ['write presets', DELETED],
+  ['read presets', DELETED],
+  ['write settings', DELETED],
+])('while "%s" fails, deleting a tuning happens whole or not at all', async (failure, outcome) => {
+  const storage = createMemoryStorage(v1);
+  const app = await open(storage);
+  storage.keepFailing(failure);
+  await app.deleteTuning(tuning);
+  await idle();
+  expect(app.toast()).toBeDefined();
+  expect(await tuningsAfterRestart(storage)).toEqual(outcome);
+});
+
+test('a delete that failed is finished by the next save of anything', async () => {
+  const storage = createMemoryStorage(v1);
+  const app = await open(storage);
+  const recover = storage.keepFailing('write');
+  await app.deleteTuning(tuning);
+  recover();
+  app.saveSetupAs('New');
+  await idle();
+  expect(storage.json('tunings')).toEqual([]);
+  expect(storage.json('presets').map(({ tuningId }) => tuningId)).toEqual([
+    'guitar-standard',
+    'bass-drop-d',
+    'guitar-standard',
+  ]);
+  expect(storage.json('settings').tuningId).toBe('guitar-standard');
+});
 
 test('a failed write keeps the state, shows the toast, and is saved with the next', async () => {
   const storage = createMemoryStorage();
@@ -170,4 +209,123 @@ test('200 rapid changes are all stored, in order', async () => {
   await app.syncStorage();
   expect(storage.json('settings')).toEqual({ metronomeBpm: 230 });
   expect((await open(storage)).names()).toEqual(Array.from({ length: 200 }, (_, i) => `Preset ${i + 1}`));
+});
+
+test('after a failed read, a beat’s light changes that beat alone', async () => {
+  const storage = createMemoryStorage(v1);
+  const app = await open(storage, 'read settings');
+  app.setBeatLevel(3, 'silent');
+  await app.syncStorage();
+  const beatLevels = ['normal', 'silent', 'accent', 'silent', 'accent', 'normal', 'normal'];
+  expect(storage.json('settings')).toEqual({ ...v1.settings, beatLevels });
+  expect(app.useSettings.getState()).toMatchObject({ accent: false, beatLevels });
+});
+
+test('after a failed read, another instrument gets and leaves the tunings that were stored', async () => {
+  const lastTunings = { bass: 'bass-drop-d', ukulele: [7] };
+  const storage = createMemoryStorage({ ...v1, settings: { ...v1.settings, lastTunings } });
+  const app = await open(storage, 'read settings');
+  app.chooseInstrument('bass');
+  await app.syncStorage();
+  expect(app.useSetup.getState().tuning.id).toBe('bass-drop-d');
+  expect(storage.json('settings').lastTunings).toEqual({ ...lastTunings, guitar: tuning.id });
+});
+
+test('an instrument that a preset puts down remembers its tuning', async () => {
+  const app = await open(createMemoryStorage(v1));
+  app.applyPreset(bassPreset);
+  app.chooseInstrument('guitar');
+  expect(app.useSetup.getState().tuning.name).toBe('Open D minor');
+});
+
+test('unknown beat levels, and unknown fields inside a string, survive a save', async () => {
+  const strings = tuning.strings.map((string) => ({ ...string, gauge: 46 }));
+  const storage = createMemoryStorage({
+    tunings: [{ ...tuning, strings }],
+    settings: { beatLevels: ['ghost', 'flam'] },
+  });
+  const app = await open(storage);
+  app.setBeatLevel(2, 'silent');
+  await app.editTuning(tuning.id, {
+    strings: tuning.strings.with(0, { letter: 'C', accidental: 0, octave: 2 }),
+  });
+  expect(storage.json('settings')).toEqual({ beatLevels: ['ghost', 'flam', 'silent'] });
+  expect(storage.json('tunings')[0].strings).toEqual(strings.with(0, { ...strings[0], letter: 'C' }));
+});
+
+test('a damaged list is left alone until one is saved to it', async () => {
+  const storage = createMemoryStorage({ ...v1, presets: '[{"id"' });
+  const app = await open(storage);
+  expect(app.toast()).toBe('Couldn’t read or save your presets. You can keep playing.');
+  await app.deleteTuning(tuning);
+  await app.syncStorage();
+  expect([...storage.texts].filter(([key]) => key.startsWith('presets'))).toEqual([['presets', '[{"id"']]);
+});
+
+test('failed retries keep one copy of a damaged text, beside the copy of an earlier one', async () => {
+  const storage = createMemoryStorage({ presets: '[new', 'presets.unreadable.1': '[old' });
+  const app = await open(storage);
+  const { setItem } = storage;
+  storage.setItem = (key, text) =>
+    key === 'presets' ? Promise.reject(new Error('Full')) : setItem(key, text);
+  app.saveSetupAs('New');
+  for (let retry = 0; retry < 3; retry++) await app.syncStorage();
+  expect(Object.fromEntries(storage.texts)).toEqual({
+    presets: '[new',
+    'presets.unreadable.1': '[old',
+    'presets.unreadable.2': '[new',
+  });
+});
+
+test('a fault that lasts is not announced again by saves that work', async () => {
+  const storage = createMemoryStorage(v1);
+  storage.keepFailing('read tunings');
+  const app = await open(storage);
+  app.showToast(undefined);
+  app.changeSettings({ fretCount: 20 });
+  await app.syncStorage();
+  expect(app.toast()).toBeUndefined();
+});
+
+test('past the limit, presets open and can be renamed and deleted, and the next is refused until there is room', async () => {
+  const storage = createMemoryStorage({
+    presets: Array.from({ length: 2001 }, (_, i) => ({ ...preset, id: `${i}` })),
+  });
+  const app = await open(storage);
+  app.saveSetupAs('Too many');
+  expect(app.toast()).toBe('You can keep up to 2,000 presets. Delete 2 to save another.');
+  await app.renamePreset('2000', 'Renamed');
+  await app.deletePreset('0');
+  await app.deletePreset('1');
+  app.saveSetupAs('Last');
+  app.saveSetupAs('Too many');
+  await app.syncStorage();
+  expect(
+    storage
+      .json('presets')
+      .slice(1998)
+      .map(({ name }) => name),
+  ).toEqual(['Renamed', 'Last']);
+});
+
+test('a full list of the largest records is under half of the 2 MB that Android can read back', async () => {
+  const storage = createMemoryStorage({
+    settings: {
+      scaleId: 'lydian-sharp-2-sharp-6',
+      instrumentId: 'eight-string',
+      tuningId: 'eight-string-standard',
+    },
+  });
+  const app = await open(storage);
+  const name = '🎸'.repeat(40);
+  while (app.saveSetupAs(name));
+  while (
+    app.createTuning('eight-string', {
+      name,
+      strings: Array(8).fill({ letter: 'B', accidental: -1, octave: 2 }),
+    })
+  );
+  await app.syncStorage();
+  expect([storage.json('presets').length, storage.json('tunings').length]).toEqual([2000, 500]);
+  for (const text of storage.texts.values()) expect(Buffer.byteLength(text)).toBeLessThan(1_000_000);
 });

@@ -35,11 +35,13 @@ interface Props {
   title: string;
   subtitle?: string;
   icon: IconName;
+  /** A button that stays in view, at the end of the top row. */
+  action?: ReactNode;
   children: ReactNode;
 }
 
 /** A pushed screen: the way back, and one title beside a tinted tile. */
-export function Page({ title, subtitle, icon, children }: Props) {
+export function Page({ title, subtitle, icon, action, children }: Props) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const route = useRoute();
@@ -62,6 +64,7 @@ export function Page({ title, subtitle, icon, children }: Props) {
         </View>
         <SoundOffHint stacked />
         {route.name !== 'Metronome' && <RunningMetronome />}
+        {action}
       </HStack>
       {children}
     </ScreenFrame>

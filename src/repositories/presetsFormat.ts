@@ -8,4 +8,4 @@ const preset = z.object({ id: z.string(), name: storedName, ...setupFields, crea
 
 export type Preset = z.infer<typeof preset>;
 
-export const presetsFormat = recordsFormat('presets', preset);
+export const presetsFormat = recordsFormat('presets', 2000, preset);

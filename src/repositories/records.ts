@@ -1,13 +1,23 @@
 /** A stored list of records. Edits pass over the records that they cannot read. */
+import { toMerged } from 'es-toolkit/object/toMerged';
 import * as z from 'zod/mini';
+
+import { isBlank } from '@/lib/forms/name';
 
 import type { Edit, StoredFormat } from './storedJson';
 
+export interface RecordsFormat<Item> extends StoredFormat<unknown[], Item[]> {
+  /** No more can be added, since Android cannot read back a value much over 2 MB. More than this still open. */
+  limit: number;
+}
+
 export const recordsFormat = <Item>(
   key: string,
+  limit: number,
   item: z.ZodMiniType<Item>,
-): StoredFormat<unknown[], Item[]> => ({
+): RecordsFormat<Item> => ({
   key,
+  limit,
   empty: [],
   isRaw: Array.isArray,
   decode: (stored) => stored.flatMap((record) => item.safeParse(record).data ?? []),
@@ -15,7 +25,7 @@ export const recordsFormat = <Item>(
 
 export const createdAtField = z.catch(z.string(), new Date(0).toISOString());
 
-export const storedName = z.catch(z.string().check(z.minLength(1)), 'Untitled');
+export const storedName = z.catch(z.string().check(z.refine((name) => !isBlank(name))), 'Untitled');
 
 const has = (record: unknown, field: string, value: string) =>
   (record as Record<string, unknown> | null)?.[field] === value;
@@ -23,10 +33,13 @@ const has = (record: unknown, field: string, value: string) =>
 /** These edits suit the list in memory as well as the stored one. */
 export type ListEdit = <Item>(list: Item[]) => Item[];
 
+/** Merges at every depth, so that unknown fields survive inside a tuning's strings too. */
 export const changeWhere =
   (field: string, value: string, change: object): ListEdit =>
   (list) =>
-    list.map((record) => (has(record, field, value) ? { ...record, ...change } : record));
+    list.map((record) =>
+      has(record, field, value) ? toMerged(record as typeof record & object, change) : record,
+    );
 
 export const removeById =
   (id: string): ListEdit =>

@@ -21,13 +21,22 @@ export const setupFields = {
   labelMode: oneOf(LABEL_MODES),
 };
 
-const settings = z.object({ ...setupFields, ...neckFields, ...practiceFields });
+const settings = z.object({
+  ...setupFields,
+  /** By instrument, the tuning that it had when it was put down. */
+  lastTunings: z.catch(z.record(z.string(), z.catch(z.optional(z.string()), undefined)), {}),
+  ...neckFields,
+  ...practiceFields,
+});
 
 export type Settings = z.infer<typeof settings>;
 
-export const settingsFormat: StoredFormat<object, Settings> = {
+/** As it is stored, with whatever this version cannot read. */
+export type StoredSettings = Record<string, unknown>;
+
+export const settingsFormat: StoredFormat<StoredSettings, Settings> = {
   key: 'settings',
   empty: {},
-  isRaw: (json): json is object => typeof json === 'object' && !Array.isArray(json),
+  isRaw: (json): json is StoredSettings => typeof json === 'object' && !Array.isArray(json),
   decode: (stored) => settings.parse(stored),
 };

@@ -14,16 +14,33 @@ export interface StoredFormat<Raw, Value> {
   decode(stored: Raw): Value;
 }
 
+/** Unread: no read has worked yet. Damaged: the text is not what the key should hold, and counts as empty. */
+export type ReadStatus = 'unread' | 'damaged' | 'read';
+
 export interface StorageListener<Value> {
   /** What was stored has been read, with any unsaved edits applied. */
   onRead(value: Value): void;
-  onError(): void;
+  onStatus?(status: ReadStatus): void;
+  /** Called once for a fault and once for each save that meets it, but not for retries. */
+  onError(key: string): void;
 }
 
 export interface StoredJson<Raw> {
-  /** Reads, or tries again what failed. Resolves to whether all is now read and saved. */
-  sync(): Promise<boolean>;
-  save(edit: Edit<Raw>): Promise<boolean>;
+  /** Reads, or tries again what failed. Never rejects. */
+  sync(): Promise<void>;
+  /** Resolves after the first try. `onSaved` waits for the try that works. */
+  save(edit: Edit<Raw>, onSaved?: () => void): Promise<void>;
+}
+
+/** The syncs that failed. When any key is written, storage works again, so they are all retried. */
+const retries = new Set<() => Promise<void>>();
+
+/** Keeps one copy of a damaged text, without replacing the copy of an earlier one. */
+async function setAside(key: string, text: string, number = 1): Promise<void> {
+  const copyKey = `${key}.unreadable.${number}`;
+  const kept = await AsyncStorage.getItem(copyKey);
+  if (kept === null) await AsyncStorage.setItem(copyKey, text);
+  else if (kept !== text) await setAside(key, text, number + 1);
 }
 
 export function openStoredJson<Raw, Value>(
@@ -31,11 +48,12 @@ export function openStoredJson<Raw, Value>(
   listener: StorageListener<Value>,
 ): StoredJson<Raw> {
   const { key, empty } = format;
-  const unsaved: Edit<Raw>[] = [];
-  let hasRead = false;
-  let queue = Promise.resolve(true);
+  const unsaved: { edit: Edit<Raw>; onSaved?: () => void }[] = [];
+  let status: ReadStatus = 'unread';
+  let hasReported = false;
+  let queue = Promise.resolve();
   /** The sync that has not begun yet, which later edits can join. */
-  let waiting: Promise<boolean> | undefined;
+  let waiting: Promise<void> | undefined;
 
   function parse(text: string | null): Raw | undefined {
     try {
@@ -46,31 +64,46 @@ export function openStoredJson<Raw, Value>(
     }
   }
 
-  async function readAndWrite(): Promise<void> {
-    if (hasRead && unsaved.length === 0) return;
-    const text = await AsyncStorage.getItem(key);
-    const stored = parse(text);
-    if (!stored) {
-      listener.onError();
-      await AsyncStorage.setItem(`${key}.unreadable.${Date.now()}`, text!);
-    }
-    const edits = unsaved.length;
-    const edited = unsaved.reduce((raw, edit) => edit(raw), stored ?? empty);
-    if (!hasRead) listener.onRead(format.decode(edited));
-    hasRead = true;
-    if (edits > 0 || !stored) await AsyncStorage.setItem(key, JSON.stringify(edited));
-    unsaved.splice(0, edits);
+  function report(): void {
+    if (!hasReported) listener.onError(key);
+    hasReported = true;
   }
 
-  function sync(): Promise<boolean> {
+  function setStatus(now: ReadStatus): void {
+    if (now === status) return;
+    status = now;
+    listener.onStatus?.(now);
+    if (now === 'damaged') report();
+  }
+
+  async function readAndWrite(): Promise<void> {
+    if (status !== 'unread' && unsaved.length === 0) return;
+    const text = await AsyncStorage.getItem(key);
+    const stored = parse(text);
+    const saves = unsaved.length;
+    const edited = unsaved.reduce((raw, { edit }) => edit(raw), stored ?? empty);
+    if (status === 'unread') listener.onRead(format.decode(edited));
+    setStatus(stored ? 'read' : 'damaged');
+    // Edits that change nothing write nothing, so a damaged text stays until there is something to replace it.
+    const newText = saves > 0 && JSON.stringify(edited);
+    if (newText && newText !== (stored ? text : JSON.stringify(empty))) {
+      if (!stored) await setAside(key, text!);
+      await AsyncStorage.setItem(key, newText);
+      setStatus('read');
+      retries.forEach((retry) => void retry());
+    }
+    for (const { onSaved } of unsaved.splice(0, saves)) onSaved?.();
+  }
+
+  function sync(): Promise<void> {
     waiting ??= queue = queue.then(async () => {
       waiting = undefined;
+      retries.delete(sync);
       try {
         await readAndWrite();
-        return true;
       } catch {
-        listener.onError();
-        return false;
+        retries.add(sync);
+        report();
       }
     });
     return waiting;
@@ -78,8 +111,9 @@ export function openStoredJson<Raw, Value>(
 
   return {
     sync,
-    save(edit) {
-      unsaved.push(edit);
+    save(edit, onSaved) {
+      unsaved.push({ edit, onSaved });
+      hasReported = false;
       return sync();
     },
   };

@@ -22,4 +22,4 @@ const tuning = z
     ),
   );
 
-export const tuningsFormat = recordsFormat<Tuning>('tunings', tuning);
+export const tuningsFormat = recordsFormat<Tuning>('tunings', 500, tuning);

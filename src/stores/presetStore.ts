@@ -4,8 +4,9 @@ import { pick } from 'es-toolkit/object/pick';
 import { presetsFormat, type Preset } from '@/repositories/presetsFormat';
 import { changeWhere, removeById } from '@/repositories/records';
 
+import { switchingTo } from './instrumentStore';
 import { createRecordStore } from './recordStore';
-import { changeSettings, useSettings, type Settings } from './settingsStore';
+import { editSettings, useSettings, type Settings } from './settingsStore';
 
 export type { Preset };
 
@@ -17,7 +18,8 @@ const setupOf = (source: Preset | Settings) =>
 
 export const saveSetupAs = (name: string) => presetRecords.add({ name, ...setupOf(useSettings.getState()) });
 
-export const applyPreset = (preset: Preset) => changeSettings({ ...setupOf(preset), positionIndex: 0 });
+export const applyPreset = (preset: Preset) =>
+  editSettings(switchingTo({ ...setupOf(preset), positionSystem: null, positionIndex: 0 }));
 
 export const renamePreset = (id: string, name: string) => presetRecords.edit(changeWhere('id', id, { name }));
 

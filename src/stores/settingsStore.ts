@@ -1,7 +1,7 @@
 /** Everything that is remembered about the setup, the metronome and the drills. */
 import { create } from 'zustand';
 
-import { settingsFormat, type Settings } from '@/repositories/settingsFormat';
+import { settingsFormat, type Settings, type StoredSettings } from '@/repositories/settingsFormat';
 import { openStoredJson } from '@/repositories/storedJson';
 
 import { reportStorageError } from './toastStore';
@@ -18,6 +18,18 @@ export const storedSettings = openStoredJson(settingsFormat, {
 export function changeSettings(change: Partial<Settings>): void {
   useSettings.setState(change);
   void storedSettings.save((stored) => ({ ...stored, ...change }));
+}
+
+/** The fields to change, given the settings both as they read and as they are stored. */
+export type SettingsEdit = (settings: Settings, stored: StoredSettings) => StoredSettings;
+
+/**
+ * For a change that builds on what is there, such as one item of a list. It is worked out once from memory and
+ * again from what is stored, since after a failed read memory holds only defaults.
+ */
+export function editSettings(edit: SettingsEdit): void {
+  useSettings.setState((settings) => edit(settings, settings));
+  void storedSettings.save((stored) => ({ ...stored, ...edit(settingsFormat.decode(stored), stored) }));
 }
 
 /** Calls `listener` after a change to any of these settings. */

@@ -4,28 +4,34 @@ import type { Tuning } from '@/data/tunings';
 import { changeWhere, removeById } from '@/repositories/records';
 import { tuningsFormat } from '@/repositories/tuningsFormat';
 
+import { chooseTuning } from './instrumentStore';
 import { presetRecords } from './presetStore';
 import { createRecordStore } from './recordStore';
-import { changeSettings, storedSettings, useSettings } from './settingsStore';
+import { editSettings } from './settingsStore';
 
 type TuningFields = Pick<Tuning, 'name' | 'strings'>;
 
 export const tuningRecords = createRecordStore(tuningsFormat);
 export const useCustomTunings = tuningRecords.useItems;
 
-export const chooseTuning = ({ id, instrumentId }: Pick<Tuning, 'id' | 'instrumentId'>) =>
-  changeSettings({ instrumentId, tuningId: id });
+/** Saves it and chooses it. False if there is no room. */
+export function createTuning(instrumentId: string, fields: TuningFields): boolean {
+  const tuning = tuningRecords.add({ ...fields, instrumentId, builtIn: false });
+  if (tuning) chooseTuning(tuning);
+  return tuning !== undefined;
+}
 
-export const createTuning = (instrumentId: string, fields: TuningFields) =>
-  chooseTuning(tuningRecords.add({ ...fields, instrumentId, builtIn: false }));
-
-export const editTuning = (id: string, fields: TuningFields) =>
+export const editTuning = (id: string, fields: Partial<TuningFields>) =>
   tuningRecords.edit(changeWhere('id', id, fields));
 
-/** The tuning goes last, and only once nothing stored refers to it. */
-export async function deleteTuning({ id, instrumentId }: Tuning): Promise<void> {
+/**
+ * One write decides it, since a reference to a tuning that is gone already means the instrument's default.
+ * Only once that write has worked are the references rewritten to say so.
+ */
+export function deleteTuning({ id, instrumentId }: Tuning): Promise<void> {
   const fallback = { tuningId: instrumentById(instrumentId).defaultTuningId };
-  if (!(await presetRecords.edit(changeWhere('tuningId', id, fallback)))) return;
-  if (useSettings.getState().tuningId === id) changeSettings(fallback);
-  if (await storedSettings.sync()) await tuningRecords.edit(removeById(id));
+  return tuningRecords.edit(removeById(id), () => {
+    void presetRecords.edit(changeWhere('tuningId', id, fallback));
+    editSettings(({ tuningId }) => (tuningId === id ? fallback : {}));
+  });
 }

@@ -7,9 +7,11 @@ export function createMemoryStorage(stored: Record<string, unknown> = {}) {
     ]),
   );
   const failures: string[] = [];
+  const lastingFailures = new Set<string>();
 
   async function attempt(call: string) {
     await Promise.resolve();
+    if ([...lastingFailures].some((failure) => call.startsWith(failure))) throw new Error(`${call} failed`);
     const index = failures.findIndex((failure) => call.startsWith(failure));
     if (index >= 0) throw new Error(`${failures.splice(index, 1)} failed`);
   }
@@ -19,6 +21,11 @@ export function createMemoryStorage(stored: Record<string, unknown> = {}) {
     json: (key: string) => JSON.parse(texts.get(key) ?? 'null'),
     /** Each of these calls, such as "read presets" or "write settings", fails once. */
     failOnce: (...calls: string[]) => void failures.push(...calls),
+    /** Calls that start so, such as "write", fail until the returned function is called. */
+    keepFailing(call: string) {
+      lastingFailures.add(call);
+      return () => void lastingFailures.delete(call);
+    },
     async getItem(key: string) {
       await attempt(`read ${key}`);
       return texts.get(key) ?? null;

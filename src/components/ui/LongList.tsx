@@ -1,20 +1,43 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { columnStyles, SCROLLING } from './Scroller';
 
+interface Props<Item> extends FlashListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
+  /** The list opens with this row in view. */
+  chosenIndex?: number;
+  /** When this changes, the chosen row is brought into view again. */
+  revealKey?: unknown;
+}
+
 const TOP_STAYS_PUT = { disabled: true };
 
 /** A list that renders only the rows in view. */
-export function LongList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
+export function LongList<Item>({ ref, chosenIndex = -1, revealKey, ...rest }: Props<Item>) {
+  const list = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle(ref, () => list.current!);
+  const [isLaidOut, setLaidOut] = useState(false);
+  const reveal = useEffectEvent(() => {
+    const row = list.current?.getLayout(chosenIndex);
+    if (!list.current || !row) return;
+    const top = list.current.getFirstItemOffset() + row.y - list.current.getAbsoluteLastScrollOffset();
+    if (top < 0 || top + row.height > list.current.getWindowSize().height)
+      void list.current.scrollToIndex({ index: chosenIndex, viewPosition: 0.5, animated: false });
+  });
+  useEffect(() => {
+    if (isLaidOut) reveal();
+  }, [isLaidOut, revealKey]);
   return (
     <View style={columnStyles.column}>
       <FlashList
         {...SCROLLING}
+        ref={list}
         contentContainerStyle={columnStyles.padded}
         maintainVisibleContentPosition={TOP_STAYS_PUT}
-        {...props}
+        onLoad={() => setLaidOut(true)}
+        {...rest}
       />
     </View>
   );

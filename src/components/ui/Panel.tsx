@@ -1,4 +1,5 @@
-import { View, type ViewProps } from 'react-native';
+import type { ComponentPropsWithRef } from 'react';
+import { View } from 'react-native';
 
 import { themedStyles } from '@/theme/appTheme';
 import { CORNER, SPACE } from '@/theme/sizes';
@@ -6,7 +7,7 @@ import { CORNER, SPACE } from '@/theme/sizes';
 import { AppText } from './AppText';
 
 /** A flat card with a thin border. */
-export function Panel({ style, ...rest }: ViewProps) {
+export function Panel({ style, ...rest }: ComponentPropsWithRef<typeof View>) {
   return <View {...rest} style={[useStyles().panel, style]} />;
 }
 

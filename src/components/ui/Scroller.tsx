@@ -1,3 +1,4 @@
+import type { ComponentPropsWithRef } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { MAX_WIDTH, SPACE } from '@/theme/sizes';
@@ -8,13 +9,16 @@ export const SCROLLING = {
   automaticallyAdjustKeyboardInsets: true,
 } satisfies ScrollViewProps;
 
+const READABLE = { width: '100%', maxWidth: MAX_WIDTH, marginHorizontal: 'auto' } as const;
+
 export const columnStyles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: MAX_WIDTH, marginHorizontal: 'auto' },
+  width: READABLE,
+  column: { flex: 1, ...READABLE },
   padded: { padding: SPACE.md },
   spaced: { padding: SPACE.md, gap: SPACE.md },
 });
 
-export const Scroller = (props: ScrollViewProps) => (
+export const Scroller = (props: ComponentPropsWithRef<typeof ScrollView>) => (
   <ScrollView
     {...SCROLLING}
     style={columnStyles.column}

@@ -1,7 +1,8 @@
-/** How strong each beat of the bar is. The first beat's light and the accent switch are one setting. */
+/**
+ * How strong each beat of the bar is. The first beat's accent is stored once, as `accent`, and its entry in
+ * `beatLevels` says only whether it is silent. Read the two through `levelsOf`.
+ */
 import { range } from 'es-toolkit/math/range';
-
-import { LIMITS } from '@/constants/limits';
 
 export const BEAT_LEVELS = ['accent', 'normal', 'silent'] as const;
 export type BeatLevel = (typeof BEAT_LEVELS)[number];
@@ -19,11 +20,19 @@ export const levelsOf = ({ accent, beatLevels }: Accents, beats: number): BeatLe
     return accent ? 'accent' : 'normal';
   });
 
-export function withLevel(accents: Accents, beat: number, level: BeatLevel): Accents {
-  const beatLevels = levelsOf(accents, LIMITS.beatsPerBar.max);
-  beatLevels[beat] = level;
-  return { accent: beatLevels[0] === 'accent', beatLevels };
+/** The fields that give one beat this level. The other beats' entries stay as they are, even unknown ones. */
+export function withLevel({ beatLevels }: { beatLevels?: unknown }, beat: number, level: BeatLevel) {
+  const before: BeatLevel[] = Array.isArray(beatLevels) ? beatLevels : [];
+  const levels = range(Math.max(before.length, beat + 1)).map((i) =>
+    i < before.length ? before[i] : 'normal',
+  );
+  levels[beat] = beat === 0 && level === 'accent' ? 'normal' : level;
+  return { beatLevels: levels, ...(beat === 0 && { accent: level === 'accent' }) };
 }
+
+/** A count-in clicks every beat, and marks a first beat that the bar leaves silent. */
+export const countInLevels = (levels: BeatLevel[]): BeatLevel[] =>
+  levels.map((level, beat) => (level !== 'silent' ? level : beat === 0 ? 'accent' : 'normal'));
 
 export const levelAfter = (level: BeatLevel): BeatLevel =>
   BEAT_LEVELS[(BEAT_LEVELS.indexOf(level) + 1) % BEAT_LEVELS.length];

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Page } from '@/components/Page';
@@ -9,13 +9,16 @@ import { AppIconButton } from '@/components/ui/AppIconButton';
 import { HStack } from '@/components/ui/HStack';
 import { LongList } from '@/components/ui/LongList';
 import { GroupName, Panel } from '@/components/ui/Panel';
+import { UnreadNotice } from '@/components/UnreadNotice';
 import { instrumentById, INSTRUMENTS } from '@/data/instruments';
 import type { Tuning } from '@/data/tunings';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useRecords } from '@/hooks/useRecords';
 import { pitchName } from '@/lib/theory/notes';
 import { tuningsFor } from '@/lib/tunings';
+import { chooseInstrument, chooseTuning } from '@/stores/instrumentStore';
 import { useSetup } from '@/stores/setupStore';
-import { chooseTuning, useCustomTunings } from '@/stores/tuningStore';
+import { tuningRecords, useCustomTunings } from '@/stores/tuningStore';
 import { SPACE } from '@/theme/sizes';
 
 import { DeleteTuningSheet } from './DeleteTuningSheet';
@@ -24,9 +27,15 @@ export function InstrumentScreen() {
   const navigation = useAppNavigation();
   const current = useSetup(({ tuning }) => tuning);
   const { instrumentId } = current;
-  const custom = useCustomTunings(({ items }) => items);
+  const { items: custom, status } = useRecords(tuningRecords);
   const tunings = useMemo(() => tuningsFor(instrumentId, custom), [instrumentId, custom]);
   const [deleting, setDeleting] = useState<Tuning>();
+  // A tuning that the form has just saved is shown on the way back, when the list has its size again.
+  const [newestId, setNewestId] = useState(custom.at(-1)?.id);
+  useEffect(
+    () => navigation.addListener('focus', () => setNewestId(useCustomTunings.getState().items.at(-1)?.id)),
+    [navigation],
+  );
 
   const head = (
     <View style={styles.head}>
@@ -36,15 +45,18 @@ export function InstrumentScreen() {
           options={INSTRUMENTS.map(({ id }) => id)}
           nameOf={(id) => instrumentById(id).name}
           value={instrumentId}
-          onChange={(id) =>
-            id !== instrumentId && chooseTuning({ instrumentId: id, id: instrumentById(id).defaultTuningId })
-          }
+          onChange={chooseInstrument}
         />
       </Panel>
       <HStack style={styles.between}>
         <GroupName>{`Tunings for ${current.strings.length} strings`}</GroupName>
-        <AppButton label="New tuning" icon="add" onPress={() => navigation.navigate('TuningForm', {})} />
+        <AppButton
+          label="New tuning"
+          icon="add"
+          onPress={() => tuningRecords.checkRoom() && navigation.navigate('TuningForm', {})}
+        />
       </HStack>
+      <UnreadNotice what="tunings" status={status} onRetry={tuningRecords.sync} />
     </View>
   );
 
@@ -53,6 +65,8 @@ export function InstrumentScreen() {
       <LongList
         data={tunings}
         keyExtractor={({ id }) => id}
+        chosenIndex={tunings.indexOf(current)}
+        revealKey={newestId}
         ListHeaderComponent={head}
         renderItem={({ item }) => (
           <ChoiceRow

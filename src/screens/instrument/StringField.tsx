@@ -1,23 +1,30 @@
+import type { Ref } from 'react';
 import { View } from 'react-native';
 
 import { Field } from '@/components/ui/Field';
 import { AppIconButton } from '@/components/ui/AppIconButton';
 import { FILL, HStack } from '@/components/ui/HStack';
-import { FieldError } from '@/components/ui/AppText';
+import { AppText, FieldError } from '@/components/ui/AppText';
 import type { IconName } from '@/constants/icons';
 import { nudgePitch, pitchField } from '@/lib/forms/tuningForm';
 import { pitchMidi } from '@/lib/theory/notes';
 import { tapNote } from '@/stores/playerStore';
+import { SPACE } from '@/theme/sizes';
+
+const NOTICE = { paddingVertical: SPACE.xs };
 
 interface Props {
   string: number;
   value: string;
   error?: string;
+  /** Something unusual, which can still be saved. */
+  notice?: string;
+  ref: Ref<View>;
   onChange: (value: string) => void;
 }
 
 /** One string's pitch: typed, or moved a semitone at a time, and heard. */
-export function StringField({ string, value, error, onChange }: Props) {
+export function StringField({ string, value, error, notice, ref, onChange }: Props) {
   const pitch = pitchField.safeParse(value).data;
   const hear = (text: string) => tapNote(pitchMidi(pitchField.parse(text)));
   const nudge = (semitones: number) => {
@@ -35,7 +42,7 @@ export function StringField({ string, value, error, onChange }: Props) {
     />
   );
   return (
-    <View>
+    <View ref={ref}>
       <HStack>
         <Field
           label={`String ${string}`}
@@ -49,6 +56,11 @@ export function StringField({ string, value, error, onChange }: Props) {
         {button('hear', 'Hear', () => hear(value))}
       </HStack>
       <FieldError>{error}</FieldError>
+      {notice && (
+        <AppText aria-live="polite" variant="small" color="amber" style={NOTICE}>
+          {notice}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { launch } from '@test/app';
+import { createMemoryStorage } from '@test/memoryStorage';
 
 import v1 from '@test/stored-v1.json';
 
@@ -18,4 +19,30 @@ test('a preset is renamed, applied, and deleted only after a second press', asyn
   await app.press('Delete Блюз "B"', 'Delete');
   expect(app.storage.json('presets')).toEqual([v1.presets[0]]);
   expect(app.getByText('Étude “№ 1” 🎸 <b>')).toBeTruthy();
+});
+
+test('D♯ major is named and described as the fretboard writes it, and no name is suggested twice', async () => {
+  const app = await launch({ settings: { keyName: 'D#' } });
+  await app.press('Presets', 'Save current setup', 'Save', 'Save current setup', 'Save');
+  for (const name of ['E♭ major', 'E♭ major 2'])
+    expect(app.getByLabelText(`${name}, E♭ major · Guitar · Standard (EADGBE) · Notes`)).toBeTruthy();
+});
+
+test('a preset opens on the whole neck, in its scale’s first system', async () => {
+  const app = await launch({ ...v1, settings: { positionSystem: '3nps', positionIndex: 2 } });
+  await app.press('Presets', /^Bass blues/);
+  expect(app.storage.json('settings')).toMatchObject({ positionSystem: null, positionIndex: 0 });
+});
+
+test('what could not be read is not called empty, or Standard', async () => {
+  const storage = createMemoryStorage(v1);
+  const recoverPresets = storage.keepFailing('read presets');
+  storage.keepFailing('read tunings');
+  const app = await launch({}, storage);
+  await app.press('Presets');
+  expect(app.queryByText(/^No presets yet/)).toBeNull();
+  recoverPresets();
+  await app.press('Try again');
+  expect(app.getByText('E♭ Dorian · Guitar · A tuning that couldn’t be read · Degrees')).toBeTruthy();
+  expect(app.queryByLabelText('Try again')).toBeNull();
 });

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Page } from '@/components/Page';
 import { AppButton } from '@/components/ui/AppButton';
@@ -8,45 +8,62 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { AppIconButton } from '@/components/ui/AppIconButton';
 import { LongList } from '@/components/ui/LongList';
 import { AppText } from '@/components/ui/AppText';
+import { UnreadNotice } from '@/components/UnreadNotice';
 import { instrumentById } from '@/data/instruments';
 import { scaleById } from '@/data/scales';
 import type { Tuning } from '@/data/tunings';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useRecords } from '@/hooks/useRecords';
+import { unusedName } from '@/lib/forms/name';
 import { LABEL_MODE_NAMES } from '@/lib/theory/labels';
-import { scaleTitle } from '@/lib/theory/spelling';
+import { scaleTitle, spellScale } from '@/lib/theory/spelling';
 import { resolveTuning } from '@/lib/tunings';
 import {
   applyPreset,
   deletePreset,
+  presetRecords,
   renamePreset,
   saveSetupAs,
-  usePresets,
   type Preset,
 } from '@/stores/presetStore';
-import { useSetup } from '@/stores/setupStore';
-import { useCustomTunings } from '@/stores/tuningStore';
+import type { ReadStatus } from '@/stores/recordStore';
+import { useSettings } from '@/stores/settingsStore';
+import { tuningRecords } from '@/stores/tuningStore';
 import { SPACE } from '@/theme/sizes';
 
 import { NameSheet } from './NameSheet';
 
-type Dialog = { kind: 'save' } | { kind: 'rename' | 'delete'; preset: Preset };
+type Dialog = { kind: 'save'; suggestion: string } | { kind: 'rename' | 'delete'; preset: Preset };
 
-const describe = (preset: Preset, custom: Tuning[]) =>
-  [
-    scaleTitle(preset.keyName, scaleById(preset.scaleId)),
+/** In the key as the fretboard writes it: D♯ major is E♭ major. */
+function titleOf({ keyName, scaleId }: Pick<Preset, 'keyName' | 'scaleId'>): string {
+  const { tonic, scale } = spellScale(keyName, scaleById(scaleId));
+  return scaleTitle(tonic, scale);
+}
+
+function describe(preset: Preset, custom: { items: Tuning[]; status: ReadStatus }): string {
+  const tuning = resolveTuning(preset, custom.items);
+  const isKnown = tuning.id === preset.tuningId || custom.status === 'read';
+  return [
+    titleOf(preset),
     instrumentById(preset.instrumentId).name,
-    resolveTuning(preset, custom).name,
+    isKnown ? tuning.name : 'A tuning that couldn’t be read',
     LABEL_MODE_NAMES[preset.labelMode],
   ].join(' · ');
+}
 
 export function PresetsScreen() {
   const navigation = useAppNavigation();
-  const presets = usePresets(({ items }) => items);
+  const { items: presets, status } = useRecords(presetRecords);
   const newestFirst = useMemo(() => [...presets].reverse(), [presets]);
-  const custom = useCustomTunings(({ items }) => items);
-  const suggestion = useSetup(({ neckScale }) => scaleTitle(neckScale.tonic, neckScale.scale));
+  const custom = useRecords(tuningRecords);
   const [dialog, setDialog] = useState<Dialog>();
   const close = () => setDialog(undefined);
+  const askForName = () => {
+    const taken = presets.map(({ name }) => name);
+    if (presetRecords.checkRoom())
+      setDialog({ kind: 'save', suggestion: unusedName(titleOf(useSettings.getState()), taken) });
+  };
   const apply = (preset: Preset) => {
     applyPreset(preset);
     navigation.goBack();
@@ -58,17 +75,17 @@ export function PresetsScreen() {
         data={newestFirst}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={
-          <AppButton
-            label="Save current setup"
-            icon="add"
-            style={styles.save}
-            onPress={() => setDialog({ kind: 'save' })}
-          />
+          <View style={styles.head}>
+            <AppButton label="Save current setup" icon="add" onPress={askForName} />
+            <UnreadNotice what="presets" status={status} onRetry={presetRecords.sync} />
+          </View>
         }
         ListEmptyComponent={
-          <AppText color="muted" style={styles.empty}>
-            No presets yet — save your current setup
-          </AppText>
+          status === 'read' ? (
+            <AppText color="muted" style={styles.empty}>
+              No presets yet — save your current setup
+            </AppText>
+          ) : null
         }
         renderItem={({ item: preset }) => (
           <ChoiceRow title={preset.name} detail={describe(preset, custom)} onPress={() => apply(preset)}>
@@ -86,7 +103,7 @@ export function PresetsScreen() {
         )}
       />
       {dialog?.kind === 'save' && (
-        <NameSheet title="Name this setup" initial={suggestion} onSave={saveSetupAs} onClose={close} />
+        <NameSheet title="Name this setup" initial={dialog.suggestion} onSave={saveSetupAs} onClose={close} />
       )}
       {dialog?.kind === 'rename' && (
         <NameSheet
@@ -110,6 +127,6 @@ export function PresetsScreen() {
 }
 
 const styles = StyleSheet.create({
-  save: { marginBottom: SPACE.md },
+  head: { gap: SPACE.md, marginBottom: SPACE.md },
   empty: { padding: SPACE.xl, textAlign: 'center' },
 });

@@ -1,0 +1,35 @@
+import { countInLevels, levelsOf, withLevel } from './beatLevels';
+
+test('the first beat’s accent is stored in one place', () => {
+  expect(['accent', 'normal', 'silent'].map((level) => withLevel({}, 0, level))).toEqual([
+    { accent: true, beatLevels: ['normal'] },
+    { accent: false, beatLevels: ['normal'] },
+    { accent: false, beatLevels: ['silent'] },
+  ]);
+});
+
+test('another beat’s level touches nothing else', () => {
+  expect(withLevel({ beatLevels: ['silent', 'ghost'] }, 3, 'accent')).toEqual({
+    beatLevels: ['silent', 'ghost', 'normal', 'accent'],
+  });
+  expect(withLevel({ beatLevels: 'broken' }, 1, 'silent')).toEqual({ beatLevels: ['normal', 'silent'] });
+});
+
+test.each([
+  [true, 'accent', 'accent'],
+  [false, 'accent', 'normal'],
+  [true, 'normal', 'accent'],
+  [true, 'silent', 'silent'],
+])('stored with accent %s and a first entry of %s, the first beat is %s', (accent, entry, level) =>
+  expect(levelsOf({ accent, beatLevels: [entry] }, 2)).toEqual([level, 'normal']),
+);
+
+test('after clicks on 2 and 4, a count-in is still ONE two three four', () => {
+  expect(countInLevels(['silent', 'normal', 'silent', 'normal'])).toEqual([
+    'accent',
+    'normal',
+    'normal',
+    'normal',
+  ]);
+  expect(countInLevels(['normal', 'accent'])).toEqual(['normal', 'accent']);
+});

@@ -4,13 +4,13 @@
  */
 import { range } from 'es-toolkit/math/range';
 
+import type { FretRange } from '@/lib/positions/position';
+
 import { COST, handCost } from './costs';
 import { FINGERS, handFor, type Frets, type Hand } from './hand';
 
 /** Where to look, and what the caller holds against each fret of each string there. */
-export interface Area {
-  fretMin: number;
-  fretMax: number;
+export interface Area extends FretRange {
   costAt(row: number, fret: number): number;
 }
 

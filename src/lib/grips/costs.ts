@@ -16,7 +16,8 @@ export const COST = {
   finger: 2,
   barre: 3,
   stretch: 6,
-  fourFrets: 10,
+  /** By how many frets the highest finger is above the lowest. */
+  span: [0, 1, 3, 12],
   /** For all but an easy chord with open strings, which is what a beginner learns first. */
   notOpenChord: 18,
   /** A stretch is harder where the fingers must also arch over open strings. */
@@ -60,7 +61,7 @@ export function handCost(frets: Frets, { presses, barreTo }: Hand, mutedInside: 
     presses.length * COST.finger +
     (barreTo === undefined ? 0 : COST.barre) +
     stretch * (COST.stretch + (hasOpens ? COST.archedStretch : 0)) +
-    (isWide ? COST.fourFrets : 0) +
+    COST.span[high - low] +
     (hasOpens && high <= EASY_FRETS ? 0 : COST.notOpenChord) +
     (isAwkward ? COST.awkwardOpens : 0)
   );

@@ -1,7 +1,8 @@
 /** Chord shapes, found by search in any tuning. A shape is a `Grip`, since a position's is a `Shape`. */
 import { minBy } from 'es-toolkit/array/minBy';
 
-import { spotAt, type Position, type Spot } from '@/lib/positions/position';
+import { spotAt, type FretRange, type Spot } from '@/lib/positions/position';
+import { foldOctaves } from '@/lib/positions/shape';
 import type { Chord } from '@/lib/theory/chords';
 
 import { cheapestShape, type Area } from './cheapest';
@@ -23,8 +24,6 @@ export interface Grip {
   fretMin: number;
   fretMax: number;
 }
-
-type FretRange = Pick<Position, 'fretMin' | 'fretMax'>;
 
 const NEAR_NUT = 6;
 /** Past this fret, shapes only repeat an octave higher. */
@@ -57,7 +56,7 @@ function gripOf(chord: Chord, opens: number[], frets: Frets, { presses, barreTo 
 }
 
 function bestGrip(chord: Chord, opens: number[], area: Area): Grip | undefined {
-  const best = cheapestShape(chord.pitchClasses, opens, area);
+  const best = cheapestShape(chord.pitchClasses, foldOctaves(opens), area);
   return best && gripOf(chord, opens, best.frets, best.hand);
 }
 

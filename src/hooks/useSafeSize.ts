@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** The narrowest window in which things sit side by side. */
-const WIDE = 640;
+const WIDE = 560;
 
 /** The space inside the safe area. Layouts are worked out from it, so that the neck is drawn once, at its size. */
 export function useSafeSize() {

@@ -20,10 +20,9 @@ async function centreOf(control) {
 
 /** A finger never lands on quite the same point twice. */
 async function tapTwice(page, { x, y }, gapMs = 450) {
-  await stopClock(page);
   await page.touchscreen.tap(x, y);
   await page.clock.runFor(gapMs);
-  await page.touchscreen.tap(x + 6, y - 6);
+  await page.touchscreen.tap(x + 6, y + 2);
   await page.clock.runFor(100);
 }
 
@@ -46,6 +45,7 @@ for (const gapMs of [40, 450]) {
     }).toPass();
     await page.waitForTimeout(300);
     const bin = await centreOf(button(page, 'Delete Open D minor'));
+    await stopClock(page);
     await tapTwice(page, bin, gapMs);
     await page.clock.runFor(1000);
     expect(await isAt(button(page, 'Delete'), bin)).toBe(true);
@@ -57,17 +57,24 @@ for (const gapMs of [40, 450]) {
 }
 
 for (const tile of ['Tempo', 'Labels']) {
-  test(`two taps on the ${tile} tile only open its picker`, async ({ page, open }) => {
+  test(`two taps on the ${tile} tile, high or low, only open its picker`, async ({ page, open }) => {
     await open({ settings: { labelMode: 'degree' } });
-    await tapTwice(page, await centreOf(button(page, new RegExp(`^${tile}: `))));
-    await expect(page.getByRole('dialog', { name: `${tile} picker` })).toBeVisible();
-    expect(await stored(page, 'settings')).toEqual({ labelMode: 'degree' });
+    const { x, y, width, height } = await button(page, new RegExp(`^${tile}: `)).boundingBox();
+    await stopClock(page);
+    for (const down of [0.1, 0.5, 0.9]) {
+      await tapTwice(page, { x: x + width / 2, y: y + down * height });
+      await expect(page.getByRole('dialog', { name: `${tile} picker` })).toBeVisible();
+      expect(await stored(page, 'settings')).toEqual({ labelMode: 'degree' });
+      await page.keyboard.press('Escape');
+      await page.clock.runFor(1000);
+    }
   });
 }
 
 test('two taps on a key only choose it', async ({ page, open }) => {
   await open();
   await press(page, /^Key: /);
+  await stopClock(page);
   await tapTwice(page, await centreOf(page.getByRole('radio', { name: 'D', exact: true })));
   await expect(button(page, 'Key: D')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);

@@ -329,3 +329,42 @@ test('a full list of the largest records is under half of the 2 MB that Android 
   expect([storage.json('presets').length, storage.json('tunings').length]).toEqual([2000, 500]);
   for (const text of storage.texts.values()) expect(Buffer.byteLength(text)).toBeLessThan(1_000_000);
 });
+
+test.each([
+  ['seven-string', 4, 1],
+  ['eight-string', 2, 1],
+  ['eight-string', 1, 5],
+  ['guitar', 4, 4],
+  ['bass', 4, 4],
+])(
+  'on the %s, version 1’s box %i is now box %i, and is renumbered only once',
+  async (instrumentId, old, now) => {
+    const settings = {
+      instrumentId,
+      scaleId: 'minor-pentatonic',
+      positionSystem: 'penta',
+      positionIndex: old,
+    };
+    const storage = createMemoryStorage({ settings });
+    for (const leftHanded of [true, false]) {
+      const app = await open(storage);
+      expect(app.useSettings.getState().positionIndex).toBe(now);
+      app.changeSettings({ leftHanded });
+      await app.syncStorage();
+      expect(storage.json('settings')).toEqual({
+        ...settings,
+        leftHanded,
+        positionIndex: now,
+        positionUpper: false,
+      });
+    }
+  },
+);
+
+test('a box that is chosen now keeps its number', async () => {
+  const storage = createMemoryStorage({ settings: { instrumentId: 'seven-string' } });
+  const app = await open(storage);
+  app.changeSettings({ positionSystem: 'penta', positionIndex: 4 });
+  await app.syncStorage();
+  expect((await open(storage)).useSettings.getState().positionIndex).toBe(4);
+});

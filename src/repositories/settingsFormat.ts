@@ -7,6 +7,7 @@ import { SCALES } from '@/data/scales';
 import { LABEL_MODES } from '@/lib/theory/labels';
 import { tidyNote } from '@/lib/theory/notes';
 
+import { renumberOldBox } from './boxNumbers';
 import { oneOf } from './fields';
 import { neckFields } from './neckFields';
 import { practiceFields } from './practiceFields';
@@ -38,5 +39,6 @@ export const settingsFormat: StoredFormat<StoredSettings, Settings> = {
   key: 'settings',
   empty: {},
   isRaw: (json): json is StoredSettings => typeof json === 'object' && !Array.isArray(json),
+  upgrade: renumberOldBox,
   decode: (stored) => settings.parse(stored),
 };

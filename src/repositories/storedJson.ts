@@ -10,6 +10,8 @@ export interface StoredFormat<Raw, Value> {
   key: string;
   empty: Raw;
   isRaw(json: unknown): json is Raw;
+  /** Brings what an earlier version stored up to date, before it is decoded or edited. */
+  upgrade?(stored: Raw): Raw;
   /** Makes the best of it, and never throws. */
   decode(stored: Raw): Value;
 }
@@ -58,7 +60,7 @@ export function openStoredJson<Raw, Value>(
   function parse(text: string | null): Raw | undefined {
     try {
       const json: unknown = JSON.parse(text ?? 'null') ?? empty;
-      return format.isRaw(json) ? json : undefined;
+      return format.isRaw(json) ? (format.upgrade?.(json) ?? json) : undefined;
     } catch {
       return undefined;
     }

@@ -1,6 +1,7 @@
 /** Everything that is remembered about the setup, the metronome and the drills. */
 import { create } from 'zustand';
 
+import { markBox } from '@/repositories/boxNumbers';
 import { settingsFormat, type Settings, type StoredSettings } from '@/repositories/settingsFormat';
 import { openStoredJson } from '@/repositories/storedJson';
 
@@ -15,9 +16,12 @@ export const storedSettings = openStoredJson(settingsFormat, {
   onError: reportStorageError,
 });
 
+const save = (changeFor: (stored: StoredSettings) => StoredSettings) =>
+  void storedSettings.save((stored) => markBox({ ...stored, ...changeFor(stored) }));
+
 export function changeSettings(change: Partial<Settings>): void {
   useSettings.setState(change);
-  void storedSettings.save((stored) => ({ ...stored, ...change }));
+  save(() => change);
 }
 
 /** The fields to change, given the settings both as they read and as they are stored. */
@@ -29,7 +33,7 @@ export type SettingsEdit = (settings: Settings, stored: StoredSettings) => Store
  */
 export function editSettings(edit: SettingsEdit): void {
   useSettings.setState((settings) => edit(settings, settings));
-  void storedSettings.save((stored) => ({ ...stored, ...edit(settingsFormat.decode(stored), stored) }));
+  save((stored) => edit(settingsFormat.decode(stored), stored));
 }
 
 /** Calls `listener` after a change to any of these settings. */

@@ -15,7 +15,8 @@ const AFTERGLOW = 0.45;
 export function BeatGlow({ beat, style }: Props) {
   const glow = useSharedValue(0);
   useCue((cue) => {
-    const isMine = cue?.kind === 'metronome' && !cue.waiting && (beat ?? cue.beatInBar) === cue.beatInBar;
+    const beating = cue?.kind === 'drill' || (cue?.kind === 'metronome' && !cue.waiting);
+    const isMine = beating && (beat ?? cue.beatInBar) === cue.beatInBar;
     glow.set(isMine ? (cue.onBeat ? 1 : AFTERGLOW) : 0);
   });
   const lit = useAnimatedStyle(() => ({ opacity: glow.get() }));

@@ -1,7 +1,7 @@
 /** The settings of everything that plays: positions, the metronome and drills. */
 import * as z from 'zod/mini';
 
-import { LIMITS } from '@/constants/limits';
+import { LIMITS, PER_BEAT } from '@/constants/limits';
 import { DRILL_TYPES } from '@/lib/practice/drills';
 import { BEAT_LEVELS } from '@/lib/rhythm/beatLevels';
 import { CLICK_SOUNDS } from '@/lib/sound/sound';
@@ -10,7 +10,11 @@ import { flag, oneOf, whole } from './fields';
 
 export const practiceFields = {
   playBpm: whole(LIMITS.bpm, 100),
+  playRepeat: flag(false),
+  playFromRoot: flag(false),
+  playDrone: flag(false),
   keepAwake: flag(true),
+  keepAwakeOnNeck: flag(false),
   volume: z.catch(z.number().check(z.gte(0), z.lte(1)), 0.8),
 
   metronomeBpm: whole(LIMITS.bpm, 120),
@@ -19,6 +23,7 @@ export const practiceFields = {
   accent: flag(true),
   beatLevels: z.catch(z.array(z.catch(z.enum(BEAT_LEVELS), 'normal')), []),
   clicksPerBeat: whole(LIMITS.perBeat, 1),
+  swing: whole(LIMITS.swing, LIMITS.swing.min),
   trainerOn: flag(false),
   trainerStep: whole(LIMITS.trainerStep, 5),
   trainerBars: whole(LIMITS.trainerBars, 4),
@@ -30,6 +35,10 @@ export const practiceFields = {
 
   drillType: oneOf(DRILL_TYPES),
   drillBpm: whole(LIMITS.bpm, 80),
-  drillNotesPerBeat: whole(LIMITS.perBeat, 2),
+  /** Null is as many as suit the drill. */
+  drillNotesPerBeat: z.catch(z.nullable(z.literal(PER_BEAT)), null),
   drillPlaysNotes: flag(true),
+  drillSpeedsUp: flag(false),
+  drillStep: whole(LIMITS.trainerStep, 5),
+  drillTarget: whole(LIMITS.bpm, 120),
 };

@@ -1,14 +1,18 @@
 /** The dice remember their last roll, so that reopening the sheet cannot repeat it either. */
 import { rollDice, type Roll } from '@/lib/practice/dice';
+import { DRILLS } from '@/lib/practice/drills';
 
-import { changeSettings, useSettings } from './settingsStore';
-import { useSetup } from './setupStore';
+import { changeSettings } from './settingsStore';
+import { changeScale, useSetup } from './setupStore';
 
 let lastRoll: Roll | undefined;
 
 export function nextRoll(): Roll | undefined {
-  lastRoll = rollDice(useSetup.getState().neckScale.opens, useSettings.getState().positionSystem, lastRoll);
+  lastRoll = rollDice(useSetup.getState().neckScale.opens, lastRoll);
   return lastRoll;
 }
 
-export const applyRoll = (roll: Roll) => changeSettings({ ...roll, positionIndex: 0 });
+export function applyRoll({ drillType, ...scale }: Roll): void {
+  changeScale(scale);
+  changeSettings({ drillType, drillNotesPerBeat: DRILLS[drillType].notesPerBeat });
+}

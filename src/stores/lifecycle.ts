@@ -3,8 +3,9 @@ import { AppState } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import { engine } from '@/services/audio/engine';
-import { holdScreenAwake } from '@/services/keepAwake';
+import { holdScreenAwake, suspendScreenAwake } from '@/services/keepAwake';
 
+import { forgetDrillPlace } from './drillStore';
 import { followPlan, pauseSound, stopNotes, usePlayer } from './playerStore';
 import { presetRecords } from './presetStore';
 import { storedSettings, useSettings, watchSettings } from './settingsStore';
@@ -17,7 +18,7 @@ export const syncStorage = () =>
 
 const syncVolume = () => engine.setNoteVolume(useSettings.getState().volume);
 const syncAwake = () =>
-  holdScreenAwake(useSettings.getState().keepAwake && usePlayer.getState().activity !== undefined);
+  holdScreenAwake('player', useSettings.getState().keepAwake && usePlayer.getState().activity !== undefined);
 
 /** Makes every subscription between the stores and the device. Returns a function that ends them. */
 export function makeSubscriptions(): () => void {
@@ -25,13 +26,18 @@ export function makeSubscriptions(): () => void {
   const appState = AppState.addEventListener('change', (state) => {
     // In the background the system pauses sound, and would resume it by surprise.
     if (state === 'background') pauseSound();
+    suspendScreenAwake(state === 'background');
     void syncStorage();
   });
   const endings = [
     () => appState.remove(),
     watchSettings(SETUP_SETTINGS, refreshSetup),
     useCustomTunings.subscribe(refreshSetup),
-    useSetup.subscribe((now, before) => shallow(now, before) || stopNotes()),
+    useSetup.subscribe((now, before) => {
+      if (shallow(now, before)) return;
+      stopNotes();
+      forgetDrillPlace();
+    }),
     watchSettings(['drillType', 'drillNotesPerBeat'], stopNotes),
     useSettings.subscribe(followPlan),
     watchSettings(['volume'], syncVolume),

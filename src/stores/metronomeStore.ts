@@ -1,11 +1,12 @@
 /** The metronome's plan, and the changes to it that need more than a setting. */
 import { levelsOf } from '@/lib/rhythm/beatLevels';
 import { metronomeScore, tempoInBar, type MetronomePlan } from '@/lib/rhythm/metronome';
+import { canSwing } from '@/lib/rhythm/score';
 import { addTap, tappedTempo } from '@/lib/rhythm/tapTempo';
 import type { ClickSound } from '@/lib/sound/sound';
 import { engine } from '@/services/audio/engine';
 
-import { startSound, stopSound, usePlayer, type PlayerState } from './playerStore';
+import { restartRamp, startSound, stopSound, usePlayer, type PlayerState } from './playerStore';
 import { changeSettings, useSettings, type Settings } from './settingsStore';
 
 let taps: number[] = [];
@@ -14,8 +15,9 @@ const isRunning = () => usePlayer.getState().activity === 'metronome';
 
 function tempoOf(settings: Settings, { activity, rampStart }: PlayerState) {
   const { metronomeBpm, trainerStep: step, trainerBars: bars, trainerTarget: target } = settings;
-  if (!settings.trainerOn || activity !== 'metronome') return { bpm: metronomeBpm };
-  return { bpm: rampStart?.bpm ?? metronomeBpm, trainer: { step, bars, target, fromBar: rampStart?.from } };
+  if (!settings.trainerOn) return { bpm: metronomeBpm };
+  const start = activity === 'metronome' ? rampStart : undefined;
+  return { bpm: start?.bpm ?? metronomeBpm, trainer: { step, bars, target, fromBar: start?.from } };
 }
 
 function readPlan(): MetronomePlan {
@@ -25,6 +27,7 @@ function readPlan(): MetronomePlan {
     sound: settings.metronomeSound,
     levels: levelsOf(settings, settings.beatsPerBar),
     clicksPerBeat: settings.clicksPerBeat,
+    swing: canSwing(settings.clicksPerBeat) ? settings.swing : undefined,
     silence: settings.silenceOn ? { play: settings.silencePlay, rest: settings.silenceRest } : undefined,
   };
 }
@@ -47,16 +50,18 @@ function restartTrainer(bpm: number): void {
   const { cue } = usePlayer.getState();
   const { beatsPerBar } = useSettings.getState();
   const from = cue?.kind === 'metronome' ? cue.bar + (cue.beatInBar + 1 < beatsPerBar ? 0 : 1) : 0;
-  usePlayer.setState({ rampStart: { bpm, from } });
+  restartRamp(bpm, from);
 }
 
+/** While the trainer runs, it goes on from this tempo and the saved starting tempo stays. */
 export function setTempo(metronomeBpm: number): void {
-  restartTrainer(metronomeBpm);
-  changeSettings({ metronomeBpm });
+  if (isRunning() && useSettings.getState().trainerOn) restartTrainer(metronomeBpm);
+  else changeSettings({ metronomeBpm });
 }
 
-export function tapTempo(): void {
-  taps = addTap(taps, performance.now());
+/** `time` is when the finger landed, in milliseconds. */
+export function tapTempo(time: number): void {
+  taps = addTap(taps, time);
   const bpm = tappedTempo(taps);
   if (bpm) setTempo(bpm);
 }

@@ -32,3 +32,33 @@ test('a setting that it does not use leaves the sound alone', async () => {
   await app.wait(0.3);
   expect(app.engine.heard(99)).toEqual(scheduled);
 });
+
+const shownPosition = () => jest.requireActual('./playerStore').usePlayer.getState().cue?.position;
+
+test('repeat, the root and the drone each take effect while it plays', async () => {
+  const app = await open({ instrumentId: 'bass', positionSystem: 'penta', positionIndex: 2 });
+  await app.press('Play position');
+  await app.wait(0.7);
+  await app.change({ playRepeat: true });
+  await app.wait(4);
+  await app.change({ playFromRoot: true, playDrone: true });
+  await app.wait(3);
+  await app.change({ playRepeat: false });
+  await app.wait(5);
+  expect(app.notesHeard().join(' ')).toBe(
+    '36 38 40 43 45 48 50 52 50 48 45 43 40 38 36 36 38 40 43 ' +
+      '33 45 48 50 52 50 48 45 43 33 40 38 36 38 40 43 45',
+  );
+  expect(app.queryByLabelText('Stop')).toBeNull();
+});
+
+test('Play all shows its first position from the press, and climbs the neck', async () => {
+  const app = await open({ playBpm: 300 });
+  await app.press('Play all');
+  const frets = [];
+  for (let position = shownPosition(); position; position = shownPosition()) {
+    if (position.fretMin !== frets.at(-1)) frets.push(position.fretMin);
+    await app.wait(0.5);
+  }
+  expect(frets).toEqual([5, 7, 9, 12, 14]);
+});

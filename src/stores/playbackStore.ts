@@ -1,25 +1,41 @@
 /** Plays positions and chords from the current setup. */
-import { arpeggio, positionRun } from '@/lib/practice/runs';
-import { runScore, type Run } from '@/lib/rhythm/noteScores';
+import { climb } from '@/lib/positions/places';
+import type { Position, Spot } from '@/lib/positions/position';
+import { arpeggio, dronePitch, positionRun } from '@/lib/practice/runs';
+import { runScore, type RunPlan } from '@/lib/rhythm/runScore';
+import { strumScore } from '@/lib/rhythm/strumScore';
 import type { Chord } from '@/lib/theory/chords';
 
+import { startSound, type Activity } from './playerStore';
 import { useSettings } from './settingsStore';
 import { useSetup } from './setupStore';
-import { startSound, type Activity } from './playerStore';
 
 const readPace = () => ({ bpm: useSettings.getState().playBpm, notesPerBeat: 2 });
 
-const playRuns = (activity: Activity, runs: Run[]) =>
-  startSound({ activity }, readPace, (pace) => runScore(runs, pace));
+function playPositions(activity: Activity, positions: Position[]): void {
+  const { root } = useSetup.getState().neckScale;
+  const drone = dronePitch(root, positions);
+  function readPlan(): RunPlan {
+    const { playRepeat: repeat, playFromRoot, playDrone } = useSettings.getState();
+    const runs = positions.map((position) => positionRun(position, playFromRoot ? { root } : {}));
+    return { ...readPace(), runs, repeat, drone: playDrone ? drone : undefined };
+  }
+  startSound({ activity }, readPlan, runScore);
+}
 
 export function playPosition(): void {
   const { position, positions } = useSetup.getState();
-  playRuns('position', [positionRun(position ?? positions[0])]);
+  playPositions('position', [position ?? positions[0]]);
 }
 
-export const playAll = () => playRuns('all', useSetup.getState().positions.map(positionRun));
+export const playAll = () =>
+  playPositions('all', climb(useSetup.getState().positions, useSettings.getState().fretCount));
 
-export function playChord(chord: Chord): void {
+/** `shape` is played where no position is chosen. */
+export function playChord(chord: Chord, shape?: Spot[]): void {
   const { neckScale, position } = useSetup.getState();
-  playRuns('chord', [arpeggio(neckScale, chord, position)]);
+  const runs = [arpeggio(neckScale, chord, position, shape)];
+  startSound({ activity: 'chord' }, () => ({ ...readPace(), runs }), runScore);
 }
+
+export const strumChord = (spots: Spot[]) => startSound({ activity: 'chord' }, () => spots, strumScore);

@@ -2,7 +2,7 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { create } from 'zustand';
 
-import { NOTE_RING } from '@/lib/rhythm/noteScores';
+import { NOTE_RING } from '@/lib/rhythm/notes';
 import type { PlannedScore } from '@/lib/rhythm/score';
 import { engine } from '@/services/audio/engine';
 import { perform, type TimedCue } from '@/services/audio/perform';
@@ -16,16 +16,16 @@ export interface PlayerState {
   activity?: Activity;
   /** What the audio clock says is sounding. */
   cue?: TimedCue;
-  /** The step at which a paused drill will go on. */
-  pausedStep?: number;
-  /** The tempo and the bar that a ramp counts from, once it has been changed while playing. */
+  /** A drill is waiting to go on from `cue`. */
+  paused: boolean;
+  /** The tempo and the bar or pass that a ramp counts from, once it has been changed while playing. */
   rampStart?: { bpm: number; from: number };
   soundOff: boolean;
 }
 
-const IDLE = { activity: undefined, cue: undefined, pausedStep: undefined, rampStart: undefined };
+const IDLE = { activity: undefined, cue: undefined, paused: false, rampStart: undefined };
 
-export const usePlayer = create<PlayerState>(() => ({ soundOff: false }));
+export const usePlayer = create<PlayerState>(() => ({ ...IDLE, soundOff: false }));
 
 let playing: { followPlan(): void; stop(): void } | undefined;
 
@@ -38,7 +38,8 @@ export function startSound<Plan>(
   playing?.stop();
   usePlayer.setState({ ...IDLE, ...state });
   let plan = readPlan();
-  const { revise, stop } = perform(engine, scoreOf(plan), {
+  const score = scoreOf(plan);
+  const { revise, stop } = perform(engine, score, {
     delay: () => useSettings.getState().lightDelayMs / 1000,
     onCue: (cue) => usePlayer.setState({ cue }),
     onEnd: stopSound,
@@ -46,27 +47,38 @@ export function startSound<Plan>(
   function followPlan(): void {
     const before = plan;
     plan = readPlan();
-    if (!isEqual(plan, before)) revise((score, beat) => score.changedAt(beat, plan));
+    if (!isEqual(plan, before)) revise((old, beat) => old.changedAt(beat, plan));
   }
   playing = { followPlan, stop };
+  if (score.readyCue) usePlayer.setState({ cue: { ...score.readyCue, seconds: 0 } });
 }
 
 /** Passes a changed plan on to what is playing. */
 export const followPlan = () => playing?.followPlan();
 
-export function stopSound(): void {
+/** A ramp counts afresh from this tempo, leaving the saved one alone. */
+export function restartRamp(bpm: number, from: number): void {
+  usePlayer.setState({ rampStart: { bpm, from } });
+  followPlan();
+}
+
+function silence(): void {
   if (playing) playing.stop();
   else engine.stopAll();
   playing = undefined;
+}
+
+export function stopSound(): void {
+  silence();
   usePlayer.setState(IDLE);
 }
 
 /** Stops everything; a drill keeps its place, and its note stays lit. */
 export function pauseSound(): void {
-  const { activity, cue, pausedStep } = usePlayer.getState();
-  stopSound();
-  if (activity === 'drill' || pausedStep !== undefined)
-    usePlayer.setState({ cue, pausedStep: cue?.kind === 'drill' ? cue.step : (pausedStep ?? 0) });
+  const { cue } = usePlayer.getState();
+  if (cue?.kind !== 'drill') return stopSound();
+  silence();
+  usePlayer.setState({ activity: undefined, paused: true, cue: { ...cue, beatInBar: undefined } });
 }
 
 /** Stops every note, and leaves the metronome running. */

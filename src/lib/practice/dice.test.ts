@@ -2,22 +2,32 @@ import * as fc from 'fast-check';
 
 import { scaleById } from '@/data/scales';
 import { neckScaleOf } from '@/lib/neckScale';
+import { seededNoise } from '@/lib/sound/sound';
 import { anyNeckScale } from '@test/music';
 
 import { rollDice } from './dice';
-import { offerDrill } from './drills';
+import { offerDrill } from './readyDrill';
 
 test('even dice that always fall the same way never repeat a result, and the drill suits the scale and the tuning', () => {
   const loaded = fc.double({ min: 0, max: 0.999, noNaN: true });
   fc.assert(
     fc.property(anyNeckScale, loaded, ({ opens }, fall) => {
-      const first = rollDice(opens, null, undefined, () => fall);
+      const first = rollDice(opens, undefined, () => fall);
       fc.pre(first !== undefined);
-      expect(rollDice(opens, null, first, () => fall)).not.toEqual(first);
+      expect(rollDice(opens, first, () => fall)).not.toEqual(first);
       expect(
-        offerDrill(first.drillType, neckScaleOf(first.keyName, scaleById(first.scaleId), opens), null).reason,
+        offerDrill(first.drillType, neckScaleOf(first.keyName, scaleById(first.scaleId), opens)).reason,
       ).toBeUndefined();
     }),
     { seed: 11, numRuns: 40 },
   );
+});
+
+test.each([
+  ['Nashville', [52, 57, 62, 67, 59, 64]],
+  ['semitones', [40, 41, 42, 43, 44, 45, 46, 47]],
+])('in a tuning of %s, every roll finds a drill', (_, opens) => {
+  const noise = seededNoise(9);
+  const rolls = Array.from({ length: 30 }, () => rollDice(opens, undefined, () => Math.abs(noise())));
+  expect(rolls).not.toContain(undefined);
 });

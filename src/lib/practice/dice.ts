@@ -1,10 +1,10 @@
 /** Picks a key, a scale and a drill that can be played together on the current tuning. */
 import { KEYS } from '@/data/keys';
 import { SCALES } from '@/data/scales';
-import type { PositionSystem } from '@/lib/positions/position';
 import { neckScaleOf } from '@/lib/neckScale';
 
-import { DRILL_TYPES, offerDrill, type DrillType } from './drills';
+import { DRILL_TYPES, type DrillType } from './drills';
+import { offerDrill } from './readyDrill';
 
 export interface Roll {
   /** As it is written, so that twins such as D♯ and E♭ major never pass for different results. */
@@ -20,23 +20,15 @@ function fromRandom<T>(items: readonly T[], random: () => number): T[] {
 }
 
 /** Never the previous roll. Undefined when the tuning allows no other drill at all. */
-export function rollDice(
-  opens: number[],
-  system: PositionSystem | null,
-  previous?: Roll,
-  random = Math.random,
-): Roll | undefined {
-  // Whether a shape fits hardly depends on the key, so two keys are enough to tell that none does.
-  for (const key of fromRandom(KEYS, random).slice(0, 2)) {
+export function rollDice(opens: number[], previous?: Roll, random = Math.random): Roll | undefined {
+  for (const key of fromRandom(KEYS, random)) {
     for (const scale of fromRandom(SCALES, random)) {
       const neckScale = neckScaleOf(key, scale, opens);
       const repeated =
         previous?.keyName === neckScale.tonic && previous.scaleId === scale.id
           ? previous.drillType
           : undefined;
-      const drills = DRILL_TYPES.filter(
-        (type) => type !== repeated && !offerDrill(type, neckScale, system).reason,
-      );
+      const drills = DRILL_TYPES.filter((type) => type !== repeated && !offerDrill(type, neckScale).reason);
       if (drills.length > 0)
         return { keyName: neckScale.tonic, scaleId: scale.id, drillType: fromRandom(drills, random)[0] };
     }

@@ -1,17 +1,42 @@
 /** The order in which a position or a chord is played. */
 import { minBy } from 'es-toolkit/array/minBy';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { LIMITS } from '@/constants/limits';
 import { wrap } from '@/lib/numbers';
 import { spotAt, type Position, type Spot } from '@/lib/positions/position';
-import type { Run } from '@/lib/rhythm/noteScores';
+import type { Run } from '@/lib/rhythm/runScore';
 import type { NeckScale } from '@/lib/neckScale';
 import type { Chord } from '@/lib/theory/chords';
 
-/** Up, then down, without repeating the top note. */
-export const upAndDown = <T>(notes: T[]): T[] => [...notes, ...notes.slice(0, -1).reverse()];
+/**
+ * By pitch: up, then down without repeating the top note. Given a pitch class, it starts on the lowest such
+ * note, takes in everything above and below, and ends where it began.
+ */
+function upAndDown(spots: Spot[], from?: number): Spot[] {
+  const up = [...spots].sort((a, b) => a.midi - b.midi);
+  const first = Math.max(
+    0,
+    up.findIndex(({ midi }) => midi % 12 === from),
+  );
+  return [...up.slice(first), ...up.slice(0, -1).reverse(), ...up.slice(1, first + 1)];
+}
 
-export const positionRun = (position: Position): Run => ({ position, spots: upAndDown(position.cells) });
+/** With `root`, a pitch class, it starts and ends there. */
+export const positionRun = (position: Position, { root }: { root?: number } = {}): Run => ({
+  position,
+  spots: upAndDown(position.cells, root),
+});
+
+/** The note that a drone lies under is kept from B1 to E3, so that it is low and a small speaker still carries it. */
+const DRONE_CEILING = { min: 35, max: 52 };
+
+/** The root just below the lowest note of the positions. */
+export function dronePitch(root: number, positions: Position[]): number {
+  const lowest = Math.min(...positions.flatMap(({ cells }) => cells.map(({ midi }) => midi)));
+  const highest = clamp(lowest, DRONE_CEILING.min, DRONE_CEILING.max) - 1;
+  return highest - wrap(highest - root, 12);
+}
 
 /** One octave of the chord from its root on the lowest string, each tone as near to that fret as it can be. */
 function closeVoicing({ root, scale, opens }: NeckScale, chord: Chord): Spot[] {
@@ -24,13 +49,9 @@ function closeVoicing({ root, scale, opens }: NeckScale, chord: Chord): Spot[] {
   });
 }
 
-/** In a position it starts on the lowest root, takes in every tone above and below, and ends where it began. */
-export function arpeggio(neckScale: NeckScale, chord: Chord, position?: Position): Run {
+/** From its lowest root: the chord's tones in a position, or else those of a shape, or else one octave. */
+export function arpeggio(neckScale: NeckScale, chord: Chord, position?: Position, shape?: Spot[]): Run {
   const tones = position?.cells.filter(({ degree }) => chord.toneDegrees.includes(degree)) ?? [];
-  if (tones.length === 0) return { spots: upAndDown(closeVoicing(neckScale, chord)) };
-  const root = Math.max(
-    0,
-    tones.findIndex(({ degree }) => degree === chord.degree),
-  );
-  return { spots: [...upAndDown(tones).slice(root), ...tones.slice(1, root + 1)] };
+  const root = (neckScale.root + neckScale.scale.intervals[chord.degree - 1]) % 12;
+  return { spots: upAndDown(tones.length > 0 ? tones : (shape ?? closeVoicing(neckScale, chord)), root) };
 }

@@ -6,7 +6,7 @@ import type { ClickSound } from '@/lib/sound/sound';
 
 import type { BeatLevel } from './beatLevels';
 import { stepsToTarget, tempoAfter, type Ramp } from './ramp';
-import { secondsPerBeat, type PlannedScore } from './score';
+import { partTime, type PlannedScore } from './score';
 
 export interface MetronomePlan {
   bpm: number;
@@ -14,6 +14,7 @@ export interface MetronomePlan {
   /** One for each beat of the bar. */
   levels: BeatLevel[];
   clicksPerBeat: number;
+  swing?: number;
   /** It takes a step every `bars` bars, counted from `fromBar`. */
   trainer?: Ramp & { bars: number; fromBar?: number };
   silence?: { play: number; rest: number };
@@ -30,9 +31,12 @@ export function metronomeScore(
   plan: MetronomePlan,
   origin = { bar: 0, downbeat: 0, silenceBar: 0 },
 ): PlannedScore<MetronomePlan> {
-  const { levels, clicksPerBeat, sound, trainer, silence } = plan;
+  const { levels, clicksPerBeat, swing, sound, trainer, silence } = plan;
   const cycleBars = silence ? silence.play + silence.rest : 1;
   const steadyBar = trainer ? (trainer.fromBar ?? 0) + stepsToTarget(plan.bpm, trainer) * trainer.bars : 0;
+  // Once steady, the loop is the cycle of silent bars that is under way.
+  const barsToLoop =
+    steadyBar > origin.bar ? steadyBar - origin.bar : -((origin.bar - origin.silenceBar) % cycleBars);
 
   function placeOf(beat: number) {
     const sinceDownbeat = Math.floor(beat) - origin.downbeat;
@@ -44,20 +48,21 @@ export function metronomeScore(
   return {
     longestOpening: LONGEST_OPENING,
     repeat: {
-      from: origin.downbeat + Math.max(0, steadyBar - origin.bar) * levels.length,
+      from: origin.downbeat + barsToLoop * levels.length,
       beats: cycleBars * levels.length,
     },
     cueAt: (beat) => ({ kind: 'metronome', ...placeOf(beat), onBeat: beat % 1 < 0.5 }),
     beatAt(beat) {
       const { bar, beatInBar, waiting } = placeOf(beat);
-      const [bpm, level] = [tempoInBar(plan, bar), levels[beatInBar]];
+      const level = levels[beatInBar];
+      const timing = { bpm: tempoInBar(plan, bar), parts: clicksPerBeat, swing };
       const sounds = range(waiting || level === 'silent' ? 0 : clicksPerBeat).map((part) => ({
         kind: 'click' as const,
         sound,
         accent: part > 0 ? ('subdivision' as const) : level === 'accent',
-        when: (part * secondsPerBeat(bpm)) / clicksPerBeat,
+        when: partTime(timing, part),
       }));
-      return { bpm, parts: clicksPerBeat, sounds };
+      return { ...timing, sounds };
     },
     changedAt(beat, next) {
       const place = placeOf(beat);

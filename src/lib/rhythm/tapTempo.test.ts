@@ -20,6 +20,7 @@ test.each([
   ['a slightly faster pace', [500, 500, 500, 500, 500, 454, 455], 132],
   ['half the pace', [500, 500, 500, 500, 500, 1000, 1000], 60],
   ['twice the pace', [1000, 1000, 1000, 1000, 500, 500], 120],
+  ['a tap from another clock starts afresh', [500, 500, -900_000, 750], 80],
   ['a pause starts afresh', [500, 500, 500, 4000, 750], 80],
 ])('%s', (_, gaps, bpm) => expect(tempoOf(tapping(...gaps))).toBe(bpm));
 

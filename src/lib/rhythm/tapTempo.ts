@@ -68,6 +68,8 @@ function currentFit(taps: number[]): Fit {
 
 export function addTap(taps: number[], time: number): number[] {
   const gap = time - (taps.at(-1) ?? -Infinity);
+  // A touch and a screen reader's press may be timed by different clocks.
+  if (gap < 0) return [time];
   if (gap < BOUNCE) return taps;
   const missedBeat = taps.length > 1 ? 2.3 * lowerMedian(gapsOf(taps)) : 0;
   return gap > Math.max(PAUSE, missedBeat) ? [time] : [...taps, time].slice(-MOST_TAPS);

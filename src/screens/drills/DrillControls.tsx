@@ -1,44 +1,35 @@
-import { StyleSheet } from 'react-native';
+/** The bar under the neck: Start, Pause and Stop, and what they will play. */
+import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@/components/ui/AppButton';
-import { FILL, HStack } from '@/components/ui/HStack';
 import { AppText } from '@/components/ui/AppText';
-import type { ReadyDrill } from '@/lib/practice/drills';
-import { startDrill } from '@/stores/drillStore';
-import { useSettings } from '@/stores/settingsStore';
+import { FILL, HStack } from '@/components/ui/HStack';
+import type { ReadyDrill } from '@/lib/practice/readyDrill';
+import { startDrill, useDrillTempo } from '@/stores/drillStore';
 import { pauseSound, stopSound, usePlayer } from '@/stores/playerStore';
-import { TOOLBAR_HEIGHT, SPACE } from '@/theme/sizes';
-
-function Progress() {
-  const bpm = useSettings(({ drillBpm }) => drillBpm);
-  const text = usePlayer(({ activity, cue, pausedStep }) => {
-    if (activity !== 'drill') return pausedStep === undefined ? `${bpm} BPM` : 'Paused';
-    return cue?.kind === 'drill' ? `${cue.waiting ? 'Count-in' : 'Beat'} ${cue.beatInBar + 1}` : '';
-  });
-  return (
-    <AppText variant="heading" color="mint" singleLine style={FILL}>
-      {text}
-    </AppText>
-  );
-}
+import { SPACE, TOOLBAR_HEIGHT } from '@/theme/sizes';
 
 export function DrillControls({ drill }: { drill: ReadyDrill }) {
   const running = usePlayer(({ activity }) => activity === 'drill');
-  const paused = usePlayer(({ pausedStep }) => pausedStep !== undefined);
+  const paused = usePlayer((player) => player.paused);
+  const bpm = useDrillTempo();
   return (
     <HStack style={styles.bar}>
-      {running ? (
-        <AppButton label="Pause" icon="pause" style={styles.main} onPress={pauseSound} />
-      ) : (
-        <AppButton
-          label={paused ? 'Resume' : 'Start'}
-          icon="play"
-          style={styles.main}
-          onPress={() => startDrill(drill.focus.cells)}
-        />
-      )}
+      <AppButton
+        label={running ? 'Pause' : paused ? 'Resume' : 'Start'}
+        icon={running ? 'pause' : 'play'}
+        style={styles.main}
+        onPress={running ? pauseSound : () => startDrill(drill)}
+      />
       <AppButton label="Stop" tone="quiet" disabled={!running && !paused} onPress={stopSound} />
-      <Progress />
+      <View style={FILL}>
+        <AppText variant="small" singleLine>
+          {drill.position.name}
+        </AppText>
+        <AppText variant="small" color="muted" singleLine>
+          {`${bpm} BPM`}
+        </AppText>
+      </View>
     </HStack>
   );
 }

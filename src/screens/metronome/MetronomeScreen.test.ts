@@ -1,4 +1,5 @@
 import { launch } from '@test/app';
+import { gapsOf } from '@test/hearing';
 
 async function open(settings = {}) {
   const app = await launch({ settings });
@@ -134,4 +135,44 @@ test('a change to the trainer goes on from the tempo that it has reached', async
   await app.wait(3);
   const [before, last] = app.engine.heard().slice(-2);
   expect([app.tempo(), Math.round(60 / (last.when - before.when))]).toEqual(['101', 101]);
+});
+
+test('a nudge during training leaves the saved starting tempo alone', async () => {
+  const app = await open({ metronomeBpm: 80, trainerOn: true, trainerBars: 1, trainerStep: 10 });
+  await app.press('Start');
+  await app.wait(6);
+  await app.press('Increase tempo');
+  await app.wait(1.5);
+  expect([app.tempo(), Math.round(60 / gapsOf(clickTimes(app)).at(-1))]).toEqual(['101', 101]);
+  await app.press('Stop');
+  expect([app.tempo(), app.storage.json('settings').metronomeBpm]).toEqual(['80', 80]);
+});
+
+test('swing changes while it plays, is stored, and shows beside the tempo with the other aids', async () => {
+  const app = await open({ metronomeBpm: 60, clicksPerBeat: 2, trainerOn: true, silenceOn: true });
+  await app.press('Start');
+  await app.wait(0.6);
+  await app.press('Shuffle');
+  await app.wait(1.6);
+  expect(clickTimes(app)).toEqual([0.05, 0.55, 1.05, 1.72, 2.05]);
+  expect(app.storage.json('settings').swing).toBe(67);
+  expect(app.getByText('Trainer to 160 · Swing 67% · Silent bars')).toBeTruthy();
+  await app.press('3');
+  expect(app.getByText('Trainer to 160 · Silent bars')).toBeTruthy();
+});
+
+test('tap tempo goes by when the finger landed, however late the app hears of it', async () => {
+  const app = await open();
+  for (const [timestamp, late] of [
+    [1000, 0.9],
+    [1600, 0.2],
+    [2200, 0],
+  ]) {
+    await app.run(() =>
+      app.fireEvent(app.getByLabelText('Tap tempo'), 'pressIn', { nativeEvent: { timestamp } }),
+    );
+    await app.press('Tap tempo');
+    await app.wait(late);
+  }
+  expect(app.tempo()).toBe('100');
 });

@@ -1,31 +1,37 @@
 import { clamp } from 'es-toolkit/math/clamp';
 import { StyleSheet, View } from 'react-native';
 
-import { Page } from '@/components/Page';
+import { LEAST_LIGHTS_HEIGHT } from '@/components/BeatLights';
+import { Page, PAGE_HEAD } from '@/components/Page';
 import { Scroller } from '@/components/ui/Scroller';
 import { useHotkey } from '@/hooks/useHotkey';
 import { useSafeSize } from '@/hooks/useSafeSize';
 import { toggleMetronome } from '@/stores/metronomeStore';
-import { SPACE, MIN_TOUCH } from '@/theme/sizes';
+import { MIN_TOUCH, SPACE } from '@/theme/sizes';
 
 import { BarOptions, DelayOptions, SilenceOptions, TrainerOptions } from './options';
-import { Pulse } from './Pulse';
+import { Pulse, TempoSlider, UNDER_LIGHTS } from './Pulse';
 
-/** At least two rows that a finger can hit. */
-const LIGHTS_HEIGHT = { min: 2 * MIN_TOUCH + SPACE.xs, max: 6 * MIN_TOUCH };
+const TALLEST_LIGHTS = 6 * MIN_TOUCH;
+/** The share of the height that the lights take when the options are under them. */
+const LIGHTS_SHARE = 0.16;
 
 export function MetronomeScreen() {
-  const { height, wide } = useSafeSize();
+  const { width, height } = useSafeSize();
   useHotkey('Space', toggleMetronome);
-  const pulse = (
-    <Pulse lightsHeight={clamp(height * (wide ? 0.25 : 0.16), LIGHTS_HEIGHT.min, LIGHTS_HEIGHT.max)} />
-  );
+  const sideways = width > height;
+  const room = sideways ? height - PAGE_HEAD - UNDER_LIGHTS - SPACE.sm : LIGHTS_SHARE * height + MIN_TOUCH;
+  // Where it is the slider or Start, the slider moves in with the options.
+  const withSlider = !sideways || room - MIN_TOUCH >= LEAST_LIGHTS_HEIGHT;
+  const lightsHeight = clamp(room - (withSlider ? MIN_TOUCH : 0), LEAST_LIGHTS_HEIGHT, TALLEST_LIGHTS);
+  const pulse = <Pulse lightsHeight={lightsHeight} withSlider={withSlider} />;
   return (
     <Page title="Metronome" icon="metronome">
       <View style={styles.columns}>
-        {wide && <Scroller>{pulse}</Scroller>}
+        {sideways && <Scroller contentContainerStyle={styles.pulse}>{pulse}</Scroller>}
         <Scroller>
-          {!wide && pulse}
+          {!sideways && pulse}
+          {!withSlider && <TempoSlider />}
           <BarOptions />
           <TrainerOptions />
           <SilenceOptions />
@@ -36,4 +42,7 @@ export function MetronomeScreen() {
   );
 }
 
-const styles = StyleSheet.create({ columns: { flex: 1, flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  pulse: { paddingLeft: SPACE.md, paddingVertical: SPACE.xs },
+});

@@ -1,47 +1,79 @@
 /** What a player watches and reaches for: the lights, the count, the tempo, Start and Tap. */
 import { StyleSheet, View } from 'react-native';
 
+import { BeatLights } from '@/components/BeatLights';
 import { AppButton } from '@/components/ui/AppButton';
-import { FILL, HStack } from '@/components/ui/HStack';
-import { SlidingStepper } from '@/components/ui/SlidingStepper';
+import { AppSlider } from '@/components/ui/AppSlider';
 import { AppText } from '@/components/ui/AppText';
+import { FILL, HStack } from '@/components/ui/HStack';
+import { Stepper } from '@/components/ui/Stepper';
 import { LIMITS } from '@/constants/limits';
+import { levelAfter, type BeatLevel } from '@/lib/rhythm/beatLevels';
+import { canSwing, STRAIGHT } from '@/lib/rhythm/score';
 import { clockText, tempoMarking } from '@/lib/rhythm/tempo';
+import { setBeatLevel } from '@/stores/beatLevelStore';
 import { setTempo, toggleMetronome, useShownTempo } from '@/stores/metronomeStore';
 import { usePlayer } from '@/stores/playerStore';
-import { useSettings } from '@/stores/settingsStore';
-import { SPACE } from '@/theme/sizes';
+import { useSettings, type Settings } from '@/stores/settingsStore';
+import { MIN_TOUCH, SPACE } from '@/theme/sizes';
 
-import { BeatLights } from './BeatLights';
 import { TapButton } from './TapButton';
+
+const LINE_HEIGHT = SPACE.lg + 2;
+
+/** The height of everything but the lights and the slider: the tempo, two lines of text, and the buttons. */
+export const UNDER_LIGHTS = MIN_TOUCH + SPACE.xl + 2 * LINE_HEIGHT + MIN_TOUCH + 3 * SPACE.xs;
+
+const cycleLevel = (beat: number, level: BeatLevel) => setBeatLevel(beat, levelAfter(level));
+
+const useTempo = () => ({ label: 'Tempo', range: LIMITS.bpm, value: useShownTempo(), onChange: setTempo });
+
+export const TempoSlider = () => <AppSlider {...useTempo()} />;
 
 function Count() {
   const text = usePlayer(({ cue }) =>
-    cue?.kind !== 'metronome'
-      ? undefined
-      : `Bar ${cue.bar + 1} · ${clockText(cue.seconds)}${cue.waiting ? ' · Silent bar' : ''}`,
+    cue?.kind === 'metronome'
+      ? `Bar ${cue.bar + 1} · ${clockText(cue.seconds)}${cue.waiting ? ' · Silent bar' : ''}`
+      : '',
   );
   return (
-    <AppText variant="strong" color={text ? 'text' : 'muted'} style={styles.count}>
-      {text ?? 'Tap a light: accent, normal or silent'}
-    </AppText>
+    text !== '' && (
+      <AppText variant="small" singleLine>
+        {text}
+      </AppText>
+    )
   );
 }
 
+/** What is switched on that makes the clicks other than plain. */
+const aidsOn = ({ trainerOn, trainerTarget, swing, clicksPerBeat, silenceOn }: Settings) =>
+  [
+    trainerOn && `Trainer to ${trainerTarget}`,
+    swing > STRAIGHT && canSwing(clicksPerBeat) && `Swing ${swing}%`,
+    silenceOn && 'Silent bars',
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
 function Tempo() {
-  const bpm = useShownTempo();
+  const tempo = useTempo();
   const trainerOn = useSettings((settings) => settings.trainerOn);
   const training = usePlayer(({ activity }) => trainerOn && activity === 'metronome');
   return (
-    <SlidingStepper
-      giant
-      changesByItself={training}
-      label="Tempo"
-      caption={`BPM · ${tempoMarking(bpm)}`}
-      range={LIMITS.bpm}
-      value={bpm}
-      onChange={setTempo}
-    />
+    <View>
+      <Stepper giant changesByItself={training} {...tempo} />
+      <HStack style={styles.line}>
+        <AppText variant="small" color="muted" singleLine>
+          {`BPM · ${tempoMarking(tempo.value)}`}
+        </AppText>
+        <Count />
+      </HStack>
+      <HStack style={styles.line}>
+        <AppText variant="small" color="amber" singleLine>
+          {useSettings(aidsOn)}
+        </AppText>
+      </HStack>
+    </View>
   );
 }
 
@@ -58,11 +90,11 @@ function StartButton() {
   );
 }
 
-export const Pulse = ({ lightsHeight }: { lightsHeight: number }) => (
+export const Pulse = ({ lightsHeight, withSlider }: { lightsHeight: number; withSlider: boolean }) => (
   <View style={styles.pulse}>
-    <BeatLights height={lightsHeight} />
-    <Count />
+    <BeatLights height={lightsHeight} onPress={cycleLevel} />
     <Tempo />
+    {withSlider && <TempoSlider />}
     <HStack>
       <StartButton />
       <TapButton />
@@ -70,4 +102,7 @@ export const Pulse = ({ lightsHeight }: { lightsHeight: number }) => (
   </View>
 );
 
-const styles = StyleSheet.create({ pulse: { gap: SPACE.xs }, count: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  pulse: { gap: SPACE.xs },
+  line: { minHeight: LINE_HEIGHT, justifyContent: 'center' },
+});

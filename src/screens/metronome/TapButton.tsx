@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import type { GestureResponderEvent } from 'react-native';
 
 import { AppIcon } from '@/components/ui/AppIcon';
 import { Tappable } from '@/components/ui/Tappable';
@@ -13,12 +14,13 @@ const AT_ONCE = { delayPressIn: 0 };
 /** The beat is when the finger lands. A screen reader's press has no landing, so it counts as it comes. */
 export function TapButton() {
   const landed = useRef(false);
-  const onPressIn = () => {
+  const onPressIn = (event: GestureResponderEvent) => {
     landed.current = true;
-    tapTempo();
+    // The touch's own time: the handler may run late. A key press has none.
+    tapTempo(event.nativeEvent.timestamp ?? performance.now());
   };
   const onPress = () => {
-    if (!landed.current) tapTempo();
+    if (!landed.current) tapTempo(performance.now());
     landed.current = false;
   };
   return (

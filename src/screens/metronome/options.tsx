@@ -1,4 +1,6 @@
 /** The metronome's settings, one panel each. */
+import { View } from 'react-native';
+
 import { Choices } from '@/components/ui/Choices';
 import { Accordion } from '@/components/ui/Accordion';
 import { Panel } from '@/components/ui/Panel';
@@ -8,20 +10,40 @@ import { Toggle } from '@/components/ui/Toggle';
 import { AppText } from '@/components/ui/AppText';
 import { LIMITS, PER_BEAT } from '@/constants/limits';
 import { useSetting } from '@/hooks/useSetting';
-import { levelsOf, withLevel } from '@/lib/rhythm/beatLevels';
+import { levelsOf } from '@/lib/rhythm/beatLevels';
+import { canSwing, STRAIGHT } from '@/lib/rhythm/score';
 import { CLICK_SOUNDS } from '@/lib/sound/sound';
+import { setBeatLevel } from '@/stores/beatLevelStore';
 import { changeTrainer, chooseClickSound } from '@/stores/metronomeStore';
-import { changeSettings, useSettings, type Settings } from '@/stores/settingsStore';
+import { useSettings } from '@/stores/settingsStore';
 
 const SOUND_NAMES = { click: 'Click', wood: 'Wood', beep: 'Beep' };
 
 const bars = (count: number) => (count === 1 ? 'bar' : `${count} bars`);
 
+const FEELS: Record<number, string> = { [STRAIGHT]: 'Straight', 67: 'Shuffle', 75: 'Dotted' };
+
+function Swing() {
+  const swing = useSetting('swing');
+  return (
+    <>
+      <Stepper label="Swing" unit="%" range={LIMITS.swing} {...swing} />
+      <Choices
+        joined
+        label="Feel"
+        options={Object.keys(FEELS).map(Number)}
+        nameOf={(percent) => FEELS[percent]}
+        {...swing}
+      />
+    </>
+  );
+}
+
 export function BarOptions() {
   const sound = useSettings(({ metronomeSound }) => metronomeSound);
   const accented = useSettings((settings) => levelsOf(settings, 1)[0] === 'accent');
-  const switchAccent = (on: boolean) =>
-    changeSettings(withLevel(useSettings.getState(), 0, on ? 'accent' : 'normal'));
+  const switchAccent = (on: boolean) => setBeatLevel(0, on ? 'accent' : 'normal');
+  const clicks = useSetting('clicksPerBeat');
   return (
     <Panel>
       <Choices
@@ -33,19 +55,27 @@ export function BarOptions() {
         onChange={chooseClickSound}
       />
       <Stepper label="Beats per bar" range={LIMITS.beatsPerBar} {...useSetting('beatsPerBar')} />
-      <Toggle label="Accent the first beat" value={accented} onChange={switchAccent} />
-      <Choices joined label="Clicks a beat" options={PER_BEAT} {...useSetting('clicksPerBeat')} />
+      <View>
+        <Toggle label="Accent the first beat" value={accented} onChange={switchAccent} />
+        <AppText variant="small" color="muted">
+          Tap a light: accent, normal or silent
+        </AppText>
+      </View>
+      <Choices joined label="Clicks a beat" options={PER_BEAT} {...clicks} />
+      {canSwing(clicks.value) ? (
+        <Swing />
+      ) : (
+        <AppText variant="small" color="muted">
+          Two or four clicks a beat can swing
+        </AppText>
+      )}
     </Panel>
   );
 }
 
-function useTrainerSetting<Field extends keyof Settings>(field: Field) {
-  return { ...useSetting(field), onChange: (value: Settings[Field]) => changeTrainer({ [field]: value }) };
-}
-
 export function TrainerOptions() {
-  const [on, target] = [useTrainerSetting('trainerOn'), useTrainerSetting('trainerTarget')];
-  const [step, every] = [useTrainerSetting('trainerStep'), useTrainerSetting('trainerBars')];
+  const [on, target] = [useSetting('trainerOn', changeTrainer), useSetting('trainerTarget', changeTrainer)];
+  const [step, every] = [useSetting('trainerStep', changeTrainer), useSetting('trainerBars', changeTrainer)];
   const from = useSettings(({ metronomeBpm }) => on.value && metronomeBpm);
   const summary = `${from} to ${target.value} BPM, by ${step.value} every ${bars(every.value)}`;
   return (

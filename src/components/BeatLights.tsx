@@ -1,39 +1,52 @@
 import { range } from 'es-toolkit/math/range';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/shallow';
 
-import { BeatGlow } from '@/components/BeatGlow';
+import { AppText } from '@/components/ui/AppText';
 import { HStack } from '@/components/ui/HStack';
 import { Tappable } from '@/components/ui/Tappable';
-import { AppText } from '@/components/ui/AppText';
-import { levelAfter, levelsOf, withLevel, type BeatLevel } from '@/lib/rhythm/beatLevels';
-import { changeSettings, useSettings } from '@/stores/settingsStore';
+import { levelsOf, type BeatLevel } from '@/lib/rhythm/beatLevels';
+import { useSettings } from '@/stores/settingsStore';
 import { themedStyles } from '@/theme/appTheme';
-import { CORNER, SPACE } from '@/theme/sizes';
+import { CORNER, MIN_TOUCH, SPACE } from '@/theme/sizes';
+
+import { BeatGlow } from './BeatGlow';
 
 const MOST_IN_A_ROW = 6;
 
-function Light({ beat, level }: { beat: number; level: BeatLevel }) {
+/** Two rows that a finger can hit. */
+export const LEAST_LIGHTS_HEIGHT = 2 * MIN_TOUCH + SPACE.xs;
+
+type OnPress = (beat: number, level: BeatLevel) => void;
+
+function Light({ beat, level, onPress }: { beat: number; level: BeatLevel; onPress?: OnPress }) {
   const styles = useStyles();
-  const cycle = () => changeSettings(withLevel(useSettings.getState(), beat, levelAfter(level)));
-  return (
-    <Tappable aria-label={`Beat ${beat + 1}, ${level}`} style={[styles.light, styles[level]]} onPress={cycle}>
-      <BeatGlow beat={beat} style={[styles.glow, styles[`${level}Glow`]]} />
-      <View style={styles.number}>
-        <AppText variant="strong" color={level === 'silent' ? 'muted' : 'text'} singleLine>
-          {level === 'accent' ? `>${beat + 1}` : beat + 1}
-        </AppText>
-      </View>
-    </Tappable>
+  const light = {
+    'aria-label': `Beat ${beat + 1}, ${level}`,
+    style: [styles.light, styles[level]],
+    children: (
+      <>
+        <BeatGlow beat={beat} style={[styles.glow, styles[`${level}Glow`]]} />
+        <View style={styles.number}>
+          <AppText variant="strong" color={level === 'silent' ? 'muted' : 'text'} singleLine>
+            {level === 'accent' ? `>${beat + 1}` : beat + 1}
+          </AppText>
+        </View>
+      </>
+    ),
+  };
+  return onPress ? (
+    <Tappable {...light} onPress={() => onPress(beat, level)} />
+  ) : (
+    <View accessible role="img" {...light} />
   );
 }
 
-/** A light for each beat. A tap cycles it through accent (marked > as in notation), normal and silent. */
-export function BeatLights({ height }: { height: number }) {
+/** A light for each beat of the metronome's bar. An accent is marked > as in notation. */
+export function BeatLights({ height, onPress }: { height: number; onPress?: OnPress }) {
   const styles = useStyles();
-  const accent = useSettings((settings) => settings.accent);
-  const beatLevels = useSettings((settings) => settings.beatLevels);
-  const beats = useSettings((settings) => settings.beatsPerBar);
-  const levels = levelsOf({ accent, beatLevels }, beats);
+  const levels = useSettings(useShallow((settings) => levelsOf(settings, settings.beatsPerBar)));
+  const beats = levels.length;
   const rows = Math.ceil(beats / MOST_IN_A_ROW);
   const perRow = Math.ceil(beats / rows);
   return (
@@ -44,7 +57,7 @@ export function BeatLights({ height }: { height: number }) {
             .map((place) => row * perRow + place)
             .map((beat) =>
               beat < beats ? (
-                <Light key={beat} beat={beat} level={levels[beat]} />
+                <Light key={beat} beat={beat} level={levels[beat]} onPress={onPress} />
               ) : (
                 <View key={beat} style={styles.vacant} />
               ),

@@ -1,0 +1,80 @@
+/** The Metronome and Drills screens, as a player with a guitar in hand meets them. */
+import { button, field, press } from '@e2e/controls';
+import { expect, test } from '@e2e/fixtures';
+
+const SIZES = [
+  { width: 844, height: 390 },
+  { width: 800, height: 312 },
+  { width: 592, height: 336 },
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
+];
+
+async function expectInView(...controls) {
+  for (const control of controls) await expect(control).toBeInViewport({ ratio: 0.99 });
+}
+
+const tempoControls = (page) => [
+  button(page, 'Decrease tempo'),
+  field(page, 'Tempo'),
+  button(page, 'Increase tempo'),
+];
+
+test('the metronome’s lights, tempo, aids and Start fit at every size', async ({ page, open }) => {
+  await open({
+    settings: { beatsPerBar: 12, clicksPerBeat: 2, swing: 67, trainerOn: true, silenceOn: true },
+  });
+  await press(page, 'Metronome');
+  const aids = page.getByText('Trainer to 160 · Swing 67% · Silent bars');
+  for (const size of SIZES) {
+    await page.setViewportSize(size);
+    await expectInView(button(page, /^Beat 1,/), button(page, /^Beat 12,/), ...tempoControls(page));
+    await expectInView(aids, button(page, 'Start'), button(page, 'Tap tempo'));
+    expect(await aids.evaluate((text) => text.scrollWidth <= text.clientWidth)).toBe(true);
+    await expect(page.getByLabel('Tempo slider')).toHaveCount(1);
+  }
+});
+
+test('a running drill shows every string, the beat, the tempo and its position at every size', async ({
+  page,
+  open,
+}) => {
+  await open({ settings: { keyName: 'G', positionSystem: 'caged', positionIndex: 4 } });
+  await press(page, 'Drills', /^Speed up/);
+  for (const size of SIZES) {
+    await page.setViewportSize(size);
+    // Started with the options scrolled to their end.
+    await page
+      .getByRole('switch', { name: 'Speed up each pass' })
+      .or(button(page, /^Speed up/))
+      .last()
+      .scrollIntoViewIfNeeded();
+    await press(page, 'Start');
+    await expectInView(button(page, /^String 6, fret 3,/), button(page, /^String 1, fret 5,/));
+    await expectInView(page.getByRole('img', { name: /^Beat 4,/ }), page.getByText(/^(Count-in|Beat \d)/));
+    await expectInView(...tempoControls(page), button(page, 'Pause'), button(page, 'Stop'));
+    await expectInView(page.getByText('CAGED 4 (E)', { exact: true }).filter({ visible: true }));
+    await press(page, 'Stop');
+  }
+});
+
+test('tap tempo goes by when the finger landed, though the page is busy then', async ({ page, open }) => {
+  await open();
+  await press(page, 'Metronome');
+  const { x, y } = await button(page, 'Tap tempo').boundingBox();
+  const input = await page.context().newCDPSession(page);
+  const first = Date.now() / 1000 - 2;
+  // Two taps made 0.75 s apart, which the page hears of together.
+  for (const timestamp of [first, first + 0.75]) {
+    for (const type of ['mousePressed', 'mouseReleased'] as const)
+      await input.send('Input.dispatchMouseEvent', {
+        type,
+        x: x + 20,
+        y: y + 20,
+        button: 'left',
+        clickCount: 1,
+        timestamp,
+      });
+  }
+  await expect(field(page, 'Tempo')).toHaveValue('80');
+});

@@ -17,7 +17,7 @@ export interface FingeredCell extends Cell {
 const FINGERS = [1, 2, 3, 4];
 
 /** How many frets each finger can lie from the index. Between any two fingers it is the difference. */
-const REACH = [NaN, 0, 2, 3, 5];
+export const REACH = [NaN, 0, 2, 3, 5];
 
 /** With this many fretted notes on a string, the hand slides rather than stretches. */
 const CROWDED = 4;

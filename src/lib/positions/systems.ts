@@ -112,5 +112,3 @@ export function positionsFor(offers: SystemOffer[], wanted: PositionSystem | nul
     offers.find((offer) => offer.system !== 'open' && !offer.reason);
   return chosen?.positions ?? [];
 }
-
-export const positionName = ({ name }: Position): string => name;

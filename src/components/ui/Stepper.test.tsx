@@ -46,6 +46,7 @@ test('neither an error nor half-typed text comes back when the value does', () =
   fireEvent(input(), 'blur');
   expect(screen.getByText(RULE)).toBeTruthy();
   screen.rerender(tempo(125, true));
+  expect(screen.queryByText(RULE)).toBeNull();
   screen.rerender(tempo(120));
   expect(screen.queryByText(RULE)).toBeNull();
 

@@ -1,7 +1,6 @@
 import type { MetronomePlan } from '@/lib/rhythm/metronome';
-import type { Passage } from '@/lib/rhythm/passage';
-import { renderClip } from '@/lib/sound/clip';
-import { SEAM_SILENCE } from '@/lib/sound/sound';
+import { renderClip, type Clip } from '@/lib/sound/clip';
+import { allAtOnce } from '@/lib/sound/steps';
 
 /** A bar written as letters: A accent, n normal, - silent. */
 export const bar = (letters: string) =>
@@ -17,10 +16,5 @@ export const plan = (change: Partial<MetronomePlan> = {}): MetronomePlan => ({
   ...change,
 });
 
-/** The clip that the engine makes of a passage. */
-export const clipOf = ({ sounds, loop, seconds }: Passage) =>
-  renderClip(
-    sounds.map((sound) => ({ ...sound, when: sound.when + SEAM_SILENCE })),
-    1,
-    loop ? seconds : undefined,
-  );
+export const samplesOf = (clip: Pick<Clip, 'seconds' | 'sounds'>) =>
+  allAtOnce(renderClip({ kind: 'once', noteVolume: 1, ...clip }));

@@ -19,16 +19,24 @@ export function createRecordingEngine() {
     passages.forEach((passage) => (passage.until = Math.min(passage.until, cut)));
   const tell = (event: EngineEvent) => listeners.forEach((listener) => listener(event));
 
+  function schedule(passage: Passage): void {
+    cutAt(passage.start);
+    passages.push({ ...passage, until: Infinity });
+  }
+
   const engine: AudioEngine = {
     playNote: (midi, when, duration) => record({ kind: 'note', midi, when, duration }),
     playClick: (sound, accent, when) => record({ kind: 'click', sound, accent, when }),
     now: () => time,
     stopAll: () => cutAt(time),
     isAvailable: () => available,
-    schedule(passage) {
-      cutAt(passage.start);
-      passages.push({ ...passage, until: Infinity });
+    schedule,
+    replace(passage, onLoaded) {
+      schedule(passage);
+      onLoaded(true);
     },
+    prepare: jest.fn(),
+    prepareNotes: jest.fn(),
     earliestStart: () => time + 0.05,
     stopTaps: jest.fn(),
     setNoteVolume: jest.fn(),
@@ -51,14 +59,14 @@ export function createRecordingEngine() {
     },
     /** What the passages sound before a time, with their loops played out. */
     heard: (before = time) =>
-      passages.flatMap(({ start, seconds, loop, sounds, until }) => {
+      passages.flatMap(({ kind, start, skip, seconds, sounds, until }) => {
         const end = Math.min(before, until) - 1e-6;
-        const laps = loop ? Math.max(0, Math.ceil((end - start) / seconds)) : 1;
+        const laps = kind === 'loop' ? Math.max(0, Math.ceil((end - start + skip) / seconds)) : 1;
         return Array.from({ length: laps }, (_, lap) =>
-          sounds.map((sound) => ({ ...sound, when: start + sound.when + lap * seconds })),
+          sounds.map((sound) => ({ ...sound, when: start - skip + sound.when + lap * seconds })),
         )
           .flat()
-          .filter(({ when }) => when < end);
+          .filter(({ when }) => when > start - 1e-6 && when < end);
       }),
     interrupt() {
       cutAt(time);

@@ -1,149 +1,204 @@
 /**
- * Stands in for expo-audio, behaving as its Android and iOS source does: a player loads after a while, starts
- * late, reports whole milliseconds, wraps round, can be paused and resumed from outside, and throws once released.
+ * Stands in for expo-audio 57 on the simulated thread, behaving as its Kotlin and Swift source does. The source says
+ * what happens, but not how long it takes: the times in `usual` are assumptions.
  */
 import { Platform } from 'react-native';
 
-import { seededNoise } from '@/lib/sound/sound';
+import { SAMPLE_RATE, seededNoise, toSamples } from '@/lib/sound/sound';
 
-import { onsets, toLevels } from './hearing';
+import { onsets } from './hearing';
+import { thread } from './simulatedThread';
 
-const wall = () => performance.now() / 1000;
+const wall = thread.seconds;
+const isAndroid = () => Platform.OS === 'android';
+const WAV_HEADER_BYTES = 44;
+
+/** Times are seconds. */
+const usual = () => ({
+  /** From play() until sound is on its way: the first time, and the least and the most afterwards. */
+  firstStart: 0.45,
+  laterStarts: [0.072, 0.088],
+  /** From there to the speaker. Neither pause() nor a change of volume recalls what is on its way. */
+  inFlight: 0,
+  loading: 0.04,
+  seeking: 0.03,
+  /** How long JavaScript waits for a new player, for each megabyte of a source, and for Android's UI thread. */
+  creating: 0.012,
+  perMegabyte: 0.005,
+  uiThread: 0.002,
+  fault: undefined as 'create' | 'load' | 'play' | 'frozen' | undefined,
+
+  players: [] as Simulated[],
+  /** To iOS's temporary folder. */
+  bytesWritten: 0,
+  mode: undefined as object | undefined,
+  refusesMode: false,
+  hasStarted: false,
+  inCall: false,
+  noise: seededNoise(99),
+});
 
 export const phone = {
-  players: [] as SimulatedPlayer[],
-  startLatency: 0.12,
-  /** Each start is up to this much earlier or later. */
-  jitter: 0.008,
-  loadTime: 0.04,
-  fault: undefined as 'create' | 'load' | 'play' | 'frozen' | undefined,
-  noise: seededNoise(99),
-  reset() {
-    Object.assign(phone, { players: [], startLatency: 0.12, fault: undefined });
-  },
+  ...usual(),
+  reset: (changes: Partial<ReturnType<typeof usual>> = {}) => void Object.assign(phone, usual(), changes),
   live: () => phone.players.filter(({ released }) => !released),
-  /** A call, unplugged headphones or the background. Returns what happens when it is over. */
-  interrupt() {
-    const paused = phone.live().filter((player) => player.playing);
-    paused.forEach((player) => player.pause());
-    return () => paused.filter(({ released }) => !released).forEach((player) => player.play());
+
+  /** Returns what happens when it is over. Android asks for no audio focus, so only the background pauses it. */
+  interrupt(cause: 'call' | 'unplugged' | 'background') {
+    const pauses = cause === 'background' || !isAndroid();
+    const paused = phone.live().filter((player) => pauses && player.isPlaying());
+    paused.forEach((player) => player.halt());
+    phone.inCall = pauses && cause === 'call';
+    return () => {
+      phone.inCall = false;
+      for (const player of paused) if (!player.released) player.begin();
+    };
   },
+
+  /** On Android a headset's Play button reaches the media session of every AudioPlayer. */
+  pressHeadsetPlay() {
+    for (const player of phone.live()) if (isAndroid() && player instanceof SimulatedPlayer) player.begin();
+  },
+
+  /** What left the speaker. Full scale is 1. */
+  speaker(from = 0, to = wall()): Float32Array {
+    const levels = new Float32Array(toSamples(to - from));
+    for (const player of phone.players) player.mixInto(levels, from);
+    return levels;
+  },
+
   /** When each sound left the speaker. */
-  heard: () => phone.players.flatMap((player) => player.heard()).sort((a, b) => a.at - b.at),
+  heard: (from = 0, to = wall()): number[] =>
+    onsets(phone.speaker(from, to), SAMPLE_RATE, { quiet: 0.012 }).map(({ at }) => from + at),
 };
 
-class SimulatedPlayer {
-  loop = false;
+/** On Android every call but a change of volume waits for the UI thread. */
+const onUiThread = () => isAndroid() && thread.block(phone.uiThread);
+
+function startDelay(): number {
+  const [least, most] = phone.hasStarted ? phone.laterStarts : [phone.firstStart, phone.firstStart];
+  phone.hasStarted = true;
+  return least + ((most - least) * (phone.noise() + 1)) / 2;
+}
+
+/** What an AudioPlayer and an AudioPlaylist share. Positions count from the start of the first source. */
+class Simulated {
   released = false;
-  removed = false;
   reads = 0;
-  isLoaded = false;
-  isBuffering = false;
-  /** Stretches of wall time in which it sounded, and from where in the clip. */
+  /** Every source that it was given. The first `removed` of them are no longer in the playlist. */
+  sources: { base64: string; start: number; seconds: number }[] = [];
+  removed = 0;
+  /** When it sounded at the speaker, and from which position. */
   spans: { from: number; to: number; position: number }[] = [];
-  readonly duration: number;
+  protected looping = false;
+  private volumes = [{ from: -Infinity, volume: 1 }];
   private wanted = false;
   private parked = 0;
+  private loadedAt = Infinity;
+  private seekEndsAt = 0;
   private listeners = new Set<(status: object) => void>();
-  private timers: ReturnType<typeof setTimeout>[] = [];
 
-  constructor(
-    readonly file: Buffer,
-    readonly options: object,
-  ) {
-    this.duration = file.readUInt32LE(40) / file.readUInt32LE(28);
-    setTimeout(() => {
-      if (this.released) return;
-      if (phone.fault === 'load') return this.emit({ error: 'Source error' });
-      this.isLoaded = true;
-      this.emit();
-      if (this.wanted) this.begin();
-    }, phone.loadTime * 1000);
+  constructor(uri: string, reportsErrors: boolean) {
+    if (phone.fault === 'create') throw new Error('No audio device');
+    thread.block(phone.creating);
+    this.addSource(uri);
+    phone.players.push(this);
+    if (phone.fault !== 'load') this.emitAt((this.loadedAt = wall() + phone.loading));
+    else if (reportsErrors) this.emitAt(wall() + phone.loading, { error: 'Source error' });
   }
 
-  private get span() {
-    return this.spans.find(({ to }) => to > wall());
+  protected addSource(uri: string) {
+    const base64 = uri.slice('data:audio/wav;base64,'.length);
+    const bytes = Buffer.from(base64.slice(0, 60), 'base64').readUInt32LE(40);
+    this.sources.push({ base64, start: this.length, seconds: bytes / 2 / SAMPLE_RATE });
+    thread.block((phone.perMegabyte * bytes) / 1e6);
+    if (!isAndroid()) phone.bytesWritten += WAV_HEADER_BYTES + bytes;
   }
 
-  private get position() {
-    const position = this.span ? this.span.position + Math.max(0, wall() - this.span.from) : this.parked;
-    return this.loop ? position % this.duration : position;
+  protected get length() {
+    const last = this.sources.at(-1);
+    return last ? last.start + last.seconds : 0;
   }
 
-  private emit(extra = {}) {
-    const { isLoaded, playing, duration } = this;
-    const status = {
-      isLoaded,
-      playing,
-      duration,
-      currentTime: this.position,
-      didJustFinish: false,
-      error: null,
-      ...extra,
+  protected position(time = wall()) {
+    const span = this.wanted ? this.spans.at(-1) : undefined;
+    const position = span ? span.position + Math.max(0, Math.min(time, span.to) - span.from) : this.parked;
+    return this.looping ? position % this.length : Math.min(position, this.length);
+  }
+
+  protected hasEnded = () => this.position() >= this.length;
+  private isStarting = () => this.wanted && wall() < (this.spans.at(-1)?.from ?? 0) - phone.inFlight;
+  isPlaying = () => this.wanted && !this.hasEnded() && (isAndroid() || !this.isStarting());
+
+  protected status() {
+    const position = this.position();
+    const index = this.sources.findLastIndex(({ start }) => start <= position);
+    return {
+      isLoaded: wall() >= this.loadedAt,
+      playing: this.isPlaying(),
+      isBuffering: !isAndroid() && this.isStarting(),
+      currentIndex: index - this.removed,
+      currentTime: Math.floor(1000 * (position - this.sources[index].start)) / 1000,
     };
-    // Events cross to JavaScript in their own time.
-    setTimeout(() => this.listeners.forEach((listener) => listener(status)), 1);
   }
 
-  private begin() {
-    if (this.span || phone.fault === 'frozen' || this.parked >= this.duration) return;
-    const from = wall() + phone.startLatency + phone.jitter * phone.noise();
-    const to = this.loop ? Infinity : from + this.duration - this.parked;
-    this.spans.push({ from, to, position: this.parked });
-    this.parked = this.duration;
-    this.timers.push(setTimeout(() => this.emit(), 1000 * (from - wall()) + 1));
-    if (!this.loop)
-      this.timers.push(
-        setTimeout(() => this.emit({ playing: false, didJustFinish: true }), 1000 * (to - wall())),
-      );
+  private emitAt(time: number, extra = {}) {
+    thread.post(time + 0.001, () => this.listeners.forEach((tell) => tell({ ...this.status(), ...extra })));
   }
 
-  private halt() {
-    this.assertAlive();
-    this.parked = this.position;
-    if (this.span) this.span.to = wall();
-    this.timers.splice(0).forEach(clearTimeout);
-  }
-
-  private assertAlive() {
+  protected call() {
     if (this.released) throw new Error('Cannot use shared object that was already released');
+    onUiThread();
   }
 
-  get playing() {
-    return this.span !== undefined && this.span.from <= wall();
+  begin() {
+    if (this.wanted) return;
+    this.wanted = true;
+    const ready = phone.fault === 'frozen' ? Infinity : Math.max(wall(), this.loadedAt, this.seekEndsAt);
+    this.spans.push({ from: ready + startDelay() + phone.inFlight, to: Infinity, position: this.parked });
   }
 
-  get paused() {
-    this.assertAlive();
-    return Platform.OS === 'ios' ? !this.wanted || this.position >= this.duration : !this.playing;
+  halt() {
+    if (!this.wanted) return;
+    this.parked = this.position();
+    const span = this.spans.at(-1)!;
+    span.to = Math.min(span.to, wall() + phone.inFlight);
+    this.wanted = false;
   }
 
-  get currentTime() {
-    this.assertAlive();
+  get currentStatus() {
+    this.call();
     this.reads++;
-    return this.isLoaded ? Math.floor(this.position * 1000) / 1000 : NaN;
+    return this.status();
+  }
+
+  set volume(volume: number) {
+    if (this.released) this.call();
+    this.volumes.push({ from: wall() + phone.inFlight, volume });
   }
 
   play() {
-    this.assertAlive();
-    if (phone.fault === 'play') throw new Error('Session activation failed');
-    this.wanted = true;
-    if (this.isLoaded) this.begin();
+    this.call();
+    if (phone.fault === 'play' || phone.inCall) throw new Error('Session activation failed');
+    this.begin();
   }
 
   pause() {
+    this.call();
     this.halt();
-    this.wanted = false;
-    this.emit();
   }
 
-  async seekTo(seconds: number, before?: number, after?: number) {
+  /** Android rounds down to a millisecond, answers before it is ready, and plays on even from the end. */
+  protected async seek(seconds: number, isExact: boolean) {
+    this.call();
     // Without zero tolerances, iOS may stay where it is.
-    if (Platform.OS === 'ios' && (before !== 0 || after !== 0)) return;
-    const goesOn = this.span !== undefined || (Platform.OS === 'android' && this.wanted);
+    if (!isAndroid() && !isExact) return;
+    const goesOn = isAndroid() ? this.wanted : this.isPlaying();
     this.halt();
-    this.parked = seconds;
+    this.parked = isAndroid() ? Math.floor(seconds * 1000) / 1000 : seconds;
+    this.seekEndsAt = wall() + phone.seeking;
     if (goesOn) this.begin();
+    if (!isAndroid()) await new Promise<void>((done) => thread.post(this.seekEndsAt, done));
   }
 
   addListener(_event: string, listener: (status: object) => void) {
@@ -151,37 +206,108 @@ class SimulatedPlayer {
     return { remove: () => this.listeners.delete(listener) };
   }
 
-  remove() {
-    this.removed = true;
-  }
-
   release() {
-    this.halt();
+    this.pause();
     this.released = true;
   }
 
-  heard() {
-    const samples = new Int16Array(new Uint8Array(this.file.subarray(44)).buffer);
-    const sounds = onsets(toLevels(samples), this.file.readUInt32LE(24));
-    return this.spans.flatMap(({ from, to, position }) => {
-      const end = Math.min(to, wall());
-      return Array.from({ length: Math.ceil(Math.max(0, position + end - from) / this.duration) }, (_, lap) =>
-        sounds.map((sound) => ({ ...sound, at: from - position + lap * this.duration + sound.at })),
-      )
-        .flat()
-        .filter(({ at }) => at >= from && at < end);
-    });
+  /** Adds what it sounded to `levels`, which begin at the time `origin`. */
+  mixInto(levels: Float32Array, origin: number) {
+    const decoded = new Map<string, Int16Array>();
+    const indexOf = (time: number) => Math.min(levels.length, Math.max(0, toSamples(time - origin)));
+    for (const span of this.spans) {
+      this.volumes.forEach(({ from, volume }, i) => {
+        const first = indexOf(Math.max(span.from, from));
+        const end = indexOf(Math.min(span.to, this.volumes[i + 1]?.from ?? Infinity));
+        for (let at = first; at < end && volume > 0;) {
+          const played = toSamples(origin - span.from + span.position) + at;
+          const sample = Math.max(0, this.looping ? played % toSamples(this.length) : played);
+          const source = this.sources.find(({ start, seconds }) => sample < toSamples(start + seconds));
+          if (!source) break;
+          const { base64, start } = source;
+          if (!decoded.has(base64))
+            decoded.set(
+              base64,
+              new Int16Array(new Uint8Array(Buffer.from(base64, 'base64')).buffer, WAV_HEADER_BYTES),
+            );
+          const samples = decoded.get(base64)!;
+          for (let j = sample - toSamples(start); j < samples.length && at < end;)
+            levels[at++] += (volume * samples[j++]) / 32768;
+        }
+      });
+    }
   }
 }
 
-export function createAudioPlayer({ uri }: { uri: string }, options: object) {
-  if (phone.fault === 'create') throw new Error('No audio device');
-  const player = new SimulatedPlayer(
-    Buffer.from(uri.replace('data:audio/wav;base64,', ''), 'base64'),
-    options,
-  );
-  phone.players.push(player);
-  return player;
+class SimulatedPlayer extends Simulated {
+  constructor(
+    uri: string,
+    readonly options: object,
+  ) {
+    super(uri, true);
+  }
+
+  set loop(loop: boolean) {
+    this.call();
+    this.looping = loop;
+  }
+
+  seekTo = (seconds: number, before?: number, after?: number) =>
+    this.seek(seconds, before === 0 && after === 0);
+
+  /** Only takes it off the module's list. */
+  remove() {}
 }
 
-export const setAudioModeAsync = jest.fn(async () => {});
+/** On iOS, all but adding to the end of a playlist leaves a gap and writes its files again, so the rest throws. */
+class SimulatedPlaylist extends Simulated {
+  constructor(uri: string, loop: string) {
+    super(uri, isAndroid());
+    if (loop !== 'none' && !isAndroid()) throw new Error('A looped playlist has a gap on iOS');
+    this.looping = loop === 'single';
+  }
+
+  async seekTo(seconds: number, ...more: unknown[]) {
+    if (more.length > 0) throw new Error('Received too many arguments');
+    return this.seek(seconds, false);
+  }
+
+  /** A playlist that has run dry stays so. */
+  add({ uri }: { uri: string }) {
+    this.call();
+    const ranDry = this.position(wall() + phone.inFlight + phone.loading) >= this.length;
+    const span = this.spans.at(-1);
+    if (ranDry && span) span.to = Math.min(span.to, span.from + this.length - span.position);
+    this.addSource(uri);
+  }
+
+  remove(index: number) {
+    this.call();
+    if (!isAndroid() || index !== 0 || this.status().currentIndex === 0) throw new Error('This leaves a gap');
+    this.removed++;
+  }
+
+  /** iOS drops the last item when it ends. */
+  protected status() {
+    return { ...super.status(), ...(!isAndroid() && this.hasEnded() && { currentTime: 0 }) };
+  }
+
+  /** Only takes it off the module's list. */
+  destroy() {}
+}
+
+export const createAudioPlayer = ({ uri }: { uri: string }, options: object) =>
+  new SimulatedPlayer(uri, options);
+
+export const createAudioPlaylist = ({
+  sources,
+  loop = 'none',
+}: {
+  sources: { uri: string }[];
+  loop?: string;
+}) => new SimulatedPlaylist(sources[0].uri, loop);
+
+export async function setAudioModeAsync(mode: object) {
+  phone.mode = mode;
+  if (phone.refusesMode) throw new Error('Refused');
+}

@@ -3,7 +3,7 @@ import type { Spot } from '@/lib/positions/position';
 import type { ClickSound, Sound } from '@/lib/sound/sound';
 
 import { countInLevels, type BeatLevel } from './beatLevels';
-import { LONGEST_OPENING, notesOnBeat, type Pace } from './notes';
+import { notesOnBeat, type Pace } from './notes';
 import { stepsToTarget, tempoAfter, type Ramp } from './ramp';
 import type { PlannedScore } from './score';
 
@@ -57,7 +57,6 @@ export function drillScore(plan: DrillPlan, start = { step: 0, pass: 0 }): Plann
     ({ kind: 'drill', spot: upcoming.get(step), step, pass, waiting: true }) as const;
 
   return {
-    longestOpening: LONGEST_OPENING,
     repeat: { from: unsteadyPasses && firstPass + (unsteadyPasses - 1) * wholePass, beats: wholePass },
     readyCue: waitingAt(start.step, start.pass),
     beatAt(beat) {

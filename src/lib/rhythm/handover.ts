@@ -1,6 +1,8 @@
 /** Decides when a changed score takes over from the one that is playing: on the next beat. */
 import { beatAtTime, planPassage, timeOfBeat, type Passage } from './passage';
-import { secondsPerBeat, type Score } from './score';
+import { secondsPerBeat, type Beat, type Score } from './score';
+
+const partSeconds = ({ bpm, parts }: Beat) => secondsPerBeat(bpm) / parts;
 
 /**
  * The opening passage of the changed score, starting between `earliest` and `latest`. The next beat keeps its
@@ -17,11 +19,11 @@ export function planHandover<S extends Score>(
   if (!before || !after) return undefined;
 
   const lastTime = timeOfBeat(playing, lastBeat);
-  const oldPart = secondsPerBeat(before.bpm) / before.parts;
-  const newPart = secondsPerBeat(after.bpm) / after.parts;
   const wanted = Math.max(earliest, lastTime + secondsPerBeat(after.bpm));
-  // Close behind one of the old beat's subdivisions, it would sound like a doubled click.
-  const lastPartTime = lastTime + (Math.ceil((wanted - lastTime) / oldPart - 1e-6) - 1) * oldPart;
-  const clear = Math.max(wanted, lastPartTime + Math.min(oldPart, newPart));
-  return planPassage(score, lastBeat + 1, Math.min(clear, latest, timeOfBeat(playing, lastBeat + 1)), true);
+  // Close behind one of the old beat's sounds, it would be heard as a doubled click.
+  const times = before.sounds.map(({ when }) => lastTime + when);
+  const previous = Math.max(lastTime, ...times.filter((time) => time < wanted - 1e-6));
+  const next = Math.min(timeOfBeat(playing, lastBeat + 1), ...times.filter((time) => time > previous));
+  const clear = Math.max(wanted, previous + Math.min(partSeconds(before), partSeconds(after)));
+  return planPassage(score, lastBeat + 1, Math.min(clear, next, latest));
 }

@@ -20,9 +20,6 @@ export interface MetronomePlan {
   silence?: { play: number; rest: number };
 }
 
-/** The longest plain bar, 12 beats at 30 BPM, is still one clip from the start. */
-const LONGEST_OPENING = 25;
-
 export const tempoInBar = ({ bpm, trainer }: Pick<MetronomePlan, 'bpm' | 'trainer'>, bar: number) =>
   trainer ? tempoAfter(Math.floor((bar - (trainer.fromBar ?? 0)) / trainer.bars), bpm, trainer) : bpm;
 
@@ -46,7 +43,6 @@ export function metronomeScore(
   }
 
   return {
-    longestOpening: LONGEST_OPENING,
     repeat: {
       from: origin.downbeat + barsToLoop * levels.length,
       beats: cycleBars * levels.length,

@@ -9,9 +9,6 @@ import { secondsPerBeat } from './score';
 /** Seconds that a note rings when nothing follows it. */
 export const NOTE_RING = 1.2;
 
-/** Notes cost more to render than clicks, so only a few seconds of them come before the first sound. */
-export const LONGEST_OPENING = 4;
-
 export interface Pace {
   bpm: number;
   notesPerBeat: number;

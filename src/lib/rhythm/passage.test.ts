@@ -1,12 +1,12 @@
 import { gapsOf, onsets, toLevels } from '@test/hearing';
-import { bar, clipOf, plan } from '@test/plans';
+import { bar, plan, samplesOf } from '@test/plans';
 
 import { SEAM_SILENCE, SAMPLE_RATE } from '@/lib/sound/sound';
 
 import { metronomeScore } from './metronome';
-import { passageAfter, planPassage } from './passage';
+import { clipOf, passageAfter, planPassage } from './passage';
 
-const opening = (change) => planPassage(metronomeScore(plan(change)), 0, 0, true);
+const opening = (change) => planPassage(metronomeScore(plan(change)), 0, 0);
 
 /** The sample on which each beep starts: it rises from exact silence, one sample after its time. */
 function startsIn(samples) {
@@ -20,9 +20,10 @@ function startsIn(samples) {
 }
 
 test('8. Metronome, in the rendered samples', () => {
-  const { samples, loop } = clipOf(opening({ sound: 'wood' }));
+  const clip = clipOf(opening({ sound: 'wood' }), 1);
+  const samples = samplesOf(clip);
   const clicks = onsets(toLevels(Int16Array.from([...samples, ...samples])), SAMPLE_RATE);
-  expect([loop, clicks.length]).toEqual([true, 16]);
+  expect([clip.kind, clicks.length]).toEqual(['loop', 16]);
   for (const gap of gapsOf(clicks.map(({ at }) => at)))
     expect(Math.abs(gap - 0.5) * SAMPLE_RATE).toBeLessThan(1.01);
   expect(clicks.map(({ energy }) => energy > 1.5 * clicks[1].energy)).toEqual(
@@ -35,7 +36,7 @@ test.each([1, 2, 3, 4])(
   (clicksPerBeat) => {
     for (let bpm = 30; bpm <= 300; bpm++) {
       const passage = opening({ bpm, clicksPerBeat, sound: 'beep' });
-      const { samples } = clipOf(passage);
+      const samples = samplesOf(clipOf(passage, 1));
       const starts = startsIn(samples);
       const errors = [...starts, ...starts.map((start) => start + samples.length)].map((start, i) =>
         Math.abs(start - (SEAM_SILENCE + (i * 60) / bpm / clicksPerBeat) * SAMPLE_RATE),
@@ -52,19 +53,30 @@ test.each([1, 2, 3, 4])(
 test('every tempo and bar length is one loop of whole bars that drifts under 10 ms an hour', () => {
   for (let bpm = 30; bpm <= 300; bpm++) {
     for (let beats = 1; beats <= 12; beats++) {
-      const { loop, offsets, seconds } = opening({ bpm, levels: bar('n'.repeat(beats)) });
+      const { kind, offsets, seconds } = opening({ bpm, levels: bar('n'.repeat(beats)) });
       const drift =
         Math.abs(Math.round(seconds * SAMPLE_RATE) / SAMPLE_RATE / ((offsets.length * 60) / bpm) - 1) *
         3_600_000;
-      expect([bpm, beats, loop, offsets.length % beats, drift < 10]).toEqual([bpm, beats, true, 0, true]);
+      expect([bpm, beats, kind, offsets.length % beats, drift < 10]).toEqual([bpm, beats, 'loop', 0, true]);
     }
   }
 });
 
-test('the longest pattern is a chain of clips under 4 MB that meet exactly', () => {
+test('the longest pattern is a queue of short links that meet exactly', () => {
   let passage = opening({ bpm: 30, levels: bar('A'.repeat(12)), silence: { play: 8, rest: 8 } });
-  for (let link = 0; link < 30; link++, passage = passageAfter(passage)) {
-    expect(passage.start).toBe(2 * passage.firstBeat);
-    expect(clipOf(passage).samples.byteLength).toBeLessThan(4_000_000);
-  }
+  for (let link = 0; link < 120; link++, passage = passageAfter(passage))
+    expect(passage).toMatchObject({ kind: 'link', start: 4 * link, firstBeat: 2 * link, seconds: 4 });
+});
+
+test('a ramp is one clip that ends where its loop begins', () => {
+  const ramp = opening({ bpm: 60, trainer: { step: 20, bars: 3, target: 120 } });
+  expect(ramp).toMatchObject({ kind: 'once', seconds: 12 + 9 + 7.2 });
+  expect(passageAfter(ramp)).toMatchObject({ kind: 'loop', start: 28.2, skip: 0, firstBeat: 36 });
+});
+
+test('a loop is the same clip on whichever beat it is joined', () => {
+  const score = metronomeScore(plan());
+  const joined = planPassage(score, 7, 100);
+  expect(joined).toMatchObject({ start: 100, skip: 1.5 });
+  expect(clipOf(joined, 1)).toEqual(clipOf(opening({}), 1));
 });

@@ -1,30 +1,35 @@
 /**
- * Cuts a score into passages, each of which becomes one clip. What repeats becomes a loop, so that keeping
- * time needs no JavaScript; the rest becomes a chain of clips that meet on beats.
+ * Cuts a score into passages, each of which becomes one clip. What repeats becomes a loop, so that keeping time
+ * needs no JavaScript. The rest is one clip too or, if it is long, a queue of links that meet on beats.
  */
 import { minBy } from 'es-toolkit/array/minBy';
 import { range } from 'es-toolkit/math/range';
 
-import { SAMPLE_RATE, toSamples, type Sound } from '@/lib/sound/sound';
+import { delayed, soundsBetween, type Clip, type ClipKind } from '@/lib/sound/clip';
+import { SAMPLE_RATE, SEAM_SILENCE, toSamples, type Sound } from '@/lib/sound/sound';
 
-import { secondsPerBeat, type Score } from './score';
+import { secondsPerBeat, type Beat, type Score } from './score';
 
 export interface Passage<S extends Score = Score> {
   score: S;
-  firstBeat: number;
-  /** When the first beat falls. */
+  kind: ClipKind;
+  /** When it takes over, which is on a beat. */
   start: number;
+  /** How far into it that is. A loop can be joined on any beat, so that one clip serves them all. */
+  skip: number;
+  firstBeat: number;
   seconds: number;
-  loop: boolean;
-  /** Seconds from `start` to each beat. */
+  /** Seconds from the first beat to each beat. */
   offsets: number[];
-  /** Times are seconds from `start`. */
+  /** Times are seconds from the first beat. */
   sounds: Sound[];
 }
 
-/** In seconds. The longest loop is 2.3 MB. */
-const LONGEST_LOOP = 48;
-const LONGEST_LINK = 16;
+/** In seconds. The longest clip is 7.2 MB. */
+const LONGEST_CLIP = 150;
+/** For a clip that has not been built ahead of time, and is unlikely to be played again. */
+const LONGEST_QUICK_CLIP = 15;
+const LINK = 4;
 const SHORTEST_LOOP = 4;
 /** From this length on, even the worst rounding, half a sample a lap, is under 10 ms an hour. */
 const ALWAYS_STEADY = 7.5;
@@ -41,53 +46,87 @@ function steadiestLaps(figureSeconds: number): number {
   })!;
 }
 
-/** The number of beats in a loop that starts here, if one can. */
-function loopBeats(score: Score, firstBeat: number, longest: number): number | undefined {
+/** The number of beats in the loop that this beat belongs to, if there is one. */
+function loopBeats(score: Score, beat: number): number | undefined {
   const { repeat } = score;
-  if (!repeat || firstBeat < repeat.from) return undefined;
-  const figureSeconds = repeat.beats * secondsPerBeat(score.beatAt(firstBeat)!.bpm);
-  return figureSeconds <= longest ? repeat.beats * steadiestLaps(figureSeconds) : undefined;
+  if (!repeat || beat < repeat.from) return undefined;
+  const figureSeconds = repeat.beats * secondsPerBeat(score.beatAt(beat)!.bpm);
+  return figureSeconds <= LONGEST_CLIP ? repeat.beats * steadiestLaps(figureSeconds) : undefined;
 }
 
-/** `opening` is for a passage that the user is waiting to hear. Undefined when the score is over. */
-export function planPassage<S extends Score>(
-  score: S,
-  firstBeat: number,
-  start: number,
-  opening: boolean,
-): Passage<S> | undefined {
-  const looped = loopBeats(score, firstBeat, opening ? score.longestOpening : LONGEST_LOOP);
-  const longest = Math.min(LONGEST_LINK, opening ? score.longestOpening : Infinity);
-  const offsets: number[] = [];
-  const sounds: Sound[] = [];
-  let seconds = 0;
-  while (looped ? offsets.length < looped : seconds < longest) {
-    const beat = score.beatAt(firstBeat + offsets.length);
-    if (!beat || (beat.opensSection && offsets.length > 0)) break;
-    offsets.push(seconds);
-    for (const sound of beat.sounds) sounds.push({ ...sound, when: seconds + sound.when });
-    seconds += secondsPerBeat(beat.bpm);
+/** The beats of the next `seconds`, and whether they reach the score's end or its loop. */
+function beatsAhead(score: Score, firstBeat: number, seconds: number) {
+  const beats: Beat[] = [];
+  for (let index = firstBeat, time = 0; ; index++) {
+    const beat = score.beatAt(index);
+    if (!beat || loopBeats(score, index)) return { beats, areAll: true };
+    if (time >= seconds) return { beats, areAll: false };
+    beats.push(beat);
+    time += secondsPerBeat(beat.bpm);
   }
-  if (offsets.length === 0) return undefined;
-  if (looped) seconds = toSamples(seconds) / SAMPLE_RATE;
-  return { score, firstBeat, start, seconds, loop: looped !== undefined, offsets, sounds };
 }
+
+function layOut(beats: Beat[]): Pick<Passage, 'seconds' | 'offsets' | 'sounds'> {
+  const offsets = [0];
+  beats.forEach(({ bpm }, i) => offsets.push(offsets[i] + secondsPerBeat(bpm)));
+  const seconds = toSamples(offsets.pop()!) / SAMPLE_RATE;
+  return { seconds, offsets, sounds: beats.flatMap(({ sounds }, i) => delayed(sounds, offsets[i])) };
+}
+
+function planLoop<S extends Score>(score: S, beat: number, start: number): Passage<S> | undefined {
+  const count = loopBeats(score, beat);
+  if (!count) return undefined;
+  const { from, beats } = score.repeat!;
+  const skipped = (beat - from) % beats;
+  const firstBeat = beat - skipped;
+  // From the next lap, since a score that takes over part-way need not know the beats before it.
+  const layout = layOut(range(count).map((i) => score.beatAt(firstBeat + beats + i)!));
+  return { score, kind: 'loop', start, skip: layout.offsets[skipped], firstBeat, ...layout };
+}
+
+function planLink<S extends Score>(score: S, firstBeat: number, start: number): Passage<S> | undefined {
+  const { beats } = beatsAhead(score, firstBeat, LINK);
+  return beats.length > 0 ? { score, kind: 'link', start, skip: 0, firstBeat, ...layOut(beats) } : undefined;
+}
+
+function planOnce<S extends Score>(score: S, firstBeat: number, start: number): Passage<S> | undefined {
+  // What leads from Start to a loop is built ahead of time, and is played again after every Stop.
+  const longest = firstBeat === 0 && score.repeat ? LONGEST_CLIP : LONGEST_QUICK_CLIP;
+  const { beats, areAll } = beatsAhead(score, firstBeat, longest);
+  if (!areAll || beats.length === 0) return undefined;
+  return { score, kind: 'once', start, skip: 0, firstBeat, ...layOut(beats) };
+}
+
+/** The passage with which a score takes over at a beat. Undefined when the score is over. */
+export const planPassage = <S extends Score>(score: S, beat: number, start: number) =>
+  planLoop(score, beat, start) ?? planOnce(score, beat, start) ?? planLink(score, beat, start);
 
 /** The passage that follows one that does not loop. */
-export const passageAfter = <S extends Score>({ score, firstBeat, offsets, start, seconds }: Passage<S>) =>
-  planPassage(score, firstBeat + offsets.length, start + seconds, false);
+export function passageAfter<S extends Score>({ score, firstBeat, offsets, start, seconds }: Passage<S>) {
+  const beat = firstBeat + offsets.length;
+  return planLoop(score, beat, start + seconds) ?? planLink(score, beat, start + seconds);
+}
+
+export const lapOf = ({ kind, seconds }: Passage) => (kind === 'loop' ? seconds : undefined);
+
+/** A passage's clip starts just before its first beat. */
+export function clipOf(passage: Passage, noteVolume: number): Clip {
+  const { kind, seconds } = passage;
+  const sounds = soundsBetween(passage.sounds, -SEAM_SILENCE, seconds - SEAM_SILENCE, lapOf(passage));
+  return { kind, seconds, sounds, noteVolume };
+}
 
 /** When a beat falls. The beat after a passage's last is its end, or the next lap's first. */
-export function timeOfBeat({ firstBeat, start, seconds, offsets }: Passage, beat: number): number {
+export function timeOfBeat({ firstBeat, start, skip, seconds, offsets }: Passage, beat: number): number {
   const index = beat - firstBeat;
-  return start + Math.floor(index / offsets.length) * seconds + offsets[index % offsets.length];
+  return start - skip + Math.floor(index / offsets.length) * seconds + offsets[index % offsets.length];
 }
 
 /** The beat, with its fraction, at a time from the passage's start on. */
-export function beatAtTime(passage: Passage, time: number): number {
-  const { firstBeat, start, seconds, offsets } = passage;
-  const laps = Math.floor((time - start) / seconds);
-  const intoLap = time - start - laps * seconds;
+export function beatAtTime({ firstBeat, start, skip, seconds, offsets }: Passage, time: number): number {
+  const played = time - start + skip;
+  const laps = Math.floor(played / seconds);
+  const intoLap = played - laps * seconds;
   let index = offsets.length - 1;
   while (index > 0 && offsets[index] > intoLap) index--;
   const fraction = (intoLap - offsets[index]) / ((offsets[index + 1] ?? seconds) - offsets[index]);

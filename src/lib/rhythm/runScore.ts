@@ -5,7 +5,7 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { Position, Spot } from '@/lib/positions/position';
 import { SEAM_SILENCE } from '@/lib/sound/sound';
 
-import { LONGEST_OPENING, noteGap, notesOnBeat, type Pace } from './notes';
+import { noteGap, notesOnBeat, type Pace } from './notes';
 import { secondsPerBeat, type PlannedScore } from './score';
 
 export interface Run {
@@ -49,7 +49,6 @@ export function runScore(plan: RunPlan, origin = { beat: 0, played: 0 }): Planne
   }
 
   return {
-    longestOpening: LONGEST_OPENING,
     repeat: repeat ? { from: origin.beat - origin.played, beats: total } : undefined,
     readyCue: { kind: 'run', position: runs[0].position },
     beatAt(beat) {

@@ -13,8 +13,6 @@ export interface Beat {
   swing?: number;
   /** Times are seconds from the start of the beat. */
   sounds: Sound[];
-  /** A good place for a new clip to begin. */
-  opensSection?: boolean;
 }
 
 /** What the screen shows at one moment. Bars and beats count from 0; `waiting` is a count-in or a silent bar. */
@@ -44,8 +42,6 @@ export interface Score {
   cueAt(beat: number): Cue;
   /** From beat `from` on, the same `beats` beats come round for ever, at one tempo. */
   repeat?: { from: number; beats: number };
-  /** Seconds: the longest clip that can be rendered while the user waits for the first sound. */
-  longestOpening: number;
 }
 
 export interface PlannedScore<Plan> extends Score {

@@ -2,7 +2,6 @@
 import type { Spot } from '@/lib/positions/position';
 import { SEAM_SILENCE } from '@/lib/sound/sound';
 
-import { LONGEST_OPENING } from './notes';
 import type { PlannedScore } from './score';
 
 /** In seconds. */
@@ -15,7 +14,6 @@ export function strumScore(spots: Spot[]): PlannedScore<Spot[]> {
     .map(({ midi }, i) => ({ kind: 'note' as const, midi, when: i * STRING_GAP }))
     .map((note) => ({ ...note, duration: RING - note.when - SEAM_SILENCE }));
   return {
-    longestOpening: LONGEST_OPENING,
     beatAt: (beat) => (beat === 0 ? { bpm: 60 / RING, parts: 1, sounds } : undefined),
     cueAt: () => ({ kind: 'run' }),
     changedAt: (_, next) => strumScore(next),

@@ -1,7 +1,7 @@
 import { onsets, strengthAt, toLevels } from '@test/hearing';
+import { samplesOf } from '@test/plans';
 
 import { synthesiseClick } from './clicks';
-import { renderClip } from './clip';
 import { CLICK_SOUNDS, SAMPLE_RATE } from './sound';
 
 const ACCENTS = [true, false, 'subdivision'];
@@ -61,9 +61,7 @@ test('the click has no pitch, and the beep has one', () => {
 });
 
 test.each(VOICES)('%s (accent: %s) stays distinct 50 ms apart', (sound, accent) => {
-  const { samples } = renderClip(
-    [0, 1, 2, 3].map((i) => ({ kind: 'click', sound, accent, when: i * 0.05 })),
-    1,
-  );
+  const sounds = [0, 1, 2, 3].map((i) => ({ kind: 'click', sound, accent, when: i * 0.05 }));
+  const samples = samplesOf({ sounds, seconds: 0.2 });
   expect(onsets(toLevels(samples), SAMPLE_RATE)).toHaveLength(4);
 });

@@ -1,10 +1,36 @@
 /** Mixes sounds into a clip, each on the sample nearest to its own time, so that no rounding adds up. */
+import { range } from 'es-toolkit/math/range';
+
 import { FULL_SCALE, toSamples, type Sound } from './sound';
-import { voiceOf } from './voices';
+import type { Steps } from './steps';
+import { secondsOf, voiceOf } from './voices';
+
+/** A clip loops, plays once, or is a link in a queue that grows while it plays. */
+export type ClipKind = 'loop' | 'once' | 'link';
 
 export interface Clip {
-  samples: Int16Array;
-  loop: boolean;
+  kind: ClipKind;
+  seconds: number;
+  /** Times count from the clip's start. A sound that began earlier is heard from there on. */
+  sounds: Sound[];
+  noteVolume: number;
+}
+
+/** The same for two clips only when their samples are. */
+export const clipKey = (clip: Clip): string => JSON.stringify(clip);
+
+export const delayed = (sounds: Sound[], seconds: number): Sound[] =>
+  sounds.map((sound) => ({ ...sound, when: sound.when + seconds }));
+
+/** What can be heard from one time to another, counted from the first. With `lap`, the sounds come round that often. */
+export function soundsBetween(sounds: Sound[], from: number, to: number, lap?: number): Sound[] {
+  const shifts = lap ? range(Math.floor(from / lap) - 1, Math.ceil(to / lap)).map((laps) => laps * lap) : [0];
+  return shifts.flatMap((shift) =>
+    delayed(
+      sounds.filter((sound) => sound.when + shift < to && sound.when + shift + secondsOf(sound) > from),
+      shift - from,
+    ),
+  );
 }
 
 const KNEE = 0.85;
@@ -24,29 +50,19 @@ function mixInto(samples: Int16Array, voice: Int16Array, at: number): void {
   }
 }
 
-/**
- * `when` counts from the clip's start. With `loopSeconds` the clip is that long and tails wrap round;
- * without, it lasts until its last sound ends.
- */
-export function renderClip(sounds: Sound[], noteVolume: number, loopSeconds?: number): Clip {
-  const placed = sounds
-    .map((sound) => ({ at: toSamples(sound.when), voice: voiceOf(sound, noteVolume) }))
-    .sort((a, b) => a.at - b.at);
-  const loop = loopSeconds !== undefined;
-  const length = loop
-    ? toSamples(loopSeconds)
-    : Math.max(0, ...placed.map(({ at, voice }) => at + voice.length));
-  const samples = new Int16Array(length);
-
+export function* renderClip({ seconds, sounds, noteVolume }: Clip): Steps<Int16Array> {
+  const samples = new Int16Array(toSamples(seconds));
   // Copying is about a hundred times faster than mixing without a JIT, so only overlaps are mixed.
   let filled = 0;
-  for (const { at, voice } of placed) {
-    const fitting = Math.min(voice.length, length - at);
-    const overlap = Math.min(fitting, Math.max(0, filled - at));
+  for (const sound of [...sounds].sort((a, b) => a.when - b.when)) {
+    const begins = toSamples(sound.when);
+    const at = Math.max(0, begins);
+    const voice = voiceOf(sound, noteVolume).subarray(at - begins, samples.length - begins);
+    const overlap = Math.min(voice.length, Math.max(0, filled - at));
     mixInto(samples, voice.subarray(0, overlap), at);
-    samples.set(voice.subarray(overlap, fitting), at + overlap);
-    mixInto(samples, voice.subarray(fitting), 0);
-    filled = Math.max(filled, at + fitting);
+    samples.set(voice.subarray(overlap), at + overlap);
+    filled = Math.max(filled, at + voice.length);
+    yield;
   }
-  return { samples, loop };
+  return samples;
 }

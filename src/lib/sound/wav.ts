@@ -1,11 +1,13 @@
-import { fromByteArray } from 'base64-js';
-
+/** A clip as a mono 16-bit WAV file in a data URI. */
+import { renderClip, type Clip } from './clip';
 import { SAMPLE_RATE } from './sound';
+import type { Steps } from './steps';
 
 const HEADER_BYTES = 44;
+/** A multiple of three, so that pieces of base64 join without padding. */
+const PIECE_BYTES = 12_000;
 
-/** The samples as a mono 16-bit WAV file in a data URI. */
-export function wavDataUri(samples: Int16Array): string {
+function wavFile(samples: Int16Array): Uint8Array {
   const file = new Uint8Array(HEADER_BYTES + samples.byteLength);
   file.set(Array.from('RIFF    WAVEfmt                     data', (letter) => letter.charCodeAt(0)));
   const header = new DataView(file.buffer);
@@ -19,5 +21,16 @@ export function wavDataUri(samples: Int16Array): string {
   header.setUint16(34, 16, true); // bits a sample
   header.setUint32(40, samples.byteLength, true);
   new Int16Array(file.buffer, HEADER_BYTES).set(samples);
-  return `data:audio/wav;base64,${fromByteArray(file)}`;
+  return file;
+}
+
+export function* wavDataUri(clip: Clip): Steps<string> {
+  const file = wavFile(yield* renderClip(clip));
+  const pieces = ['data:audio/wav;base64,'];
+  for (let at = 0; at < file.length; at += PIECE_BYTES) {
+    // Spreading the bytes would go through an iterator, which is several times slower.
+    pieces.push(btoa(Reflect.apply(String.fromCharCode, null, file.subarray(at, at + PIECE_BYTES))));
+    yield;
+  }
+  return pieces.join('');
 }

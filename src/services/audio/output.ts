@@ -1,39 +1,19 @@
 /**
- * Plays clips on a phone through expo-audio, which cannot start a sound at a given time. So each clip is
- * loaded early and started ahead of its time by the delay that earlier starts have shown.
+ * Plays clips on a phone through expo-audio, which cannot start a sound at a given time. So a clip is loaded
+ * early, and started ahead of its time by the latency that has been measured.
  */
-import { clamp } from 'es-toolkit/math/clamp';
 import { setAudioModeAsync } from 'expo-audio';
 
-import { openPlayer } from './players';
+import type { Clip } from '@/lib/sound/clip';
+import { wavDataUri } from '@/lib/sound/wav';
+
+import { createClipPool } from './clipPool';
+import { endOnTime, noticeToEnd } from './lastMoments';
+import { createLatency } from './latency';
+import { createPlayers, type Player } from './players';
 import { createTapPool } from './tapPool';
-import type { Output } from './types';
-
-/** Seconds to render, encode and load a usual clip. */
-const LOADING = 0.15;
-/** Seconds by which a stop can be late: timers fire on display frames, and Android pauses on its UI thread. */
-const STOPPING = 0.04;
-const FIRST_GUESS = 0.1;
-/** Seconds. A start that took longer was held up by something else, and counts as this long. */
-const PLAUSIBLE_LATENCY = { min: 0, max: 0.5 };
-const REMEMBERED_STARTS = 5;
-
-/** Calls `act` when `remaining` runs out, asking again on the way since the audio clock can wait. */
-function whenDue(remaining: () => number, act: () => void): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let cancelled = false;
-  const check = () => {
-    const seconds = remaining();
-    if (cancelled) return;
-    if (seconds < 0.004) act();
-    else timer = setTimeout(check, 1000 * Math.min(seconds, 0.5));
-  };
-  timer = setTimeout(check, 0);
-  return () => {
-    cancelled = true;
-    clearTimeout(timer);
-  };
-}
+import { inSlices, whenDue } from './time';
+import type { ClipPlayer, Output } from './types';
 
 export function createOutput(): Output {
   // Refused, the system's default mode still plays.
@@ -43,71 +23,87 @@ export function createOutput(): Output {
     shouldPlayInBackground: false,
   }).catch(() => {});
 
-  let latencies: number[] = [];
-  const latency = () => [...latencies].sort((a, b) => a - b)[latencies.length >> 1] ?? FIRST_GUESS;
+  const openPlayer = createPlayers();
+  const pool = createClipPool(openPlayer);
+  const latency = createLatency(openPlayer);
+  let openClips = 0;
+
+  function open(clip: Clip, skip: number, now: () => number): ClipPlayer {
+    const fromSilence = openClips++ === 0;
+    let player: Player | undefined;
+    let cancelEnding: (() => void) | undefined;
+    let [failed, stopped] = [false, false];
+    const fail = () => void (failed = true);
+
+    async function load(): Promise<void> {
+      const taken = await pool.take(clip, skip);
+      if (!fromSilence) await latency.measured();
+      player = taken;
+      if (stopped) giveBack();
+    }
+
+    function giveBack(): void {
+      player?.setVolume(0);
+      if (failed) player?.close();
+      else if (player) pool.giveBack(clip, player);
+      player = undefined;
+    }
+
+    function start(): void {
+      const started = player!.play(1);
+      started.catch(fail);
+      latency.learnFrom(started, fromSilence);
+    }
+
+    const loaded = load().catch(fail);
+    let queued = loaded;
+
+    return {
+      whenLoaded: (act) => void loaded.then(act),
+      playAt(time) {
+        void loaded.then(() =>
+          whenDue(
+            () => time - latency.seconds() - now(),
+            () => player !== undefined,
+            start,
+          ),
+        );
+      },
+      append(link) {
+        queued = queued
+          .then(() => inSlices(wavDataUri(link)))
+          .then((uri) => player?.append?.(uri, link.seconds))
+          .catch(fail);
+      },
+      read() {
+        if (failed || !player) return { position: 0, state: failed ? 'failed' : 'loading' };
+        const { position, isHeld } = player.read();
+        return { position, state: isHeld ? 'held' : 'ready' };
+      },
+      stopAt(time, lastMoments) {
+        if (stopped) return;
+        cancelEnding?.();
+        cancelEnding = endOnTime(openPlayer, {
+          time,
+          latency: latency.seconds(),
+          now,
+          lastMoments,
+          onSwap: giveBack,
+        });
+      },
+      stop() {
+        stopped = true;
+        openClips--;
+        giveBack();
+        cancelEnding?.();
+      },
+    };
+  }
 
   return {
-    ...createTapPool(),
-    notice: () => LOADING + latency(),
-
-    play(clip, start, now) {
-      let [failed, closed] = [false, false];
-      /** When play() was called, until the delay of this start has been measured. */
-      let calledAt: number | undefined;
-      let cancelStart: (() => void) | undefined;
-      let cancelStop: (() => void) | undefined;
-
-      function startOnTime(): void {
-        cancelStart ??= whenDue(
-          () => start - latency() - now(),
-          () => {
-            calledAt = performance.now();
-            try {
-              player.play();
-            } catch {
-              failed = true;
-            }
-          },
-        );
-      }
-
-      const { player, close } = openPlayer(clip, ({ isLoaded, error }) => {
-        if (error) failed = true;
-        else if (isLoaded) startOnTime();
-      });
-      if (player.isLoaded) startOnTime();
-
-      function stop(): void {
-        if (closed) return;
-        closed = true;
-        cancelStart?.();
-        cancelStop?.();
-        close();
-      }
-
-      return {
-        position() {
-          const position = closed ? NaN : player.currentTime;
-          if (position > 0 && calledAt !== undefined) {
-            const measured = (performance.now() - calledAt) / 1000 - position;
-            latencies = [...latencies, clamp(measured, PLAUSIBLE_LATENCY.min, PLAUSIBLE_LATENCY.max)].slice(
-              -REMEMBERED_STARTS,
-            );
-            calledAt = undefined;
-          }
-          return position;
-        },
-        isHeld: () => player.paused && !player.isBuffering,
-        hasFailed: () => failed,
-        stopAt(time, nextSound) {
-          cancelStop?.();
-          const remaining = () => Math.min(time, nextSound - STOPPING) - now();
-          // The next clip is about to be rendered, and no timer can fire meanwhile.
-          if (remaining() <= 0) stop();
-          if (!closed) cancelStop = whenDue(remaining, stop);
-        },
-        stop,
-      };
-    },
+    ...createTapPool(openPlayer),
+    notice: () => pool.loadingTime() + noticeToEnd(latency.seconds()),
+    prepare: pool.prepare,
+    open,
   };
 }

@@ -1,19 +1,22 @@
 /** Plays clips in a browser through Web Audio, whose buffer sources start, loop and stop on the sample. */
 import { range } from 'es-toolkit/math/range';
+import { delay } from 'es-toolkit/promise/delay';
 
-import { soften, type Clip } from '@/lib/sound/clip';
-import { FULL_SCALE, SAMPLE_RATE } from '@/lib/sound/sound';
+import { clipKey, renderClip, soften, type Clip } from '@/lib/sound/clip';
+import { FULL_SCALE, SAMPLE_RATE, toSamples } from '@/lib/sound/sound';
+import { allAtOnce } from '@/lib/sound/steps';
 
-import type { Output } from './types';
+import { PATIENCE } from './time';
+import type { ClipPlayer, Output } from './types';
 
 /** Seconds: enough for the audio thread to be told in time. */
 const HEAD_START = 0.02;
-/** Seconds: covers rendering the clip as well. */
-const NOTICE = 0.06;
 /** Seconds: long enough not to pop, and over before the next clip's first beat. */
 const FADE = 0.01;
 /** The limiter sees levels up to this many times full scale. */
 const LIMITER_RANGE = 4;
+
+const onSample = (time: number) => toSamples(time) / SAMPLE_RATE;
 
 function openSpeaker() {
   // At the clips' own rate, so that the browser resamples once, with its good resampler.
@@ -24,81 +27,136 @@ function openSpeaker() {
   return { context, limiter };
 }
 
+function bufferOf(clip: Clip): AudioBuffer {
+  const samples = allAtOnce(renderClip(clip));
+  const buffer = new AudioBuffer({ length: samples.length, sampleRate: SAMPLE_RATE });
+  buffer.getChannelData(0).set(samples);
+  return buffer;
+}
+
+/** Stands in when the browser has no audio device. */
+const FAILED: ClipPlayer = {
+  whenLoaded: (act) => act(),
+  read: () => ({ position: 0, state: 'failed' }),
+  playAt() {},
+  append() {},
+  stopAt() {},
+  stop() {},
+};
+
 export function createOutput(): Output {
   let speaker: ReturnType<typeof openSpeaker> | undefined;
+  let prepared: { key: string; buffer: AudioBuffer } | undefined;
   /** The context's time minus the engine's. */
   let origin = 0;
-  const clips = new Set<() => void>();
+  let openClips = 0;
   const taps = new Set<() => void>();
 
-  function wake() {
+  function wake(): Promise<void> {
     speaker ??= openSpeaker();
-    return { ...speaker, running: speaker.context.resume() };
+    return speaker.context.resume();
   }
 
   const latency = () => (speaker ? speaker.context.baseLatency + (speaker.context.outputLatency || 0) : 0);
 
-  /** A source for the clip. Its `fadeOut` stays in `group` until it has ended. */
-  function connect({ samples, loop }: Clip, group: Set<() => void>) {
+  /** Buffers that share a volume, and fade out together. */
+  function openChannel(volume: number) {
     const { context, limiter } = speaker!;
-    const buffer = context.createBuffer(1, samples.length, SAMPLE_RATE);
-    buffer.getChannelData(0).set(samples);
-    const source = new AudioBufferSourceNode(context, { buffer, loop });
-    const fader = new GainNode(context, { gain: 1 / FULL_SCALE / LIMITER_RANGE });
-    source.connect(fader).connect(limiter);
-    const fadeAt = (time: number) => {
-      fader.gain.setTargetAtTime(0, time, FADE / 6);
-      source.stop(time + FADE);
+    const fader = new GainNode(context, { gain: volume / FULL_SCALE / LIMITER_RANGE });
+    fader.connect(limiter);
+    const sources = new Set<AudioBufferSourceNode>();
+    return {
+      /** Times are the context's. */
+      play(buffer: AudioBuffer, loop: boolean, time: number, skip: number) {
+        const source = new AudioBufferSourceNode(context, { buffer, loop });
+        sources.add(source);
+        source.onended = () => sources.delete(source);
+        source.connect(fader);
+        source.start(time, skip);
+        return source;
+      },
+      fadeAt(time: number) {
+        const from = Math.max(context.currentTime, time);
+        fader.gain.setTargetAtTime(0, from, FADE / 6);
+        sources.forEach((source) => source.stop(from + FADE));
+      },
     };
-    const fadeOut = () => {
-      if (group.delete(fadeOut)) fadeAt(context.currentTime);
-    };
-    group.add(fadeOut);
-    source.onended = () => {
-      group.delete(fadeOut);
-      fader.disconnect();
-    };
-    return { source, fadeAt, fadeOut };
   }
 
-  const onSample = (time: number) => Math.round(time * SAMPLE_RATE) / SAMPLE_RATE;
+  function open(clip: Clip, skip: number): ClipPlayer {
+    let [failed, stopped] = [false, false];
+    wake().catch(() => (failed = true));
+    const { context } = speaker!;
+    const buffer = prepared?.key === clipKey(clip) ? prepared.buffer : bufferOf(clip);
+    const channel = openChannel(1);
+    const fromSilence = openClips++ === 0;
+    /** On the context's clock. */
+    let [start, end] = [Infinity, Infinity];
+
+    /** A clip that is late joins part-way through, so that the beat stays where it was. */
+    function play(next: AudioBuffer, time: number, from: number): void {
+      const late = context.currentTime > time ? onSample(context.currentTime - time + HEAD_START) : 0;
+      const loop = clip.kind === 'loop';
+      channel.play(next, loop, time + late, loop ? (from + late) % next.duration : late);
+      end = time + next.duration;
+    }
+
+    return {
+      whenLoaded: (act) => act(),
+      playAt(time) {
+        if (fromSilence) origin = context.currentTime + HEAD_START - time;
+        start = onSample(origin + time);
+        play(buffer, start, onSample(skip));
+      },
+      append: (link) => void (stopped || play(bufferOf(link), onSample(end), 0)),
+      read: () => ({
+        position: context.currentTime - latency() - start,
+        state: failed ? 'failed' : context.state === 'running' ? 'ready' : 'held',
+      }),
+      stopAt: (time) => channel.fadeAt(origin + time),
+      stop() {
+        stopped = true;
+        openClips--;
+        channel.fadeAt(0);
+      },
+    };
+  }
 
   // Opening the speaker takes a moment, so it is done on the first touch, ahead of the first sound.
-  addEventListener('pointerdown', () => void new Promise((done) => done(wake().running)).catch(() => {}), {
+  addEventListener('pointerdown', () => void new Promise((done) => done(wake())).catch(() => {}), {
     once: true,
   });
 
   return {
-    notice: () => NOTICE + latency(),
+    notice: () => HEAD_START + latency(),
 
-    play(clip, start, now) {
-      const { context, running } = wake();
-      let failed = false;
-      running.catch(() => (failed = true));
-      const isFirst = clips.size === 0;
-      const { source, fadeAt, fadeOut } = connect(clip, clips);
-      const wait = start - now();
-      const wanted = Math.max(context.currentTime + HEAD_START, context.currentTime - latency() + wait);
-      // After a rest the clocks are still in step, and the old origin keeps the beat exact.
-      if (isFirst && (wait < NOTICE || Math.abs(origin + start - wanted) > NOTICE)) origin = wanted - start;
-      const due = onSample(origin + start);
-      // A clip that is late joins part-way through, so that the beat stays where it was.
-      const late = onSample(Math.max(0, context.currentTime - due));
-      const joinAt = late > 0 ? late + onSample(HEAD_START) : 0;
-      source.start(due + joinAt, clip.loop ? joinAt % source.buffer!.duration : joinAt);
-      return {
-        position: () => context.currentTime - latency() - due,
-        isHeld: () => context.state !== 'running',
-        hasFailed: () => failed,
-        stopAt: (time) => fadeAt(Math.max(context.currentTime, origin + time)),
-        stop: fadeOut,
-      };
+    prepare(clip) {
+      const key = clipKey(clip);
+      if (prepared?.key !== key) prepared = { key, buffer: bufferOf(clip) };
     },
 
-    tap(_key, render, onSounding) {
-      const { running } = wake();
-      connect(render(), taps).source.start();
-      running.then(onSounding, () => {});
+    open(clip, skip) {
+      try {
+        return open(clip, skip);
+      } catch {
+        return FAILED;
+      }
+    },
+
+    /** A note is made in about a millisecond here. */
+    prepareTaps() {},
+
+    async tap(clip, volume, onResult) {
+      try {
+        const running = wake().then(() => true);
+        const channel = openChannel(volume);
+        const fadeOut = () => channel.fadeAt(0);
+        taps.add(fadeOut);
+        channel.play(bufferOf(clip), false, 0, 0).addEventListener('ended', () => taps.delete(fadeOut));
+        onResult(await Promise.race([running, delay(1000 * PATIENCE).then(() => false)]));
+      } catch {
+        onResult(false);
+      }
     },
 
     stopTaps: () => taps.forEach((fadeOut) => fadeOut()),

@@ -75,7 +75,7 @@ test('the speed trainer plays each step exactly, then settles into a loop', () =
   engine.advance(90);
   const tempos = gapsOf(engine.heard().map(({ when }) => when)).map((gap) => Math.round(6000 / gap) / 100);
   expect(tempos).toEqual(tempos.map((_, beat) => Math.min(120, 80 + 10 * Math.floor(beat / 16))));
-  expect(engine.passages.at(-1).loop).toBe(true);
+  expect(engine.passages.at(-1).kind).toBe('loop');
 });
 
 test.each([0, 0.2, 0.4])('each beat is shown when it sounds, plus a light delay of %f s', (delay) => {

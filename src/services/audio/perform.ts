@@ -1,6 +1,6 @@
 /**
  * Plays a score on the engine. It keeps a few seconds of passages scheduled, and reports what the audio
- * clock says is sounding. Its timers only prepare and watch; none of them triggers a sound.
+ * clock says is sounding.
  */
 import debounce from 'es-toolkit/compat/debounce';
 import { shallow } from 'zustand/shallow';
@@ -22,14 +22,17 @@ export interface PlaybackListener {
   onEnd(): void;
 }
 
+/** May be asked again, for a later beat, if its score was not loaded in time. */
+type Change<S> = (score: S, beat: number) => S;
+
 export interface Performance<S extends Score> {
   /** Swaps the score on the next beat. Of a burst of changes, such as a slider's, only a few are played. */
-  revise(change: (score: S, beat: number) => S): void;
+  revise(change: Change<S>): void;
   stop(): void;
 }
 
 /** Seconds of sound to keep scheduled. */
-const HORIZON = 3;
+const HORIZON = 6;
 const SCHEDULE_EVERY_MS = 100;
 const SETTLE_MS = 90;
 const LONGEST_UNSETTLED_MS = 800;
@@ -41,29 +44,46 @@ export function perform<S extends Score>(
 ): Performance<S> {
   let passages: Passage<S>[] = [];
   let shown: TimedCue | undefined;
-  let stopped = false;
-
-  function schedule(passage: Passage<S> | undefined): void {
-    if (!passage || stopped) return;
-    passages = [...passages.filter(({ start }) => start < passage.start - 1e-6), passage];
-    engine.schedule(passage);
-  }
+  let waitingChange: Change<S> | undefined;
+  let [loadingChange, stopped] = [false, false];
 
   const passageAt = (time: number) => passages.filter(({ start }) => start <= time).pop();
-  const scheduledUntil = () => {
-    const { loop, start, seconds } = passages[passages.length - 1];
-    return loop ? Infinity : start + seconds;
-  };
+
+  function schedule(passage: Passage<S>): void {
+    passages.push(passage);
+    engine.schedule(passage);
+  }
 
   function scheduleAhead(): void {
     const time = engine.now();
     if (stopped) return;
     while (passages.length > 1 && passages[1].start < time - HORIZON) passages.shift();
-    const until = scheduledUntil();
-    if (until > time + HORIZON) return;
-    const next = passageAfter(passages[passages.length - 1]);
+    const last = passages[passages.length - 1];
+    const until = last.start + last.seconds;
+    if (last.kind === 'loop' || until > time + HORIZON) return;
+    const next = passageAfter(last);
     if (next) schedule(next);
     else if (time - listener.delay() >= until) listener.onEnd();
+  }
+
+  /** One change loads at a time, and none before the first beat has been heard. */
+  function handOver(): void {
+    const change = waitingChange;
+    if (!change || loadingChange || engine.now() < firstBeat) return;
+    const earliest = engine.earliestStart();
+    if (stopped) return;
+    waitingChange = undefined;
+    // An earlier change that has yet to start has already cut the old passage short.
+    const latest = passages.find(({ start }) => start > earliest)?.start ?? Infinity;
+    const passage = planHandover(passageAt(earliest)!, { earliest, latest }, change);
+    if (!passage) return;
+    loadingChange = true;
+    engine.replace(passage, (inTime) => {
+      loadingChange = false;
+      if (inTime) passages = [...passages.filter(({ start }) => start < passage.start - 1e-6), passage];
+      else waitingChange ??= change;
+      handOver();
+    });
   }
 
   function show(): void {
@@ -76,11 +96,9 @@ export function perform<S extends Score>(
   }
 
   const revise = debounce(
-    (change: (score: S, beat: number) => S) => {
-      const earliest = Math.max(firstBeat, engine.earliestStart());
-      // An earlier change that is still waiting has already cut the old passage short.
-      const latest = passages.find(({ start }) => start > earliest)?.start ?? Infinity;
-      schedule(planHandover(passageAt(earliest)!, { earliest, latest }, change));
+    (change: Change<S>) => {
+      waitingChange = change;
+      handOver();
     },
     SETTLE_MS,
     { maxWait: LONGEST_UNSETTLED_MS },
@@ -88,8 +106,11 @@ export function perform<S extends Score>(
 
   engine.stopAll();
   const firstBeat = engine.earliestStart();
-  schedule(planPassage(score, 0, firstBeat, true));
-  const scheduling = setInterval(scheduleAhead, SCHEDULE_EVERY_MS);
+  schedule(planPassage(score, 0, firstBeat)!);
+  const scheduling = setInterval(() => {
+    scheduleAhead();
+    handOver();
+  }, SCHEDULE_EVERY_MS);
   let frame = requestAnimationFrame(show);
 
   return {

@@ -1,48 +1,120 @@
-/** Renders passages to clips, and hands over from one clip to the next. */
-import type { Passage } from '@/lib/rhythm/passage';
-import { renderClip } from '@/lib/sound/clip';
-import { SEAM_SILENCE, SAMPLE_RATE } from '@/lib/sound/sound';
-import { secondsOf } from '@/lib/sound/voices';
+/** The clips that are playing or due, and the handover from one to the next. */
+import { clipOf, lapOf, type Passage } from '@/lib/rhythm/passage';
+import { delayed, soundsBetween, type Clip, type ClipKind } from '@/lib/sound/clip';
+import { SEAM_SILENCE, type Sound } from '@/lib/sound/sound';
 
-import { createClock, type Finding, type ScheduledClip } from './clock';
-import type { Output } from './types';
+import { createClock, type Finding, type PlayingClip } from './clock';
+import { wallTime } from './time';
+import type { ClipPlayer, Output } from './types';
 
-export function createSchedule(output: Output, report: (finding: Finding) => void) {
+/** Times are on the engine's clock. */
+interface ScheduledClip extends PlayingClip {
+  end: number;
+  /** Its position is not read this long before the end, when it may already have stopped. */
+  ending: number;
+  /** The time that its sounds count from. */
+  origin: number;
+  sounds: Sound[];
+}
+
+const NATURAL_ENDING = 0.1;
+/** The least time that a change is given to load. */
+const LEAST_LOADING = 0.03;
+
+const startOf = (passage: Passage) => passage.start - SEAM_SILENCE;
+
+export function createSchedule(output: Output, noteVolume: () => number, report: (finding: Finding) => void) {
   let clips: ScheduledClip[] = [];
-  const now = createClock((time) => clips.find(({ start, end }) => start <= time && time < end), report);
+  let replacement: ClipPlayer | undefined;
+  let loadingTime = LEAST_LOADING;
 
-  function drop(shouldGo = (_clip: ScheduledClip) => true): void {
+  const now = createClock(
+    (time) => clips.find(({ start, end, ending }) => start <= time && time < end - ending),
+    report,
+  );
+
+  const open = (passage: Passage) => output.open(clipOf(passage, noteVolume()), passage.skip, now);
+
+  function excerpt({ sounds, origin, lap }: ScheduledClip, kind: ClipKind, from: number, to: number): Clip {
+    return {
+      kind,
+      seconds: to - from,
+      sounds: soundsBetween(sounds, from - origin, to - origin, lap),
+      noteVolume: noteVolume(),
+    };
+  }
+
+  function drop(shouldGo: (clip: ScheduledClip) => boolean): void {
     const going = clips.filter(shouldGo);
     clips = clips.filter((clip) => !going.includes(clip));
     for (const { player } of going) player.stop();
   }
 
-  /** Ends a clip once its last sound before `time` has died away, which leaves a late timer room to spare. */
-  function endBefore(clip: ScheduledClip, time: number): void {
-    const { start, lap, sounds } = clip;
-    const lapStart = start + (lap ? Math.floor((time - start) / lap) * lap : 0);
-    const wanted = sounds.filter(({ when }) => lapStart + when < time);
-    const ends = wanted.map((sound) => lapStart + sound.when + secondsOf(sound));
-    const nextSound = lapStart + (sounds[wanted.length]?.when ?? (lap ?? Infinity) + sounds[0].when);
-    clip.end = Math.min(clip.end, time, Math.max(lapStart, ...ends));
-    clip.nextSound = Math.min(clip.nextSound, nextSound);
-    clip.player.stopAt(clip.end, clip.nextSound);
+  function play(passage: Passage, player: ClipPlayer): void {
+    const [start, lap] = [startOf(passage), lapOf(passage)];
+    const end = lap ? Infinity : start + passage.seconds;
+    const origin = passage.start - passage.skip;
+    clips.push({ player, start, end, ending: NATURAL_ENDING, lap, origin, sounds: passage.sounds });
+    player.playAt(start);
   }
 
-  function add(passage: Passage, noteVolume: number): void {
-    const start = passage.start - SEAM_SILENCE;
-    const sounds = passage.sounds.map((sound) => ({ ...sound, when: sound.when + SEAM_SILENCE }));
-    const time = clips.length > 0 ? now() : start;
-    drop((clip) => clip.start > start - 1e-6 || clip.end < time);
-    for (const clip of clips) endBefore(clip, start);
-    if (sounds.length === 0) return;
-    const lap = passage.loop ? passage.seconds : undefined;
-    const clip = renderClip(sounds, noteVolume, lap);
-    const player = output.play(clip, start, now);
-    clips.push({ player, sounds, start, lap, end: Infinity, nextSound: Infinity });
-    if (!lap) endBefore(clips.at(-1)!, start + clip.samples.length / SAMPLE_RATE);
+  /** A note that is still ringing goes on in the new link. */
+  function append(passage: Passage, queue: ScheduledClip): void {
+    const time = now();
+    const toCome = soundsBetween(queue.sounds, time - queue.origin, Infinity);
+    queue.sounds = [...toCome, ...delayed(passage.sounds, passage.start - time)];
+    queue.origin = time;
+    queue.player.append(excerpt(queue, 'link', queue.end, queue.end + passage.seconds));
+    queue.end += passage.seconds;
   }
 
-  const earliestStart = () => now() + SEAM_SILENCE + (clips.length > 0 ? output.notice() : 0);
-  return { now, add, drop, earliestStart };
+  function cut(clip: ScheduledClip, end: number): void {
+    Object.assign(clip, { end, ending: output.notice() });
+    clip.player.stopAt(end, (from) => excerpt(clip, 'once', Math.max(from, clip.start), end));
+  }
+
+  /** A loop that was late is loaded by now, and only has to be joined further on. Anything else is built again. */
+  function nextLoadingTime({ kind }: Passage, took: number, inTime: boolean): number {
+    if (inTime) return Math.max(LEAST_LOADING, 1.5 * took);
+    return 2 * loadingTime + (kind === 'loop' ? 0 : took);
+  }
+
+  return {
+    now,
+    earliestStart: () => now() + SEAM_SILENCE + (clips.length > 0 ? output.notice() + loadingTime : 0),
+
+    add(passage: Passage): void {
+      const last = clips.at(-1);
+      if (last && passage.kind === 'link') append(passage, last);
+      else play(passage, open(passage));
+    },
+
+    replace(passage: Passage, onLoaded: (inTime: boolean) => void): void {
+      const began = wallTime();
+      const player = (replacement = open(passage));
+      player.whenLoaded(() => {
+        const time = now();
+        // It was cleared meanwhile. If that is because the output died, the passage takes over in silence.
+        if (replacement !== player) return onLoaded(true);
+        replacement = undefined;
+        const start = startOf(passage);
+        const inTime = start >= time + output.notice();
+        loadingTime = nextLoadingTime(passage, wallTime() - began, inTime);
+        if (inTime) {
+          drop((clip) => clip.start > start - 1e-6 || clip.end < time);
+          const playing = clips.find(({ end }) => end > start + 1e-6);
+          play(passage, player);
+          if (playing) cut(playing, start);
+        } else player.stop();
+        onLoaded(inTime);
+      });
+    },
+
+    clear(): void {
+      replacement?.stop();
+      replacement = undefined;
+      loadingTime = LEAST_LOADING;
+      drop(() => true);
+    },
+  };
 }

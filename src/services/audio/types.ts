@@ -1,12 +1,13 @@
 /** The two seams of the sound system: the engine that callers see, and the outputs under it. Times are seconds. */
 import type { Passage } from '@/lib/rhythm/passage';
+import type { Score } from '@/lib/rhythm/score';
 import type { Clip } from '@/lib/sound/clip';
 import type { Accent, ClickSound } from '@/lib/sound/sound';
 
 export type EngineEvent = 'interrupted' | 'availability';
 
 export interface AudioEngine {
-  /** These two sound on a second voice, over whatever else is playing. */
+  /** These two are taps: they sound on a second voice, over whatever else is playing. */
   playNote(midi: number, when: number, duration: number): void;
   playClick(sound: ClickSound, accent: Accent, when: number): void;
   /** The output's own clock. It never runs backwards, and waits for a passage that is late to start. */
@@ -14,10 +15,15 @@ export interface AudioEngine {
   stopAll(): void;
   isAvailable(): boolean;
 
-  /** The passage becomes one clip, which replaces everything that was due from its start on. */
+  /** Plays the first passage of a score, or the one that follows the last. */
   schedule(passage: Passage): void;
-  /** The soonest that a passage can start on time. */
+  /** Loads a passage. If that is done in time, it replaces everything that was due from its start on. */
+  replace(passage: Passage, onLoaded: (inTime: boolean) => void): void;
+  /** The soonest that a passage is likely to start on time. */
   earliestStart(): number;
+  /** These two get ready what may be played next. Of a burst of calls, only the last counts. */
+  prepare(score: Score): void;
+  prepareNotes(midis: number[], duration: number): void;
   /** Silences the second voice alone. */
   stopTaps(): void;
   setNoteVolume(volume: number): void;
@@ -25,24 +31,37 @@ export interface AudioEngine {
   listen(listener: (event: EngineEvent) => void): () => void;
 }
 
-/** A clip that has been handed to an output. */
+export interface Reading {
+  /** How much has been played. In a loop it may wrap round; before the start it is 0 or less, or NaN. */
+  position: number;
+  /** `held` is paused by something outside the app, such as a call. */
+  state: 'loading' | 'ready' | 'held' | 'failed';
+}
+
+/** Plays one clip, or one queue of links. Times are on the engine's clock. */
 export interface ClipPlayer {
-  /** How far into the clip the output is. It may wrap round; before the start it is 0 or less, or NaN. */
-  position(): number;
-  /** Paused by something outside the app, such as a call. */
-  isHeld(): boolean;
-  hasFailed(): boolean;
-  /** Stops at a time on the engine's clock, and at all costs before `nextSound`, the first one that is no longer wanted. */
-  stopAt(time: number, nextSound: number): void;
+  /** Calls back once the clip has loaded or failed to, which may be at once. */
+  whenLoaded(act: () => void): void;
+  /** Starts at this time, or as soon after as it can. */
+  playAt(time: number): void;
+  /** Queues a link, to follow the last without a gap. */
+  append(link: Clip): void;
+  read(): Reading;
+  /** `lastMoments` is a clip of what is still to be heard, from an earlier time until this one. */
+  stopAt(time: number, lastMoments: (from: number) => Clip): void;
   stop(): void;
 }
 
 export interface Output {
-  /** How much notice a clip needs to start on time. */
+  /** How long a loaded clip needs to take over from another on time. */
   notice(): number;
-  /** Starts a clip at a time on the engine's clock, `now`, or as soon after as it can. */
-  play(clip: Clip, start: number, now: () => number): ClipPlayer;
-  /** Plays a clip at once on the second voice. Equal keys mean equal clips. */
-  tap(key: string, render: () => Clip, onSounding: () => void): void;
+  /** Builds a clip that may be opened next. */
+  prepare(clip: Clip): void;
+  /** Loads a clip, to be played from `skip` seconds in. `now` is the engine's clock. */
+  open(clip: Clip, skip: number, now: () => number): ClipPlayer;
+
+  prepareTaps(clips: Clip[]): void;
+  /** Plays a clip at once on the second voice. */
+  tap(clip: Clip, volume: number, onResult: (sounded: boolean) => void): void;
   stopTaps(): void;
 }

@@ -1,0 +1,50 @@
+/**
+ * How long a phone takes from play() to the speaker while other sound is playing, which is what a handover needs.
+ * A start from silence is slower, so after each one a silent clip is played alongside, and timed.
+ */
+import { median } from 'es-toolkit/math/median';
+
+import type { Clip } from '@/lib/sound/clip';
+import { allAtOnce } from '@/lib/sound/steps';
+import { wavDataUri } from '@/lib/sound/wav';
+
+import type { OpenPlayer, Player } from './players';
+
+const SILENCE: Clip = { kind: 'once', seconds: 1, sounds: [], noteVolume: 0 };
+const FIRST_GUESS = 0.1;
+const REMEMBERED_STARTS = 5;
+
+export function createLatency(openPlayer: OpenPlayer) {
+  let starts = [FIRST_GUESS];
+  let silent: Player | undefined;
+  let measured: Promise<unknown> = Promise.resolve();
+
+  async function measure(): Promise<void> {
+    const player = (silent ??= openPlayer(allAtOnce(wavDataUri(SILENCE)), SILENCE, 'passage'));
+    await player.loaded;
+    await player.seek(0);
+    const seconds = await player.play(0);
+    // The speaker may have changed since the last run, so earlier starts are forgotten.
+    if (seconds !== undefined) starts = [seconds];
+    if (!player.rewind()) silent = undefined;
+  }
+
+  function giveUp(): void {
+    silent?.close();
+    silent = undefined;
+  }
+
+  return {
+    seconds: () => median(starts),
+    /** Resolves when no measurement is under way. */
+    measured: () => measured,
+    /** Takes what a player's play() returns. */
+    learnFrom(start: Promise<number | undefined>, fromSilence: boolean): void {
+      measured = Promise.all([measured, start.catch(() => undefined)]).then(([, seconds]) => {
+        if (seconds === undefined) return;
+        if (fromSilence) return measure().catch(giveUp);
+        starts = [...starts, seconds].slice(-REMEMBERED_STARTS);
+      });
+    },
+  };
+}

@@ -1,0 +1,87 @@
+/**
+ * Gives expo-audio's two kinds of player one shape. Android always gets a playlist, which has no media session for
+ * a headset's Play button to reach. iOS gets one only for links, since its playlist cannot loop without a gap.
+ */
+import { createAudioPlayer, createAudioPlaylist, type AudioPlayer } from 'expo-audio';
+import { Platform } from 'react-native';
+
+import type { Clip } from '@/lib/sound/clip';
+
+import { PATIENCE } from './time';
+
+type Listener = (status: { isLoaded: boolean; error?: unknown }) => void;
+
+interface NativePlayer {
+  loaded: Promise<void>;
+  controls: Pick<AudioPlayer, 'play' | 'pause' | 'volume'>;
+  /** `position` counts from the start of the first link. */
+  status(): { position: number; playing: boolean; isBuffering: boolean };
+  seekTo(seconds: number): Promise<void>;
+  append?(uri: string, seconds: number): void;
+  /** In both kinds, taking a player off the module's list does not release it. */
+  release(): void;
+}
+
+/** A playlist on iOS reports no errors, so waiting too long is one. */
+function whenLoaded(listen: (listener: Listener) => { remove(): void }): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => onStatus({ isLoaded: false, error: 'Timed out' }), 1000 * PATIENCE);
+    const onStatus: Listener = ({ isLoaded, error }) => {
+      if (!isLoaded && !error) return;
+      clearTimeout(timer);
+      subscription.remove();
+      if (error) reject(new Error('The clip did not load', { cause: error }));
+      else resolve();
+    };
+    const subscription = listen(onStatus);
+  });
+}
+
+function singlePlayer(uri: string, { kind }: Clip): NativePlayer {
+  // Without keepAudioSessionActive, iOS closes the session whenever any one player pauses or ends.
+  const player = createAudioPlayer({ uri }, { keepAudioSessionActive: true });
+  player.loop = kind === 'loop';
+  return {
+    loaded: whenLoaded((listener) => player.addListener('playbackStatusUpdate', listener)),
+    controls: player,
+    status() {
+      const { currentTime, playing, isBuffering } = player.currentStatus;
+      return { position: currentTime, playing, isBuffering };
+    },
+    seekTo: (seconds) => player.seekTo(seconds, 0, 0),
+    release() {
+      player.remove();
+      player.release();
+    },
+  };
+}
+
+function playlistPlayer(uri: string, { kind, seconds }: Clip): NativePlayer {
+  const playlist = createAudioPlaylist({ sources: [{ uri }], loop: kind === 'loop' ? 'single' : 'none' });
+  /** Where each link in the playlist starts, and where the last one ends. */
+  const starts = [0, seconds];
+  return {
+    loaded: whenLoaded((listener) => playlist.addListener('playlistStatusUpdate', listener)),
+    controls: playlist,
+    status() {
+      const { currentIndex, currentTime, playing, isBuffering } = playlist.currentStatus;
+      return { position: starts[currentIndex] + currentTime, playing, isBuffering };
+    },
+    seekTo: (position) => playlist.seekTo(position),
+    append(link, linkSeconds) {
+      playlist.add({ uri: link });
+      starts.push(starts.at(-1)! + linkSeconds);
+      // Played links hold memory, but iOS rebuilds its queue, with a gap, when one is removed.
+      if (Platform.OS === 'ios') return;
+      const played = starts.splice(0, playlist.currentStatus.currentIndex);
+      played.forEach(() => playlist.remove(0));
+    },
+    release() {
+      playlist.destroy();
+      playlist.release();
+    },
+  };
+}
+
+export const openNativePlayer = (uri: string, clip: Clip): NativePlayer =>
+  (Platform.OS === 'ios' && clip.kind !== 'link' ? singlePlayer : playlistPlayer)(uri, clip);

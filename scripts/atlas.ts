@@ -6,12 +6,19 @@ import { INSTRUMENTS } from '@/data/instruments';
 import { KEYS } from '@/data/keys';
 import { SCALES, type Scale } from '@/data/scales';
 import { BUILT_IN_TUNINGS } from '@/data/tunings';
+import { gripIn } from '@/lib/grips/grips';
 import { neckScaleOf } from '@/lib/neckScale';
-import { harmonise } from '@/lib/theory/chords';
+import { fingersOf } from '@/lib/positions/fingers';
+import { placesOf } from '@/lib/positions/places';
+import type { Position } from '@/lib/positions/position';
+import { findScales } from '@/lib/search/findScales';
+import { harmonise, type Chord } from '@/lib/theory/chords';
 import { formatNote, pitchMidi, tidyNote } from '@/lib/theory/notes';
-import { searchScales } from '@/lib/theory/scaleSearch';
+import { modeOf } from '@/lib/theory/relatedScales';
+import { chordToPlayOver } from '@/lib/theory/scaleFacts';
 
-const USAGE = 'Usage: npm run -s atlas -- [--key F#] [--scale natural-minor] [--tuning 38,45,50,55,59,64]';
+const USAGE =
+  'Usage: npm run -s atlas -- [--key F#] [--scale natural-minor] [--tuning 38,45,50,55,59,64] [--grips]';
 
 function readKey(typed: string): string {
   const key = tidyNote(typed);
@@ -23,7 +30,7 @@ function readScale(typed: string): Scale {
   const id = typed.trim().toLowerCase().replace(/\s+/g, '-');
   const scale = SCALES.find((candidate) => candidate.id === id);
   if (scale) return scale;
-  const near = searchScales(typed);
+  const near = findScales(typed).map((found) => found.scale);
   throw new Error(
     `Unknown scale "${typed}". Try ${(near.length ? near : SCALES).map((s) => s.id).join(', ')}.`,
   );
@@ -41,16 +48,49 @@ function readTuning(typed: string): number[] {
   return parts.map(Number);
 }
 
-function entry(key: string, scale: Scale, opens: number[]) {
+function positionEntry(position: Position) {
+  const { system, index, name, fretMin, fretMax } = position;
+  const cells = fingersOf(position).map(({ string, fret, midi, degree, finger }) => ({
+    string,
+    fret,
+    midi,
+    degree,
+    finger,
+  }));
+  return { system, index, name, fretMin, fretMax, cells };
+}
+
+/** `gripsIn` are the positions to find the chord's shape in. One without a shape is left out. */
+function chordEntry(chord: Chord, opens: number[], gripsIn?: Position[]) {
+  const { degree, numeral, name, tones, formula, inversionOf } = chord;
+  const grips = gripsIn?.flatMap((position) => {
+    const grip = gripIn(chord, opens, position);
+    return grip
+      ? [{ system: position.system, index: position.index, frets: grip.frets, fingers: grip.fingers }]
+      : [];
+  });
+  return { degree, numeral, name, tones, formula, inversionOf, grips };
+}
+
+function entry(key: string, scale: Scale, opens: number[], withGrips?: boolean) {
   const neckScale = neckScaleOf(key, scale, opens);
   const { triads, sevenths } = harmonise(neckScale);
+  const positions = neckScale.offers.flatMap((offer) => offer.positions);
+  const mode = modeOf(neckScale);
   return {
     key,
     scaleId: scale.id,
     tonic: formatNote(neckScale.tonic),
     notes: neckScale.notes.map(formatNote),
-    positions: neckScale.offers.flatMap(({ positions }) => positions),
-    chords: [...triads, ...sevenths].map(({ toneDegrees, ...chord }) => chord),
+    modeOf: mode && { ...mode, tonic: formatNote(mode.tonic) },
+    over: chordToPlayOver(neckScale),
+    positions: positions.map(positionEntry),
+    upperPositions: positions
+      .flatMap((position) => placesOf([position], LIMITS.frets.max).slice(1))
+      .map(positionEntry),
+    chords: [...triads, ...sevenths].map((chord) =>
+      chordEntry(chord, opens, withGrips ? positions : undefined),
+    ),
   };
 }
 
@@ -62,7 +102,7 @@ process.stdout.on('error', (error: NodeJS.ErrnoException) => {
 try {
   const text = { type: 'string' } as const;
   const { values } = parseArgs({
-    options: { key: text, scale: text, tuning: text, help: { type: 'boolean' } },
+    options: { key: text, scale: text, tuning: text, grips: { type: 'boolean' }, help: { type: 'boolean' } },
   });
   const keys = values.key === undefined ? KEYS : [readKey(values.key)];
   const scales = values.scale === undefined ? SCALES : [readScale(values.scale)];
@@ -70,7 +110,8 @@ try {
     values.tuning === undefined ? BUILT_IN_TUNINGS[0].strings.map(pitchMidi) : readTuning(values.tuning);
   if (values.help) console.log(USAGE);
   else
-    for (const key of keys) for (const scale of scales) console.log(JSON.stringify(entry(key, scale, opens)));
+    for (const key of keys)
+      for (const scale of scales) console.log(JSON.stringify(entry(key, scale, opens, values.grips)));
 } catch (error) {
   console.error(`${(error as Error).message}\n${USAGE}`);
   process.exitCode = 1;

@@ -52,9 +52,9 @@ test('5. Play all positions', async () => {
   const played = positions.map(({ cells }) => [...cells, ...cells.slice(0, -1).reverse()]);
   await app.wait(0.2);
   for (const [i, cells] of played.entries()) {
-    const { name, fretMin, fretMax, upper } = positions[i];
+    const { name, fretMin, fretMax } = positions[i];
     const bracket = () => app.getByLabelText(`${name}, frets ${fretMin} to ${fretMax}`);
-    if (!upper) expect(bracket().props.accessibilityState.selected).toBe(true);
+    expect(bracket().props.accessibilityState.selected).toBe(true);
     for (const cell of cells) {
       expect([app.notesHeard().at(-1), app.isLit(cell)]).toEqual([cell.midi, true]);
       if (cell !== played[6][17]) await app.wait(0.3);

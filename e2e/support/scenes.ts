@@ -16,6 +16,36 @@ const SAVED = { tunings: saved.tunings, presets: saved.presets };
 export const SCENES: Record<string, Scene> = {
   fretboard: { presses: [] },
   position: { stored: settings({ keyName: 'G', positionSystem: '3nps', positionIndex: 1 }), presses: [] },
+  box: {
+    stored: settings({ keyName: 'A', scaleId: 'minor-blues', positionSystem: 'penta', positionIndex: 1 }),
+    presses: [],
+  },
+  mode: {
+    stored: settings({ keyName: 'D', scaleId: 'dorian', positionSystem: 'caged', positionIndex: 2 }),
+    presses: [],
+  },
+  fingers: {
+    stored: settings({
+      keyName: 'G',
+      scaleId: 'bebop-dominant',
+      labelMode: 'finger',
+      positionSystem: 'caged',
+      positionIndex: 4,
+      positionUpper: true,
+    }),
+    presses: [],
+  },
+  'eight-string-position': {
+    stored: settings({
+      instrumentId: 'eight-string',
+      keyName: 'Bb',
+      scaleId: 'lydian',
+      positionSystem: '3nps',
+      positionIndex: 3,
+      leftHanded: true,
+    }),
+    presses: [],
+  },
   'eight-strings': {
     stored: settings({
       instrumentId: 'eight-string',
@@ -30,9 +60,14 @@ export const SCENES: Record<string, Scene> = {
   keys: { presses: [/^Key: /] },
   positions: { stored: settings({ keyName: 'A', scaleId: 'minor-pentatonic' }), presses: [/^Position: /] },
   tempo: { presses: [/^Tempo: /] },
+  notes: { stored: settings({ keyName: 'D', scaleId: 'dorian' }), presses: [/^Scale notes|^Light B/] },
   dice: { presses: ['Dice'] },
   scales: { presses: [/^Scale: /] },
   chords: { stored: settings({ scaleId: 'harmonic-minor' }), presses: ['Chords', /^III\+, /] },
+  'chord-shape': {
+    stored: settings({ labelMode: 'interval', positionSystem: 'caged', positionIndex: 2 }),
+    presses: ['Chords', /^V7, /],
+  },
   drills: { stored: settings({ keyName: 'A', scaleId: 'minor-pentatonic' }), presses: ['Drills', 'Start'] },
   metronome: { presses: ['Metronome', 'Start'] },
   trainer: {
@@ -50,6 +85,7 @@ export const SCENES: Record<string, Scene> = {
 export const SIZES = [
   { width: 844, height: 390 },
   { width: 390, height: 844 },
+  { width: 592, height: 336 },
   { width: 320, height: 568 },
   { width: 1180, height: 820 },
 ];

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math/clamp';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,30 +13,36 @@ import { TOOLBAR_HEIGHT, SPACE } from '@/theme/sizes';
 import { Page, PAGE_HEAD } from './Page';
 
 type Props = Omit<ComponentProps<typeof Page>, 'subtitle'> &
-  Pick<ComponentProps<typeof ScaleNeck>, 'focus' | 'chord'> & {
+  Pick<ComponentProps<typeof ScaleNeck>, 'focus' | 'chord' | 'grip'> & {
     /** One row of controls that stays under the neck. */
     bar?: ReactNode;
+    /** When it changes, the list starts again at its top. */
+    listKey?: string;
   };
 
-const SIDE_WIDTH = 312;
+const SIDE_WIDTH = { min: 284, max: 312 };
+/** The share of the width that the list takes when it is beside the neck. */
+const SIDE_SHARE = 0.36;
 /** The share of the height that the neck and its bar take when the list is under them. */
-const NECK_SHARE = 0.42;
+const NECK_SHARE = 0.48;
 
 /** A page with the neck always in view, and a scrolling list beside or under it. */
-export function NeckPage({ focus, chord, bar, children, ...page }: Props) {
+export function NeckPage({ focus, chord, grip, bar, listKey, children, ...page }: Props) {
   const { width, height, wide } = useSafeSize();
   const subtitle = useSetup(({ neckScale }) => scaleTitle(neckScale.tonic, neckScale.scale));
-  const neckWidth = wide ? width - SIDE_WIDTH : width;
+  const neckWidth = wide
+    ? width - Math.round(clamp(SIDE_SHARE * width, SIDE_WIDTH.min, SIDE_WIDTH.max))
+    : width;
   const neckHeight =
     (wide ? height - PAGE_HEAD - SPACE.sm : NECK_SHARE * height) - (bar ? TOOLBAR_HEIGHT + SPACE.xs : 0);
   return (
     <Page {...page} subtitle={subtitle}>
       <View style={[FILL, wide && styles.sideBySide]}>
         <View style={[styles.neck, { width: neckWidth }]}>
-          <ScaleNeck width={neckWidth} height={neckHeight} focus={focus} chord={chord} />
+          <ScaleNeck width={neckWidth} height={neckHeight} focus={focus} chord={chord} grip={grip} />
           {bar}
         </View>
-        <Scroller>{children}</Scroller>
+        <Scroller key={listKey}>{children}</Scroller>
       </View>
     </Page>
   );

@@ -1,20 +1,20 @@
 import type { WatchSpot } from '@/components/neck/Highlight';
 import { Neck } from '@/components/neck/Neck';
-import { markScale, type Focus } from '@/lib/neck/markers';
+import { useShownPosition } from '@/hooks/useShownPosition';
+import { markScale, type Focus, type MarkerOptions } from '@/lib/neck/markers';
+import { fingersOf } from '@/lib/positions/fingers';
 import type { Position, Spot } from '@/lib/positions/position';
-import { litSpot, playingPosition } from '@/lib/rhythm/score';
-import type { Chord } from '@/lib/theory/chords';
+import { litSpot } from '@/lib/rhythm/score';
 import { pitchClassNames } from '@/lib/theory/spelling';
 import { tapNote, usePlayer } from '@/stores/playerStore';
 import { useSettings } from '@/stores/settingsStore';
 import { choosePosition, showWholeNeck, useSetup } from '@/stores/setupStore';
 
-interface Props {
+interface Props extends Pick<MarkerOptions, 'chord' | 'grip' | 'litNote'> {
   width: number;
   height: number;
   /** Shown in place of the chosen position, and without brackets. */
   focus?: Focus;
-  chord?: Chord;
 }
 
 const playFret = ({ midi }: Spot) => tapNote(midi);
@@ -31,13 +31,13 @@ const watchSpot: WatchSpot = (listener) => {
 };
 
 /** The neck with the current scale and tuning on it. */
-export function ScaleNeck({ width, height, focus: fixed, chord }: Props) {
-  const { tuning, neckScale, positions, position } = useSetup();
-  const playing = usePlayer(({ cue }) => playingPosition(cue));
+export function ScaleNeck({ width, height, focus, chord, grip, litNote }: Props) {
+  const { tuning, neckScale, places } = useSetup();
+  const position = useShownPosition();
   const labelMode = useSettings((settings) => settings.labelMode);
   const solfegeMode = useSettings((settings) => settings.solfegeMode);
-  const focus = fixed ?? playing ?? position;
-  const spelled = fixed?.spelled ?? neckScale;
+  const spelled = focus?.spelled ?? neckScale;
+  const cells = focus?.cells ?? (position && labelMode === 'finger' ? fingersOf(position) : position?.cells);
   return (
     <Neck
       width={width}
@@ -45,10 +45,11 @@ export function ScaleNeck({ width, height, focus: fixed, chord }: Props) {
       strings={tuning.strings}
       fretCount={useSettings((settings) => settings.fretCount)}
       mirrored={useSettings((settings) => settings.leftHanded)}
-      markerAt={markScale(spelled, { labelMode, solfegeMode, focus, chord })}
+      markerAt={markScale(spelled, { labelMode, solfegeMode, cells, chord, grip, litNote })}
       noteNames={pitchClassNames(spelled)}
-      positions={fixed ? [] : positions}
-      focus={focus}
+      places={focus ? [] : places}
+      focus={focus ?? position ?? grip}
+      held={chord && grip?.frets}
       watchSpot={watchSpot}
       onPressFret={playFret}
       onPressBracket={togglePosition}

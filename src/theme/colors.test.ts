@@ -10,7 +10,7 @@ const PAIRS = [
   ...['text', 'muted', 'action', 'mint', 'amber', 'red'].flatMap((text) =>
     ['page', 'panel', 'raised', 'actionTint'].map((ground) => [text, ground]),
   ),
-  ...['action', 'mint', 'red'].map((ground) => ['onFill', ground]),
+  ...['action', 'mint', 'violet', 'glow', 'red'].map((ground) => ['onFill', ground]),
   ['dimText', 'dimDot'],
 ];
 

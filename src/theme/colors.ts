@@ -10,11 +10,13 @@ export const DARK = {
   muted: '#A3AFC2',
   action: '#6BA1FF',
   actionTint: '#182A4D',
-  /** Text on a fill of action, mint, amber or red. */
+  /** Text on a fill of action, mint, violet, glow or red. */
   onFill: '#081020',
   mint: '#3CDCAB',
   amber: '#FFB95C',
   red: '#FF8080',
+  /** A scale's color notes. */
+  violet: '#E3A3FF',
   scrim: '#040812B8',
 
   wood: '#2B2024',
@@ -22,9 +24,9 @@ export const DARK = {
   nut: '#E9E1CE',
   fretWire: '#7F8594',
   stringWire: '#B9BEC9',
-  inlay: '#5C5259',
-  dimDot: '#3A3644',
-  dimText: '#B9B6C4',
+  inlay: '#FFFFFF12',
+  dimDot: '#382F36',
+  dimText: '#A79FAA',
   glow: '#FFD23F',
 };
 
@@ -45,6 +47,7 @@ export const LIGHT: Colors = {
   mint: '#06724F',
   amber: '#8F5200',
   red: '#BE2530',
+  violet: '#8B27B5',
   scrim: '#121A2873',
 
   wood: '#F1DDB8',
@@ -52,8 +55,8 @@ export const LIGHT: Colors = {
   nut: '#4A4038',
   fretWire: '#A39A8C',
   stringWire: '#77705F',
-  inlay: '#B59C72',
-  dimDot: '#F9F0DD',
-  dimText: '#6E6250',
-  glow: '#E8480C',
+  inlay: '#6B4A1A1C',
+  dimDot: '#DCC293',
+  dimText: '#5A4C35',
+  glow: '#C93A05',
 };

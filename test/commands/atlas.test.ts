@@ -15,7 +15,7 @@ test('one key and scale is one JSON line', () => {
     notes: 'E♭ F G A♭ B♭ C D'.split(' '),
   });
   expect(entry.positions[0]).toMatchObject({ system: 'caged', index: 1, fretMin: 3, fretMax: 6 });
-  expect(entry.positions[0].cells[0]).toEqual({ string: 6, fret: 3, midi: 43, degree: 3 });
+  expect(entry.positions[0].cells[0]).toEqual({ string: 6, fret: 3, midi: 43, degree: 3, finger: 1 });
   expect(entry.chords[0]).toEqual({
     degree: 1,
     numeral: 'I',

@@ -81,8 +81,8 @@ export async function launch(stored: Record<string, unknown> = {}, storage = cre
     moveTo: (state: string) => run(() => appStateListeners.forEach((listener) => listener(state))),
     /** The labels on the neck's dots: all of them, or the undimmed ones. */
     dots: (which: 'dots' | 'bright' = 'dots') => textsIn(which),
-    /** The dots as they are drawn: "string:fret label", with [ ] round the label of a square one. */
-    markers(which: 'bright' | 'dim' = 'bright') {
+    /** The dots as they are drawn: "string:fret label", with [square], <pointed> and outlined* ones marked so. */
+    markers(which: 'bright' | 'dim' | 'lit' | 'badge' = 'bright') {
       const frets = view.getAllByLabelText(/^String \d, fret/).map(({ props }) => ({
         name: props.accessibilityLabel.replace(/String (\d), fret (\d+).*/, '$1:$2'),
         ...StyleSheet.flatten(props.style),
@@ -91,17 +91,25 @@ export async function launch(stored: Record<string, unknown> = {}, storage = cre
         frets.find(
           ({ left, top, width, height }) => x > left && x < left + width && y > top && y < top + height,
         )?.name;
-      return view.getAllByTestId(which, { includeHiddenElements: true }).flatMap((group) => {
-        const partsOf = (type: string) =>
-          group.findAll((node) => String(node.type) === type).map(({ props }) => props);
-        const path: string = partsOf('RNSVGPath')[0].d;
-        const dots = [...path.matchAll(/M([\d.]+) ([\d.]+)/g)].map(([, x, y]) => fretAt(+x, +y));
+      const neck = within(view.getByTestId('neck'));
+      const groupsOf = (testID: string) => neck.queryAllByTestId(testID, { includeHiddenElements: true });
+      const propsIn = (group, type: string) =>
+        group.findAll((node) => String(node.type) === type).map(({ props }) => props);
+      const dotsIn = (group) =>
+        [...propsIn(group, 'RNSVGPath')[0].d.matchAll(/M([\d.]+) ([\d.]+)/g)].map(([, x, y]) =>
+          fretAt(+x, +y),
+        );
+      const outlined = groupsOf('outline').flatMap(dotsIn);
+      return groupsOf(which).flatMap((group) => {
+        const partsOf = (type: string) => propsIn(group, type);
+        const [path, dots] = [partsOf('RNSVGPath')[0].d, dotsIn(group)];
         const labels = new Map(
           partsOf('RNSVGText').map(({ x, y }, i) => [fretAt(x[0], y[0]), partsOf('RNSVGTSpan')[i].content]),
         );
         return dots.map((dot) => {
           const label = labels.get(dot) ?? '';
-          return `${dot} ${path.includes('a4 4') ? `[${label}]` : label}`.trim();
+          const shaped = path.includes('a4 4') ? `[${label}]` : path.includes('l') ? `<${label}>` : label;
+          return `${dot} ${shaped}${which !== 'badge' && outlined.includes(dot) ? '*' : ''}`.trim();
         });
       });
     },

@@ -1,10 +1,10 @@
 import { memo, useId } from 'react';
-import { Circle, Defs, G, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
+import { Defs, G, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
 
-import { baseline } from '@/lib/neck/dots';
+import { baseline, boxAroundPen } from '@/lib/neck/dots';
 import { NUMBERS_HEIGHT, type Geometry } from '@/lib/neck/geometry';
 import { useColors } from '@/theme/appTheme';
-import { TEXT_STYLES } from '@/theme/sizes';
+import { SPACE, TEXT_STYLES } from '@/theme/sizes';
 
 const NUT_WIDTH = 6;
 const isMarked = (fret: number) => fret > 0 && [0, 3, 5, 7, 9].includes(fret % 12);
@@ -12,11 +12,17 @@ const isMarked = (fret: number) => fret > 0 && [0, 3, 5, 7, 9].includes(fret % 1
 /** The bare neck: wood, nut, frets, inlays, strings and fret numbers. A change of key never redraws it. */
 export const Board = memo(function Board({ geometry, drawn }: { geometry: Geometry; drawn: number[] }) {
   const colors = useColors();
-  const { opens, frets, width, boardHeight, rowHeight, across, x, y } = geometry;
+  const { opens, frets, width, boardHeight, fretWidth, across, x, y } = geometry;
   const wood = across(1, frets);
+  // Faint blocks, which cannot be taken for notes. The octave has two.
   const inlays = drawn
     .filter(isMarked)
-    .flatMap((fret) => (fret % 12 === 0 ? [-1, 1] : [0]).map((row) => ({ fret, row })));
+    .flatMap((fret) =>
+      (fret % 12 === 0 ? [0.27, 0.73] : [0.5]).map(
+        (middle, _, { length }) =>
+          `M${x(fret)} ${middle * boardHeight}${boxAroundPen(0.56 * fretWidth, (0.72 * boardHeight) / length, SPACE.xs)}`,
+      ),
+    );
   const paint = `wood-${useId().replace(/\W/g, '')}`;
   return (
     <>
@@ -28,15 +34,7 @@ export const Board = memo(function Board({ geometry, drawn }: { geometry: Geomet
         </LinearGradient>
       </Defs>
       <Rect x={wood.left} width={wood.width} height={boardHeight} fill={`url(#${paint})`} />
-      {inlays.map(({ fret, row }) => (
-        <Circle
-          key={`${fret} ${row}`}
-          cx={x(fret)}
-          cy={(Math.floor(opens.length / 2) + row) * rowHeight}
-          r={rowHeight / 5}
-          fill={colors.inlay}
-        />
-      ))}
+      <Path d={inlays.join('')} fill={colors.inlay} />
       <Path
         d={drawn.map((fret) => `M${x(fret + 0.5)} 0v${boardHeight}`).join('')}
         stroke={colors.fretWire}
@@ -58,12 +56,12 @@ export const Board = memo(function Board({ geometry, drawn }: { geometry: Geomet
           strokeWidth={0.8 + (2 * i) / (opens.length - 1)}
         />
       ))}
-      <G fontSize={TEXT_STYLES.small.fontSize}>
+      <G fontSize={TEXT_STYLES.strong.fontSize}>
         {drawn.map((fret) => (
           <Text
             key={fret}
             x={x(fret)}
-            y={baseline(boardHeight + NUMBERS_HEIGHT / 2, TEXT_STYLES.small.fontSize)}
+            y={baseline(boardHeight + NUMBERS_HEIGHT / 2, TEXT_STYLES.strong.fontSize)}
             fill={isMarked(fret) ? colors.text : colors.muted}
             fontWeight={isMarked(fret) ? '800' : '500'}
           >

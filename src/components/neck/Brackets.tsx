@@ -4,15 +4,17 @@ import { G, Path, Text } from 'react-native-svg';
 
 import type { Bracket } from '@/lib/neck/brackets';
 import { baseline, boxAroundPen } from '@/lib/neck/dots';
-import type { Position } from '@/lib/positions/position';
+import type { FretRange, Position } from '@/lib/positions/position';
 import { useColors } from '@/theme/appTheme';
 import { SPACE, TEXT_STYLES } from '@/theme/sizes';
 
-const TALLEST_BAND = 28;
+const TALLEST_BAND = 32;
+/** A narrower band has room for its number alone. */
+const NARROWEST_NAMED = 80;
 
 interface Props {
   brackets: Bracket[];
-  chosen?: object;
+  chosen?: FretRange;
 }
 
 export function Bands({ brackets, chosen }: Props) {
@@ -21,7 +23,7 @@ export function Bands({ brackets, chosen }: Props) {
     const alike = brackets.filter(({ position }) => (position === chosen) === isChosen);
     if (alike.length === 0) return null;
     const height = Math.min(TALLEST_BAND, alike[0].box.height - 2);
-    const { fontSize } = height > SPACE.lg ? TEXT_STYLES.small : TEXT_STYLES.tiny;
+    const { fontSize } = height > SPACE.xl ? TEXT_STYLES.strong : TEXT_STYLES.small;
     const middles = alike.map(({ box }) => [box.left + box.width / 2, box.top + box.height / 2]);
     const outlines = alike.map(
       ({ box }, i) =>
@@ -30,9 +32,9 @@ export function Bands({ brackets, chosen }: Props) {
     return (
       <G key={String(isChosen)} fontSize={fontSize} fill={isChosen ? colors.onFill : colors.action}>
         <Path d={outlines.join('')} fill={isChosen ? colors.action : colors.actionTint} />
-        {alike.map(({ position }, i) => (
+        {alike.map(({ position, box }, i) => (
           <Text key={i} x={middles[i][0]} y={baseline(middles[i][1], fontSize)}>
-            {position.name}
+            {box.width > NARROWEST_NAMED ? position.name : String(position.index)}
           </Text>
         ))}
       </G>

@@ -8,7 +8,8 @@ import type { Marker, MarkerAt } from '@/lib/neck/markers';
 import type { Spot } from '@/lib/positions/position';
 import { useColors } from '@/theme/appTheme';
 
-const SQUARE_CORNER = 4;
+const FILLS = { round: 'action', square: 'mint', pointed: 'violet', dim: 'dimDot', lit: 'glow' } as const;
+const SMALLEST_BADGE = 17;
 
 interface GroupProps extends Marker {
   geometry: Geometry;
@@ -17,27 +18,47 @@ interface GroupProps extends Marker {
 
 /** Dots that look alike, as one path. Those that two keys share are not drawn again. */
 const DotGroup = memo(
-  function DotGroup({ geometry, spots, label, shape, emphasis }: GroupProps) {
+  function DotGroup({ geometry, spots, ...marker }: GroupProps) {
     const colors = useColors();
-    const { x, y, dotSize } = geometry;
-    const { fontSize, width } = dotFor(label, geometry);
-    const outline = boxAroundPen(width, dotSize, shape === 'square' ? SQUARE_CORNER : dotSize / 2);
-    const bright = emphasis === 'bright';
+    const { label, shape, emphasis, outlined, badge } = marker;
+    const { fontSize, width, outline } = dotFor(marker, geometry);
+    const points = spots.map(({ string, fret }) => [geometry.x(fret), geometry.y(string)]);
+    const pathOf = (around: string, shift = 0) =>
+      points.map(([x, y]) => `M${x + shift} ${y}${around}`).join('');
+    const copiesOf = (text: string, size: number, shift = 0) =>
+      points.map(([x, y], i) => (
+        <Text key={i} x={x + shift} y={baseline(y, size)}>
+          {text}
+        </Text>
+      ));
+    const ring = Math.max(6, 0.22 * geometry.dotSize);
+    const badgeSize = Math.max(SMALLEST_BADGE, Math.round(0.56 * geometry.dotSize));
+    const [badgeFont, badgeShift] = [Math.round(0.78 * badgeSize), width / 2 + 0.5 * badgeSize];
     return (
-      <G testID={emphasis} fill={bright ? colors.onFill : colors.dimText} fontSize={fontSize}>
-        <Path
-          d={spots.map(({ string, fret }) => `M${x(fret)} ${y(string)}${outline}`).join('')}
-          fill={bright ? (shape === 'square' ? colors.mint : colors.action) : colors.dimDot}
-        />
-        {spots.map(({ string, fret }) => (
-          <Text key={`${string} ${fret}`} x={x(fret)} y={baseline(y(string), fontSize)}>
-            {label}
-          </Text>
-        ))}
-      </G>
+      <>
+        {outlined && (
+          <G testID="outline">
+            <Path d={pathOf(outline)} stroke={colors.text} strokeWidth={ring} />
+            <Path d={pathOf(outline)} stroke={colors.panel} strokeWidth={0.4 * ring} />
+          </G>
+        )}
+        <G testID={emphasis} fill={emphasis === 'dim' ? colors.dimText : colors.onFill} fontSize={fontSize}>
+          <Path d={pathOf(outline)} fill={colors[FILLS[emphasis === 'bright' ? shape : emphasis]]} />
+          {label !== '' && copiesOf(label, fontSize)}
+        </G>
+        {badge && (
+          <G testID="badge" fill={colors.page} fontSize={badgeFont}>
+            <Path
+              d={pathOf(boxAroundPen(badgeSize, badgeSize, badgeSize / 2), badgeShift)}
+              fill={colors.text}
+            />
+            {copiesOf(badge, badgeFont, badgeShift)}
+          </G>
+        )}
+      </>
     );
   },
-  (before, now) => shallow(before.spots, now.spots) && shallow({ ...before, spots: now.spots }, now),
+  (before, now) => before.geometry === now.geometry && shallow(before.spots, now.spots),
 );
 
 interface Props {
@@ -47,15 +68,20 @@ interface Props {
 }
 
 export function Dots({ geometry, drawn, markerAt }: Props) {
-  const groups = new Map<Marker, Spot[]>();
+  const groups = new Map<string, { marker: Marker; spots: Spot[] }>();
   for (const spot of geometry.spots) {
     const marker = drawn.includes(spot.fret) && markerAt(spot);
-    if (marker) groups.set(marker, [...(groups.get(marker) ?? []), spot]);
+    if (!marker) continue;
+    const look = Object.values(marker).join();
+    if (!groups.has(look)) groups.set(look, { marker, spots: [] });
+    groups.get(look)!.spots.push(spot);
   }
+  // A badge reaches into the next fret, so it is drawn last.
+  const ordered = [...groups].sort(([, a], [, b]) => Number(!!a.marker.badge) - Number(!!b.marker.badge));
   return (
     <G testID="dots">
-      {Array.from(groups, ([marker, spots]) => (
-        <DotGroup key={`${spots[0].string} ${spots[0].fret}`} geometry={geometry} spots={spots} {...marker} />
+      {ordered.map(([look, { marker, spots }]) => (
+        <DotGroup key={look} geometry={geometry} spots={spots} {...marker} />
       ))}
     </G>
   );

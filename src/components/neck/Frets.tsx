@@ -1,14 +1,17 @@
-import { memo, useCallback, useEffect, useState } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { dotFor } from '@/lib/neck/dots';
 import type { Geometry } from '@/lib/neck/geometry';
 import type { Spot } from '@/lib/positions/position';
 import { formatNote, octaveOf } from '@/lib/theory/notes';
 import { themedStyles } from '@/theme/appTheme';
 import { CORNER } from '@/theme/sizes';
 
-const NAME_SHOWN_MS = 900;
+const NAME_SHOWN_MS = 1200;
+/** Just long enough for a swipe along the neck to take the touch first. Browsers wait as long unasked. */
+const PRESS_DELAY_MS = 50;
 
 interface FretProps {
   geometry: Geometry;
@@ -17,14 +20,24 @@ interface FretProps {
   onTap(spot: Spot, pitch: string): void;
 }
 
+/** It sounds when the finger lands. A screen reader's press has no landing, so it counts as it comes. */
 const Fret = memo(function Fret({ geometry, spot, note, onTap }: FretProps) {
   const pitch = `${formatNote(note)}${octaveOf(note, spot.midi)}`;
+  const landed = useRef(false);
   return (
     <Pressable
       role="button"
       aria-label={`String ${spot.string}, fret ${spot.fret}, ${pitch}`}
       style={{ position: 'absolute', ...geometry.cell(spot) }}
-      onPress={() => onTap(spot, pitch)}
+      unstable_pressDelay={PRESS_DELAY_MS}
+      onPressIn={() => {
+        landed.current = true;
+        onTap(spot, pitch);
+      }}
+      onPress={() => {
+        if (!landed.current) onTap(spot, pitch);
+        landed.current = false;
+      }}
     />
   );
 });
@@ -59,7 +72,16 @@ export function Frets({ geometry, noteNames, onPress }: Props) {
       ))}
       {tapped && (
         <View style={[styles.tag, geometry.cell(tapped.spot)]}>
-          <AppText variant="small" color="page" numberOfLines={1} allowFontScaling={false}>
+          <AppText
+            variant="strong"
+            color="page"
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={{
+              fontSize: dotFor({ label: tapped.pitch, shape: 'round', emphasis: 'bright' }, geometry)
+                .fontSize,
+            }}
+          >
             {tapped.pitch}
           </AppText>
         </View>

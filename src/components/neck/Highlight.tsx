@@ -25,7 +25,7 @@ export const Highlight = memo(function Highlight({
   geometry: Geometry;
   watchSpot: WatchSpot;
 }) {
-  const width = Math.min(geometry.fretWidth, geometry.dotSize + SPACE.xl);
+  const width = Math.min(geometry.fretWidth + SPACE.xs, 1.25 * geometry.dotSize + SPACE.lg);
   const height = geometry.dotSize + SPACE.md;
   const place = useSharedValue({ left: 0, top: 0, opacity: 0 });
   const scale = useSharedValue(1);

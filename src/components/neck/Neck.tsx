@@ -6,8 +6,8 @@ import Svg, { G } from 'react-native-svg';
 import type { StringPitch } from '@/data/tunings';
 import { bracketsOf } from '@/lib/neck/brackets';
 import { fitNeck, neckGeometry, NUMBERS_HEIGHT } from '@/lib/neck/geometry';
-import type { Focus, MarkerAt } from '@/lib/neck/markers';
-import type { Position, Spot } from '@/lib/positions/position';
+import type { MarkerAt } from '@/lib/neck/markers';
+import type { FretRange, Position, Spot } from '@/lib/positions/position';
 import { pitchMidi } from '@/lib/theory/notes';
 
 import { Board } from './Board';
@@ -16,7 +16,7 @@ import { Dots } from './Dots';
 import { Flip } from './Flip';
 import { Frets } from './Frets';
 import { Highlight, type WatchSpot } from './Highlight';
-import { OPEN_STRINGS_WIDTH, OpenStrings } from './OpenStrings';
+import { OpenStrings, openStringsWidth } from './OpenStrings';
 import { useNeckScroll } from './useNeckScroll';
 
 interface Props {
@@ -31,8 +31,11 @@ interface Props {
   /** A name for each pitch class. */
   noteNames: string[];
   /** Each gets a bracket. */
-  positions: Position[];
-  focus?: Focus;
+  places: Position[];
+  /** The frets to enlarge and bring into view. If it is one of `places`, its bracket is the chosen one. */
+  focus?: FretRange;
+  /** A chord shape's fret on each string, to mark those that it leaves out. */
+  held?: (number | null)[];
   watchSpot: WatchSpot;
   onPressFret(spot: Spot): void;
   onPressBracket(position: Position): void;
@@ -42,13 +45,13 @@ interface Props {
 const FONT = Platform.select({ web: '-apple-system, "Segoe UI", Roboto, Arial, sans-serif' });
 
 export function Neck(props: Props) {
-  const { width, height, strings, fretCount, mirrored, positions, focus, watchSpot } = props;
-  const viewWidth = width - OPEN_STRINGS_WIDTH;
+  const { width, height, strings, fretCount, mirrored, places, focus, held, watchSpot } = props;
+  const viewWidth = width - openStringsWidth(held);
+  // Sized for the widest position, so that the neck keeps its scale from one to the next.
+  const span = focus && Math.max(...[focus, ...places].map(({ fretMin, fretMax }) => fretMax - fretMin + 1));
   const { fretWidth, rowHeight, bracketsHeight } = fitNeck(
     { width: viewWidth, height },
-    strings.length,
-    fretCount,
-    positions.length > 0,
+    { strings: strings.length, frets: fretCount, withBrackets: places.length > 0, span },
   );
   // A position is never clipped: the neck grows to hold it.
   const frets = Math.max(fretCount, focus?.fretMax ?? 0);
@@ -57,14 +60,14 @@ export function Neck(props: Props) {
     [strings, frets, fretWidth, rowHeight, mirrored],
   );
   const { drawn, scrolling } = useNeckScroll(geometry, viewWidth, watchSpot, focus);
-  const brackets = bracketsOf(positions, geometry, bracketsHeight);
+  const brackets = bracketsOf(places, geometry, bracketsHeight, focus);
   const fullHeight = geometry.boardHeight + NUMBERS_HEIGHT + bracketsHeight;
   // Android draws the picture into a bitmap of its own size.
   const picture = geometry.across(drawn[0], drawn[drawn.length - 1]);
 
   return (
     <Flip mirrored={mirrored}>
-      <OpenStrings strings={strings} rowHeight={rowHeight} />
+      <OpenStrings strings={strings} held={held} rowHeight={rowHeight} />
       <ScrollView horizontal showsHorizontalScrollIndicator={false} style={{ flexGrow: 0 }} {...scrolling}>
         <View style={{ width: geometry.width, height: fullHeight }}>
           <View aria-hidden style={{ position: 'absolute', pointerEvents: 'none', left: picture.left }}>

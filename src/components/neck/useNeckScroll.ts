@@ -5,8 +5,7 @@ import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Geometry } from '@/lib/neck/geometry';
-import type { Focus } from '@/lib/neck/markers';
-import type { Spot } from '@/lib/positions/position';
+import type { FretRange, Spot } from '@/lib/positions/position';
 
 import type { WatchSpot } from './Highlight';
 
@@ -14,7 +13,12 @@ import type { WatchSpot } from './Highlight';
  * Scrolls the neck to its focus, or the nut, and follows the playing note. Only the frets in view are drawn;
  * once the neck moves, a screenful either side is too, so that a swipe seldom needs another drawing.
  */
-export function useNeckScroll(geometry: Geometry, viewWidth: number, watchSpot: WatchSpot, focus?: Focus) {
+export function useNeckScroll(
+  geometry: Geometry,
+  viewWidth: number,
+  watchSpot: WatchSpot,
+  focus?: FretRange,
+) {
   const ref = useRef<ScrollView>(null);
   const offset = useRef(0);
   const contentWidth = useRef(0);
@@ -40,7 +44,8 @@ export function useNeckScroll(geometry: Geometry, viewWidth: number, watchSpot: 
     ref.current?.scrollTo({ x: offset.current, animated });
   }
 
-  const glide = useEffectEvent(() => scrollTo(home, smooth));
+  // A glide across a change of scale, or over frets that are not drawn, would show nothing useful.
+  const glide = useEffectEvent(() => scrollTo(home, smooth && area.margin > 0 && isDrawn(offset.current)));
   useEffect(() => glide(), [home, geometry]);
 
   const follow = useEffectEvent((spot: Spot) => {

@@ -1,21 +1,58 @@
-/** The size and outline of a note's dot, which widens to hold its label. */
+/** The size and outline of a note's dot, which widens to hold its label. Outlines are SVG path commands. */
+import { clamp } from 'es-toolkit/math/clamp';
+
 import type { Geometry } from './geometry';
+import type { Marker } from './markers';
+
+const SMALLEST_LABEL = 13;
+/** Unless it is too long for its fret. */
+const SMALLEST_BRIGHT_LABEL = 15;
+const SQUARE_CORNER = 4;
+/** A dim dot's size, against a bright one's. */
+const DIM_SIZE = 0.72;
+/** Each point of a pointed dot, against its height. */
+const POINT = 0.3;
 
 /** Rough widths of a bold sans-serif's characters, in ems, erring wide. */
 const emsOf = (character: string): number =>
-  /[Mm]/.test(character) ? 0.92 : /[il]/.test(character) ? 0.32 : /[A-Z]/.test(character) ? 0.7 : 0.6;
+  /[Mm]/.test(character) ? 0.92 : /[il/]/.test(character) ? 0.36 : /[A-Z]/.test(character) ? 0.7 : 0.6;
 
-export function dotFor(label: string, { dotSize, fretWidth }: Geometry): { fontSize: number; width: number } {
-  const ems = Array.from(label, emsOf).reduce((sum, width) => sum + width);
-  const fontSize = dotSize >= 30 && label.length <= 2 ? 16 : 13;
-  return { fontSize, width: Math.min(fretWidth - 2, Math.max(dotSize, Math.ceil(ems * fontSize) + 6)) };
-}
-
-/** A rounded box as SVG path commands, drawn around wherever the pen is. */
+/** A rounded box, drawn around wherever the pen is. */
 export function boxAroundPen(width: number, height: number, corner: number): string {
   const [across, down] = [width - 2 * corner, height - 2 * corner];
   const turn = (dx: number, dy: number) => `a${corner} ${corner} 0 0 1 ${dx * corner} ${dy * corner}`;
   return `m${-across / 2} ${-height / 2}h${across}${turn(1, 1)}v${down}${turn(-1, 1)}h${-across}${turn(-1, -1)}v${-down}${turn(1, -1)}z`;
+}
+
+function pointsAroundPen(width: number, height: number): string {
+  const [point, half] = [Math.round(POINT * height), height / 2];
+  const across = width - 2 * point;
+  return `m${-across / 2} ${-half}h${across}l${point} ${half}l${-point} ${half}h${-across}l${-point} ${-half}z`;
+}
+
+export function dotFor({ label, shape, emphasis }: Marker, { dotSize, fretWidth }: Geometry) {
+  const height =
+    emphasis === 'dim'
+      ? Math.min(dotSize, Math.max(SMALLEST_LABEL + 5, Math.round(DIM_SIZE * dotSize)))
+      : dotSize;
+  const widest = fretWidth - 2;
+  const padding = shape === 'pointed' ? POINT * height + 2 : 0.2 * height;
+  const ems = Array.from(label, emsOf).reduce((sum, width) => sum + width, 0);
+  const wanted =
+    height > 40
+      ? 0.75 * height
+      : Math.max(4 + 0.58 * height, Math.min(height - 2, emphasis === 'dim' ? 0 : SMALLEST_BRIGHT_LABEL));
+  const fontSize = Math.floor(Math.max(SMALLEST_LABEL, Math.min(wanted, (widest - padding) / ems)));
+  const width = clamp(
+    Math.ceil(ems * fontSize + padding),
+    shape === 'pointed' ? Math.round(1.2 * height) : height,
+    widest,
+  );
+  const outline =
+    shape === 'pointed'
+      ? pointsAroundPen(width, height)
+      : boxAroundPen(width, height, shape === 'square' ? SQUARE_CORNER : height / 2);
+  return { fontSize, width, outline };
 }
 
 /** The baseline that centres text on a height. */

@@ -27,7 +27,7 @@ export interface Geometry extends NeckSize {
   /** The middle of a fret's cell. Half frets give the wires. */
   x(fret: number): number;
   y(string: number): number;
-  /** The left edge and the width of a run of whole frets. */
+  /** The left edge and the width of a run of frets. */
   across(from: number, to: number): { left: number; width: number };
   cell(spot: Spot): Box;
   /** Every place on the neck, string by string. */
@@ -37,27 +37,42 @@ export interface Geometry extends NeckSize {
 /** The strip of fret numbers under the board. */
 export const NUMBERS_HEIGHT = 18;
 
-const FRET_WIDTH = { min: 45, max: 96 };
-const ROW_HEIGHT = { min: 20, max: 56 };
-const BRACKETS_HEIGHT = { min: 56, max: 132 };
+/** Sizes for the whole neck, and for a position that is enlarged to be read from a stand. */
+const WHOLE = { narrowestFret: 40, tallestRow: 56, bracketRows: 2.2, tallestBrackets: 132 };
+const ENLARGED = { narrowestFret: 32, tallestRow: 76, bracketRows: 1.5, tallestBrackets: 88 };
+/** A finger's size. Frets, rows and brackets go under it only to keep what matters in view. */
+const FINGER = 44;
+const LOWEST = { row: 16, brackets: 36 };
+/** A fret is no wider than this many rows, so that a shape keeps its look. */
+const WIDEST_FRET = 2.6;
+
+interface Contents {
+  strings: number;
+  frets: number;
+  withBrackets: boolean;
+  /** How many frets to enlarge to the width of the view. */
+  span?: number;
+}
 
 /** Shares out the room. The brackets get a fixed band, so that the strings stay put from key to key. */
 export function fitNeck(
-  room: { width: number; height: number },
-  strings: number,
-  frets: number,
-  withBrackets: boolean,
+  view: { width: number; height: number },
+  { strings, frets, withBrackets, span }: Contents,
 ) {
-  const usable = room.height - NUMBERS_HEIGHT;
-  const wanted = withBrackets
-    ? clamp((usable * 2.4) / (strings + 2.4), BRACKETS_HEIGHT.min, BRACKETS_HEIGHT.max)
-    : 0;
-  const rowHeight = Math.floor(clamp((usable - wanted) / strings, ROW_HEIGHT.min, ROW_HEIGHT.max));
+  const { narrowestFret, tallestRow, bracketRows, tallestBrackets } = span ? ENLARGED : WHOLE;
+  const usable = view.height - NUMBERS_HEIGHT;
+  const wantedBrackets = clamp((usable * bracketRows) / (strings + bracketRows), FINGER, tallestBrackets);
+  const rowHeight = Math.floor(
+    clamp((usable - (withBrackets ? wantedBrackets : 0)) / strings, LOWEST.row, tallestRow),
+  );
+  const fitting = view.width / (span ?? frets + 1);
+  const roomy = span ? Math.min(view.width / (span + 1), WIDEST_FRET * rowHeight) : fitting;
+  const narrowest = fitting < narrowestFret ? FINGER : Math.min(FINGER, fitting);
   return {
-    fretWidth: Math.floor(clamp(room.width / (frets + 1), FRET_WIDTH.min, FRET_WIDTH.max)),
+    fretWidth: Math.floor(Math.max(narrowest, roomy, view.width / (frets + 1))),
     rowHeight,
     bracketsHeight: withBrackets
-      ? clamp(usable - strings * rowHeight, BRACKETS_HEIGHT.min, BRACKETS_HEIGHT.max)
+      ? clamp(Math.floor(usable - strings * rowHeight), LOWEST.brackets, tallestBrackets)
       : 0,
   };
 }
@@ -67,7 +82,7 @@ export function neckGeometry(size: NeckSize): Geometry {
   const width = (frets + 1) * fretWidth;
   const x = (fret: number) => (mirrored ? frets - fret + 0.5 : fret + 0.5) * fretWidth;
   const across = (from: number, to: number) => ({
-    left: Math.min(x(from), x(to)) - fretWidth / 2,
+    left: x(mirrored ? to : from) - fretWidth / 2,
     width: (to - from + 1) * fretWidth,
   });
   const spots = opens.flatMap((_, row) => range(frets + 1).map((fret) => spotAt(opens, row, fret)));
@@ -75,7 +90,7 @@ export function neckGeometry(size: NeckSize): Geometry {
     ...size,
     width,
     boardHeight: opens.length * rowHeight,
-    dotSize: Math.min(rowHeight - (rowHeight > 30 ? 6 : 2), fretWidth - 12),
+    dotSize: Math.floor(Math.min(Math.max(0.86 * rowHeight, Math.min(rowHeight - 1, 28)), 0.78 * fretWidth)),
     x,
     y: (string) => (string - 0.5) * rowHeight,
     across,

@@ -1,53 +1,94 @@
 /** Decides what is drawn on each fret: its label, its shape, and how much it stands out. */
-import type { Spot } from '@/lib/positions/position';
+import type { Grip } from '@/lib/grips/grips';
+import type { FretRange, Spot } from '@/lib/positions/position';
 import type { Chord } from '@/lib/theory/chords';
-import { labelScale, type LabelMode, type SolfegeMode } from '@/lib/theory/labels';
+import { intervalLabel, labelScale, type LabelMode, type SolfegeMode } from '@/lib/theory/labels';
+import { colorNotes } from '@/lib/theory/scaleFacts';
 import type { SpelledScale } from '@/lib/theory/spelling';
 
 export interface Marker {
   label: string;
-  shape: 'round' | 'square';
-  emphasis: 'bright' | 'dim';
+  /** A root is square, and a color note pointed. */
+  shape: 'round' | 'square' | 'pointed';
+  emphasis: 'bright' | 'dim' | 'lit';
+  /** Part of a chord's shape. */
+  outlined?: boolean;
+  /** The finger, set beside the label. */
+  badge?: string;
 }
 
-/** Frets that look alike share one marker. */
 export type MarkerAt = (spot: Spot) => Marker | undefined;
 
+type FingeredSpot = Spot & { finger?: number; slide?: boolean };
+
 /** The part of the neck that stands out: a position, or a drill's notes. */
-export interface Focus {
-  cells: Spot[];
-  fretMin: number;
-  fretMax: number;
+export interface Focus extends FretRange {
+  cells: FingeredSpot[];
   /** Drawn in place of the current scale. */
   spelled?: SpelledScale;
 }
 
-interface Options {
+export interface MarkerOptions {
   labelMode: LabelMode;
   solfegeMode: SolfegeMode;
-  focus?: Focus;
-  /** Only its tones are bright. With note names, they are spelled its way and its root is the square one. */
+  /** The frets that are bright; without it, all are. */
+  cells?: FingeredSpot[];
+  /** Only its tones are bright, and they are labelled from its root, which is the square one. */
   chord?: Chord;
+  /** Outlined, and with a chord also fingered. */
+  grip?: Grip;
+  /** The index of a scale note that is lit all over the neck. */
+  litNote?: number;
 }
 
-export function markScale(
+const find = (spots: FingeredSpot[] | undefined, { string, fret }: Spot) =>
+  spots?.find((spot) => spot.string === string && spot.fret === fret);
+
+/** A slide is written as in tablature: /4. */
+const fingerLabel = (spot?: FingeredSpot) => `${spot?.slide ? '/' : ''}${spot?.finger ?? ''}`;
+
+/** A note's label while a chord is shown. `tone` is -1 outside the chord. */
+function chordLabel(chord: Chord, tone: number, mode: LabelMode, inScale: string): string {
+  if (mode === 'note') return chord.tones[tone] ?? inScale;
+  if (mode !== 'interval' && mode !== 'degree') return inScale;
+  if (tone < 0) return '';
+  return mode === 'degree' ? chord.degreeNames[tone] : intervalLabel(chord.degreeNames[tone]);
+}
+
+/** The marker of each pitch class, wherever it is on the neck. */
+function markNotes(
   spelled: SpelledScale,
-  { labelMode, solfegeMode, focus, chord }: Options,
-): MarkerAt {
-  const namesChord = chord && labelMode === 'note';
-  const byPitchClass: { inside: Marker; outside: Marker }[] = [];
-  labelScale(spelled, labelMode, solfegeMode).forEach((label, i) => {
+  { labelMode, solfegeMode, chord, litNote }: MarkerOptions,
+): Marker[] {
+  const colored = chord ? [] : colorNotes(spelled.scale);
+  const markers: Marker[] = [];
+  labelScale(spelled, labelMode, solfegeMode).forEach((name, i) => {
     const tone = chord?.toneDegrees.indexOf(i + 1) ?? i;
-    const outside: Marker = {
-      label: (namesChord && chord.tones[tone]) || label,
-      shape: (namesChord ? tone : i) === 0 ? 'square' : 'round',
-      emphasis: 'dim',
+    const label = chord ? chordLabel(chord, tone, labelMode, name) : name;
+    markers[(spelled.root + spelled.scale.intervals[i]) % 12] = {
+      label: labelMode === 'hidden' ? '' : label,
+      shape: tone === 0 ? 'square' : colored.includes(i) ? 'pointed' : 'round',
+      emphasis: i === litNote ? 'lit' : tone < 0 ? 'dim' : 'bright',
     };
-    const inside: Marker = tone < 0 ? outside : { ...outside, emphasis: 'bright' };
-    byPitchClass[(spelled.root + spelled.scale.intervals[i]) % 12] = { inside, outside };
   });
-  return ({ string, fret, midi }) => {
-    const isInside = focus?.cells.some((cell) => cell.string === string && cell.fret === fret) ?? true;
-    return byPitchClass[midi % 12]?.[isInside ? 'inside' : 'outside'];
+  return markers;
+}
+
+export function markScale(spelled: SpelledScale, options: MarkerOptions): MarkerAt {
+  const { labelMode, cells, chord, grip } = options;
+  const notes = markNotes(spelled, options);
+  return (spot) => {
+    const note = notes[spot.midi % 12];
+    if (!note) return undefined;
+    const [cell, held] = [find(cells, spot), find(grip?.spots, spot)];
+    const recedes = note.emphasis === 'bright' && cells && !cell && !(chord && held);
+    const showsFingers = labelMode === 'finger';
+    return {
+      label: showsFingers ? fingerLabel(chord ? held : cell) : note.label,
+      shape: note.shape,
+      emphasis: recedes ? 'dim' : note.emphasis,
+      outlined: held !== undefined,
+      badge: chord && held?.finger && !showsFingers ? fingerLabel(held) : undefined,
+    };
   };
 }

@@ -13,3 +13,83 @@ test('a scale without seven notes has triads only', async () => {
   await app.press('Chords');
   expect([app.getAllByText(/augmented$/).length, app.queryByText('Sevenths')]).toEqual([6, null]);
 });
+
+const shape = (app) =>
+  app
+    .markers()
+    .filter((marker) => marker.endsWith('*'))
+    .sort()
+    .reverse()
+    .join(', ');
+
+test('without a position a chord shows its open shape, with fingers and unplayed strings, and can be strummed', async () => {
+  const app = await launch();
+  await app.press('Chords', /^I, C major/);
+  expect(shape(app)).toBe('5:3 [C]*, 4:2 E*, 3:0 G*, 2:1 [C]*, 1:0 E*');
+  expect(
+    app
+      .markers('badge')
+      .map((badge) => badge.replace(/:\d+/, ''))
+      .sort(),
+  ).toEqual(['2 1', '4 2', '5 3']);
+  expect(app.getByLabelText(/is not played$/).props.accessibilityLabel).toBe('String 6 is not played');
+  await app.press('Strum');
+  await app.wait(0.5);
+  expect(app.notesHeard()).toEqual([48, 52, 55, 60, 64]);
+});
+
+test('the arrows move a shape along the neck, a second tap replays it, and it can be cleared', async () => {
+  const app = await launch();
+  await app.press('Chords', /^I, C major/, 'Next shape');
+  expect(app.getByText('x35553')).toBeTruthy();
+  await app.press('Next shape', 'Next shape', 'Next shape');
+  expect(app.getByText('x x 10 12 13 12')).toBeTruthy();
+  await app.press('Previous shape', /^I, C major/);
+  await app.wait(0.2);
+  expect([app.getByText('8 10 10 9 8 8') && app.notesHeard()]).toEqual([[48]]);
+  await app.press('Clear the chord');
+  await app.wait(2);
+  expect([shape(app), app.notesHeard(), app.queryByLabelText('Strum')]).toEqual(['', [48], null]);
+});
+
+test.each([
+  ['note', '[G] B D F'],
+  ['interval', '[R] M3 P5 m7'],
+  ['degree', '[1] 3 5 b7'],
+  ['solfege', '[Sol] Ti Re Fa'],
+  ['sargam', '[Pa] Ni Re Ma'],
+  ['finger', '[3] 2 0 1'],
+  ['hidden', '[]   '],
+])('with %s labels, G7 in C reads %s', async (labelMode, labels) => {
+  const app = await launch({ settings: { labelMode } });
+  await app.press('Chords', /^V7, /);
+  const labelAt = (place) =>
+    app
+      .markers()
+      .find((marker) => marker.startsWith(`${place} `))
+      .slice(4, -1);
+  expect(['6:3', '5:2', '4:0', '1:1'].map(labelAt).join(' ')).toBe(labels);
+});
+
+test('a pentatonic stack says which triad it inverts', async () => {
+  const app = await launch({ settings: { scaleId: 'major-pentatonic' } });
+  await app.press('Chords');
+  expect(app.getByText('C E A · 1–3–6 · Am/C')).toBeTruthy();
+});
+
+test('where the tuning allows no shape the screen says so, and the arpeggio still plays', async () => {
+  const strings = Array(4).fill({ letter: 'E', accidental: 0, octave: 2 });
+  const app = await launch({
+    tunings: [{ id: 'unison', name: 'Unison', instrumentId: 'bass', strings }],
+    settings: { instrumentId: 'bass', tuningId: 'unison' },
+  });
+  await app.press('Chords', /^I, C major/);
+  await app.wait(1);
+  expect(app.getByText('No shape in this tuning')).toBeTruthy();
+  expect(
+    app
+      .notesHeard()
+      .slice(0, 3)
+      .map((midi) => midi % 12),
+  ).toEqual([0, 4, 7]);
+});

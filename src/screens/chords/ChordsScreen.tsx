@@ -4,23 +4,46 @@ import { View } from 'react-native';
 import { NeckPage } from '@/components/NeckPage';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { GroupName } from '@/components/ui/Panel';
+import { useAwakeInView } from '@/hooks/useAwakeInView';
+import { gripIn, gripNearNut } from '@/lib/grips/grips';
 import { harmonise, type Chord } from '@/lib/theory/chords';
 import { playChord } from '@/stores/playbackStore';
+import { stopNotes } from '@/stores/playerStore';
 import { useSetup } from '@/stores/setupStore';
 
+import { ChordBar } from './ChordBar';
+
 export function ChordsScreen() {
-  const neckScale = useSetup((setup) => setup.neckScale);
+  useAwakeInView();
+  const { neckScale, position } = useSetup();
   const { triads, sevenths } = useMemo(() => harmonise(neckScale), [neckScale]);
   const [chosen, setChosen] = useState<Chord>();
-  const choose = (chord: Chord) => {
-    playChord(chord);
+  const grip = useMemo(
+    () =>
+      chosen && (position ? gripIn(chosen, neckScale.opens, position) : gripNearNut(chosen, neckScale.opens)),
+    [chosen, neckScale, position],
+  );
+
+  function choose(chord: Chord): void {
+    playChord(chord, position ? undefined : gripNearNut(chord, neckScale.opens)?.spots);
     setChosen(chord);
-  };
+  }
+  function clear(): void {
+    stopNotes();
+    setChosen(undefined);
+  }
+
   const groups = Object.entries({ Triads: triads, Sevenths: sevenths }).filter(
     ([, chords]) => chords.length > 0,
   );
   return (
-    <NeckPage title="Chords" icon="chords" chord={chosen}>
+    <NeckPage
+      title="Chords"
+      icon="chords"
+      chord={chosen}
+      grip={grip}
+      bar={<ChordBar chord={chosen} grip={grip} onClear={clear} />}
+    >
       {groups.map(([name, chords]) => (
         <Fragment key={name}>
           <GroupName>{name}</GroupName>
@@ -30,7 +53,7 @@ export function ChordsScreen() {
                 key={chord.degree}
                 badge={chord.numeral}
                 title={chord.name}
-                detail={`${chord.tones.join(' ')} · ${chord.formula}`}
+                detail={[chord.tones.join(' '), chord.formula, chord.inversionOf].filter(Boolean).join(' · ')}
                 chosen={chord === chosen}
                 onPress={() => choose(chord)}
               />

@@ -12,7 +12,7 @@ test('the key, scale and labels come back after a restart, and a twin key is rem
   await app.enter('Search scales', 'zzz');
   expect(app.getByText('No scales match')).toBeTruthy();
   await app.enter('Search scales', ' AEOLIAN');
-  await app.press('Natural minor, 1–2–b3–4–5–b6–b7', /^Labels: /, 'Notes');
+  await app.press(/^Natural minor, /, /^Labels: /, 'Notes');
   expect(app.dots()).toContain('D♯');
   expect(app.queryByText(/is written as/)).toBeNull();
 });
@@ -32,7 +32,7 @@ test('a fret outside the scale sounds, and shows its name for a moment', async (
   const app = await launch({ settings: { keyName: 'F' } });
   await app.press('String 5, fret 6, E♭3');
   expect([app.engine.taps[0].midi, app.queryAllByText('E♭3').length]).toEqual([51, 1]);
-  await app.wait(1);
+  await app.wait(1.3);
   expect(app.queryByText('E♭3')).toBeNull();
 });
 
@@ -122,7 +122,7 @@ test.each([false, true])(
   'each label is on its own fret and only roots are square (left-handed: %s)',
   async (leftHanded) => {
     const app = await launch({
-      settings: { ...A_PENTATONIC, positionSystem: 'penta', positionIndex: 1, leftHanded },
+      settings: { ...A_PENTATONIC, positionSystem: 'penta', positionIndex: 1, showChord: false, leftHanded },
     });
     expect(app.markers().sort().join(', ')).toBe(
       '1:5 [A], 1:8 C, 2:5 E, 2:8 G, 3:5 C, 3:7 D, 4:5 G, 4:7 [A], 5:5 D, 5:7 E, 6:5 [A], 6:8 C',

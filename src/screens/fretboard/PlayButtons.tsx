@@ -15,18 +15,20 @@ const BUTTONS = [
   { activity: 'all', label: 'Play all', icon: 'playAll', tone: 'quiet', onPress: playAll, width: 108 },
 ] as const;
 
+const ICON_WIDTH = 28;
 const STOP = { label: 'Stop', icon: 'stop', tone: 'warning', onPress: stopSound } as const;
 
 /** The one that is playing becomes Stop, and keeps its size under the finger. */
-export function PlayButtons({ grow }: { grow?: boolean }) {
+export function PlayButtons({ grow, compact }: { grow?: boolean; compact?: boolean }) {
   const playing = usePlayer(({ activity }) => activity);
   const unplayable = useSetup(({ positions }) => positions.length === 0);
   return BUTTONS.map(({ activity, width, ...button }) => (
     <AppButton
       key={activity}
       {...(playing === activity ? STOP : button)}
+      {...(compact && { icon: undefined })}
       disabled={unplayable}
-      style={{ minWidth: width, flexGrow: grow ? 1 : 0 }}
+      style={{ minWidth: compact ? width - ICON_WIDTH : width, flexGrow: grow ? 1 : 0 }}
     />
   ));
 }

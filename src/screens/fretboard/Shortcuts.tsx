@@ -8,7 +8,7 @@ import type { IconName } from '@/constants/icons';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { SPACE } from '@/theme/sizes';
 
-import { openPicker } from './pickers';
+import { closePicker, openPicker } from './pickers';
 
 const PRACTICE = ['Chords', 'Drills', 'Metronome', 'Dice'] as const;
 const SETUP = ['Instrument', 'Presets', 'Settings'] as const;
@@ -20,7 +20,11 @@ export function Shortcuts({ group, spread }: { group: 'practice' | 'setup'; spre
       key={name}
       aria-label={name}
       style={[styles.shortcut, spread && styles.spread]}
-      onPress={() => (name === 'Dice' ? openPicker(name) : navigation.navigate(name))}
+      onPress={() => {
+        if (name === 'Dice') return openPicker(name);
+        closePicker();
+        navigation.navigate(name);
+      }}
     >
       <AppIcon name={name.toLowerCase() as IconName} color={group === 'practice' ? 'action' : 'muted'} />
       <AppText variant="tiny" color={group === 'practice' ? 'text' : 'muted'} singleLine>

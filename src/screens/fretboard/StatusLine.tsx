@@ -1,42 +1,46 @@
 import { StyleSheet } from 'react-native';
 
 import { SoundOffHint } from '@/components/SoundOffHint';
-import { FILL, HStack } from '@/components/ui/HStack';
 import { AppText } from '@/components/ui/AppText';
+import { FILL, HStack } from '@/components/ui/HStack';
 import { instrumentById } from '@/data/instruments';
+import { useShownPosition } from '@/hooks/useShownPosition';
 import { NO_FIT } from '@/lib/positions/systems';
-import { formatNote } from '@/lib/theory/notes';
 import { twinNotice } from '@/lib/theory/spelling';
+import { useSettings } from '@/stores/settingsStore';
 import { useSetup } from '@/stores/setupStore';
 import { SPACE } from '@/theme/sizes';
 
 export const STATUS_HEIGHT = 20;
 
-/** One line over the neck: the tuning, unless there is something to explain. It carries the notes when no card does. */
-export function StatusLine({ withNotes }: { withNotes?: boolean }) {
-  const notice = useSetup(
-    ({ neckScale, positions }) =>
-      twinNotice(neckScale) ?? (positions.length === 0 ? `No position. ${NO_FIT}` : undefined),
-  );
-  const tuning = useSetup(({ tuning }) => `${instrumentById(tuning.instrumentId).name} · ${tuning.name}`);
-  const notes = useSetup(({ neckScale }) => withNotes && neckScale.notes.map(formatNote).join('\u2002'));
+export const useTuningTitle = () =>
+  useSetup(({ tuning }) => `${instrumentById(tuning.instrumentId).name} · ${tuning.name}`);
+
+/** What needs explaining about the neck, if anything does. */
+export function useNotice(): string | undefined {
+  const twin = useSetup(({ neckScale }) => twinNotice(neckScale));
+  const unplayable = useSetup(({ positions }) => positions.length === 0);
+  const wantsFingers = useSettings(({ labelMode }) => labelMode === 'finger');
+  const position = useShownPosition();
+  if (unplayable && !position) return `No position. ${NO_FIT}`;
+  return wantsFingers && !position ? 'Choose a position to see fingers' : twin;
+}
+
+/** One line over the neck: the tuning, unless there is something to explain. */
+export function StatusLine({ lines = 1 }: { lines?: number }) {
+  const [notice, tuning] = [useNotice(), useTuningTitle()];
   return (
     <HStack style={styles.line}>
       <AppText
         variant="small"
         color={notice ? 'amber' : 'muted'}
         singleLine
-        numberOfLines={withNotes ? 1 : 3}
+        numberOfLines={lines}
         style={FILL}
       >
         {notice ?? tuning}
       </AppText>
       <SoundOffHint />
-      {notes && (
-        <AppText variant="small" singleLine>
-          {notes}
-        </AppText>
-      )}
     </HStack>
   );
 }

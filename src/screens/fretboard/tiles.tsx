@@ -1,11 +1,13 @@
-/** The header's tiles. Each watches only its own value. */
+/** The tiles that show a choice and open its picker. Each watches only its own value. */
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { FILL } from '@/components/ui/HStack';
 import { Tappable } from '@/components/ui/Tappable';
+import type { IconName } from '@/constants/icons';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useShownPosition } from '@/hooks/useShownPosition';
 import { LABEL_MODE_NAMES } from '@/lib/theory/labels';
 import { formatNote } from '@/lib/theory/notes';
 import { useSettings } from '@/stores/settingsStore';
@@ -13,68 +15,100 @@ import { useSetup } from '@/stores/setupStore';
 import { themedStyles } from '@/theme/appTheme';
 import { CORNER, MIN_TOUCH, SPACE } from '@/theme/sizes';
 
-import { openPicker } from './pickers';
+import { closePicker, openPicker } from './pickers';
+import { useNoteLabels } from './ScaleCard';
+import { useTuningTitle } from './StatusLine';
 
-const KEY_WIDTH = { width: MIN_TOUCH + SPACE.xl };
-const LEAST_WIDTH = { minWidth: 2 * MIN_TOUCH };
+/** `compact` leaves out the arrow, where a row is short of room. */
+type Fit = { compact?: boolean };
 
-interface Props {
+interface Props extends Fit {
   label: string;
+  /** Shown in place of the label. */
+  caption?: string;
   value: string;
+  icon?: IconName;
   style?: StyleProp<ViewStyle>;
   onPress: () => void;
 }
 
-/** Shows a choice, and opens its picker. */
-function Tile({ label, value, style, onPress }: Props) {
+function Tile({ label, caption, value, icon, compact, style, onPress }: Props) {
   const styles = useStyles();
   return (
-    <Tappable aria-label={`${label}: ${value}`} style={[styles.tile, style]} onPress={onPress}>
-      <View style={styles.words}>
+    <Tappable
+      aria-label={`${label}: ${value}`}
+      style={[styles.tile, compact && styles.compact, style]}
+      onPress={onPress}
+    >
+      <View style={styles.text}>
         <AppText variant="tiny" color="muted" singleLine>
-          {label}
+          {caption ?? label}
         </AppText>
         <AppText variant="strong" singleLine>
           {value}
         </AppText>
       </View>
-      <AppIcon name="unfold" color="muted" size={16} />
+      {!compact && <AppIcon name={icon ?? 'unfold'} color={icon ? 'mint' : 'muted'} size={16} />}
     </Tappable>
   );
 }
 
-export function KeyTile() {
+export function KeyTile({ compact }: Fit) {
   const value = useSettings(({ keyName }) => formatNote(keyName));
-  return <Tile label="Key" value={value} style={KEY_WIDTH} onPress={() => openPicker('Key')} />;
+  const style = !compact && KEY_WIDTH;
+  return <Tile label="Key" value={value} compact={compact} style={style} onPress={() => openPicker('Key')} />;
 }
 
-export function ScaleTile() {
+export function ScaleTile(fit: Fit) {
   const navigation = useAppNavigation();
   const value = useSetup(({ neckScale }) => neckScale.scale.name);
-  return <Tile label="Scale" value={value} style={FILL} onPress={() => navigation.navigate('ScalePicker')} />;
+  const open = () => {
+    closePicker();
+    navigation.navigate('ScalePicker');
+  };
+  return <Tile {...fit} label="Scale" value={value} style={FILL} onPress={open} />;
 }
 
-export function LabelsTile() {
+/** The row of notes, where there is no room for the scale's card. It names the tuning too. */
+export function NotesTile() {
+  const [caption, value] = [useTuningTitle(), useNoteLabels().join(' ')];
+  return (
+    <Tile
+      label="Scale notes"
+      caption={caption}
+      value={value}
+      style={FILL}
+      onPress={() => openPicker('Notes')}
+    />
+  );
+}
+
+export function LabelsTile(fit: Fit) {
   const value = useSettings(({ labelMode }) => LABEL_MODE_NAMES[labelMode]);
-  return <Tile label="Labels" value={value} style={LEAST_WIDTH} onPress={() => openPicker('Labels')} />;
+  return <Tile {...fit} label="Labels" value={value} onPress={() => openPicker('Labels')} />;
 }
 
-export function PositionTile({ fills }: { fills?: boolean }) {
-  const value = useSetup(({ position }) => (position ? position.name : 'All'));
+export function PositionTile({ fills, compact }: Fit & { fills?: boolean }) {
+  const position = useShownPosition();
+  const value = position ? `${position.name}${position.upper ? ' +12' : ''}` : 'All';
   return (
     <Tile
       label="Position"
       value={value}
-      style={fills ? FILL : LEAST_WIDTH}
+      compact={compact}
+      style={fills && FILL}
       onPress={() => openPicker('Position')}
     />
   );
 }
 
-export function TempoTile() {
+export function TempoTile(fit: Fit) {
   const value = useSettings(({ playBpm }) => String(playBpm));
-  return <Tile label="Tempo" value={value} onPress={() => openPicker('Tempo')} />;
+  const icon = useSettings(({ playRepeat }) => (playRepeat ? 'repeat' : undefined));
+  return <Tile {...fit} label="Tempo" value={value} icon={icon} onPress={() => openPicker('Tempo')} />;
 }
+
+const KEY_WIDTH = { width: MIN_TOUCH + SPACE.lg };
 
 const useStyles = themedStyles((colors) => ({
   tile: {
@@ -89,5 +123,6 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.panel,
   },
-  words: { flexGrow: 1, flexShrink: 1 },
+  compact: { paddingLeft: SPACE.sm, paddingRight: SPACE.sm },
+  text: { flexGrow: 1, flexShrink: 1 },
 }));

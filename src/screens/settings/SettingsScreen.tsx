@@ -51,6 +51,7 @@ export function SettingsScreen() {
         <GroupName>Practice</GroupName>
         <Panel>
           <Toggle label="Keep the screen awake" {...useSetting('keepAwake')} />
+          <Toggle label="Stay awake on the fretboard and Chords" {...useSetting('keepAwakeOnNeck')} />
           <NoteVolume />
         </Panel>
       </Scroller>

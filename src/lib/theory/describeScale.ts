@@ -1,0 +1,31 @@
+/** A scale in words. */
+import { scaleById, type Scale } from '@/data/scales';
+
+import { writeFormula } from './notes';
+import { modeOf } from './relatedScales';
+import { chordToPlayOver, colorNotes } from './scaleFacts';
+import { scaleTitle, type SpelledScale } from './spelling';
+
+const ordinal = (degree: number) => `${degree}${['nd', 'rd'][degree - 2] ?? 'th'}`;
+
+/** "2nd mode of C major · Play it over Dm7", with whichever parts apply. */
+export function describeScale(spelled: SpelledScale): string | undefined {
+  const [mode, chord] = [modeOf(spelled), chordToPlayOver(spelled)];
+  const facts = [
+    mode && `${ordinal(mode.degree)} mode of ${scaleTitle(mode.tonic, scaleById(mode.scaleId))}`,
+    chord && `Play it over ${chord}`,
+  ];
+  return facts.filter(Boolean).join(' · ') || undefined;
+}
+
+/** "1–2–b3–4–5–6–b7 · Colour note B · Also called Kafi". `labels` has one for each note. */
+export function describeFormula(scale: Scale, labels: string[]): string {
+  const marked = colorNotes(scale).map((note) => labels[note]);
+  const kind = scale.family === 'blues' ? 'Blue' : scale.family === 'bebop' ? 'Passing' : 'Colour';
+  const parts = [
+    writeFormula(scale.degreeNames),
+    marked.length > 0 && `${kind} note${marked.length > 1 ? 's' : ''} ${marked.join(' ')}`,
+    scale.otherNames.length > 0 && `Also called ${scale.otherNames.join(', ')}`,
+  ];
+  return parts.filter(Boolean).join(' · ');
+}

@@ -3,7 +3,7 @@ import { spawnSync } from 'node:child_process';
 const atlas = (...args) =>
   spawnSync(process.execPath, ['--import', 'tsx', 'scripts/atlas.ts', ...args], {
     encoding: 'utf8',
-    maxBuffer: 2 ** 26,
+    maxBuffer: 2 ** 27,
   });
 
 test('one key and scale is one JSON line', () => {
@@ -22,6 +22,30 @@ test('one key and scale is one JSON line', () => {
     name: 'E♭ major',
     tones: ['E♭', 'G', 'B♭'],
     formula: '1–3–5',
+  });
+});
+
+test('it gives upper places, what the scale is, inversions and, when asked, chord shapes', () => {
+  const dorian = JSON.parse(atlas('--key', 'D', '--scale', 'dorian').stdout);
+  expect(dorian).toMatchObject({ modeOf: { tonic: 'C', scaleId: 'major', degree: 2 }, over: 'Dm7' });
+  expect(dorian.chords[0].grips).toBeUndefined();
+
+  const entry = JSON.parse(atlas('--key', 'C', '--scale', 'major-pentatonic', '--grips').stdout);
+  expect(entry.upperPositions[0]).toMatchObject({
+    system: 'penta',
+    index: 1,
+    name: 'Box 1',
+    fretMin: 19,
+    fretMax: 22,
+  });
+  expect(entry.chords[0].inversionOf).toBe('Am/C');
+  const { positions, chords } = JSON.parse(atlas('--key', 'C', '--scale', 'major', '--grips').stdout);
+  expect(chords[0].grips).toHaveLength(positions.length);
+  expect(chords[0].grips[0]).toEqual({
+    system: 'caged',
+    index: 1,
+    frets: [null, 3, 2, 0, 1, 0],
+    fingers: [null, 3, 2, 0, 1, 0],
   });
 });
 

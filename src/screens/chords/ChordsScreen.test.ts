@@ -32,7 +32,7 @@ test('without a position a chord shows its open shape, with fingers and unplayed
       .map((badge) => badge.replace(/:\d+/, ''))
       .sort(),
   ).toEqual(['2 1', '4 2', '5 3']);
-  expect(app.getByLabelText(/is not played$/).props.accessibilityLabel).toBe('String 6 is not played');
+  expect(app.getByLabelText(/is not played$/).props['aria-label']).toBe('String 6 is not played');
   await app.press('Strum');
   await app.wait(0.5);
   expect(app.notesHeard()).toEqual([48, 52, 55, 60, 64]);

@@ -45,6 +45,7 @@ const START = {
   aboveLow: 0,
 };
 
+/** The cost of sounding only this many strings. */
 const thinness = (strings: number) =>
   strings < GUITAR_STRINGS ? (GUITAR_STRINGS - strings) * COST.unplayedString : 0;
 
@@ -69,29 +70,32 @@ export function cheapestShape(pitchClasses: number[], opens: number[], area: Are
   let best: { frets: Frets; hand: Hand } | undefined;
   let least = Infinity;
 
+  /** Ends the shape here, and keeps it if it is the best so far. */
   function finish({ cost, strings, tones }: Progress, mutedInside: boolean): void {
     if (strings < FEWEST_STRINGS || (tones | optional) !== all) return;
     const heard = cost + thinness(strings) + (tones === all ? 0 : COST.droppedFifth);
     const hand = heard < least && handFor(frets);
-    const total = hand ? heard + handCost(frets, hand, mutedInside) : Infinity;
-    if (hand && total < least) [least, best] = [total, { frets: [...frets], hand }];
+    if (!hand) return;
+    const total = heard + handCost(frets, hand, mutedInside);
+    if (total >= least) return;
+    least = total;
+    best = { frets: [...frets], hand };
   }
 
   /** Tries each note of a string, going on to the next string, or past it if none is muted yet. */
   function play(row: number, before: Progress, mutedInside: boolean): void {
     if (row >= opens.length) return;
-    const sunk = before.cost;
-    const thin = thinness(before.strings + opens.length - row);
+    const leastThinness = thinness(before.strings + opens.length - row);
     for (const { fret, midi, tone, placeCost } of choices[row]) {
       const low = fret > 0 && fret < before.low ? fret : before.low;
       const high = fret > before.high ? fret : before.high;
       const aboveLow = low < before.low ? before.fretted : before.aboveLow + (fret > low ? 1 : 0);
       const cost =
-        sunk +
+        before.cost +
         placeCost +
         (midi < before.bassMidi && tone !== ROOT ? COST.otherBass : 0) +
         (midi === before.lastMidi ? COST.unison : 0);
-      if (high - low >= MOST_FRETS || aboveLow >= FINGERS || cost + thin >= least) continue;
+      if (high - low >= MOST_FRETS || aboveLow >= FINGERS || cost + leastThinness >= least) continue;
       const progress = {
         cost,
         strings: before.strings + 1,

@@ -34,11 +34,8 @@ export const COST = {
 /** An easy open chord stays within the first three frets, and no open chord goes past the next. */
 const EASY_FRETS = 3;
 
-/** Grows fast with each fret beyond a finger a fret. The second and third fingers part least easily. */
-function stretchBetween(a: Press, b: Press): number {
-  const extra = Math.max(0, b.fret - a.fret - (b.finger - a.finger));
-  return (a.finger === 2 ? 2 * extra : extra) ** 2;
-}
+/** Whether two fingers are further apart than a finger a fret. */
+const isStretch = (a: Press, b: Press) => b.fret - a.fret > b.finger - a.finger;
 
 const hasOpenBetweenFingers = (frets: Frets, bassRow: number) =>
   frets.some((fret, row) => fret === 0 && row > bassRow && frets.slice(row).some(Boolean));
@@ -51,7 +48,7 @@ export function handCost(frets: Frets, { presses, barreTo }: Hand, mutedInside: 
   const high = presses[presses.length - 1].fret;
   const isWide = high - low === 3;
   const hasOpens = frets.includes(0);
-  const stretch = presses.reduce((sum, press, i) => (i ? sum + stretchBetween(presses[i - 1], press) : 0), 0);
+  const stretches = presses.some((press, i) => i > 0 && isStretch(presses[i - 1], press));
   // The hand lies as for a barre when the first finger has the bass, as in x10331, which should be x13331.
   const liesFlat = frets[bassRow] === low && (high > low || presses.length === 4);
   const isAwkward =
@@ -60,7 +57,8 @@ export function handCost(frets: Frets, { presses, barreTo }: Hand, mutedInside: 
   return (
     presses.length * COST.finger +
     (barreTo === undefined ? 0 : COST.barre) +
-    stretch * (COST.stretch + (hasOpens ? COST.archedStretch : 0)) +
+    (stretches ? COST.stretch : 0) +
+    (stretches && hasOpens ? COST.archedStretch : 0) +
     COST.span[high - low] +
     (hasOpens && high <= EASY_FRETS ? 0 : COST.notOpenChord) +
     (isAwkward ? COST.awkwardOpens : 0)

@@ -1,4 +1,5 @@
 /** Puts the fingers on a chord shape. */
+import { REACH } from '@/lib/positions/fingers';
 
 /** The fret of each string, lowest string first. An unplayed string is null. */
 export type Frets = (number | null)[];
@@ -19,18 +20,22 @@ export interface Hand {
 
 export const FINGERS = 4;
 
-/** Numbers the presses in order, a finger a fret as long as enough are left for the rest. */
-function numberFingers(presses: Press[], first: number): void {
-  presses.forEach((press, i) => {
-    const before = presses[i - 1];
-    const natural = before ? before.finger + Math.max(1, press.fret - before.fret) : first;
-    press.finger = Math.min(natural, FINGERS - (presses.length - 1 - i));
-  });
+/** Numbers the presses in order, a finger a fret while enough are left for the rest. False if they are out of reach. */
+function placeFingers(presses: Press[], first: number): boolean {
+  return (
+    presses.length <= FINGERS &&
+    presses.every((press, i) => {
+      const before = presses[i - 1];
+      const natural = before ? before.finger + Math.max(1, press.fret - before.fret) : first;
+      press.finger = Math.min(natural, FINGERS - (presses.length - 1 - i));
+      return !before || press.fret - before.fret <= REACH[press.finger] - REACH[before.finger];
+    })
+  );
 }
 
 /**
  * Fingers go down in order of fret, and along one fret from the low strings to the high. Undefined if the
- * shape needs more than four.
+ * shape needs more than four, or more stretch than a hand has.
  */
 export function handFor(frets: Frets): Hand | undefined {
   const notes: Press[] = [];
@@ -46,15 +51,12 @@ export function handFor(frets: Frets): Hand | undefined {
   const suitsBarre = !frets[to + 1] && (frets[to - 1] === low || (frets[from - 1] ?? null) === null);
   if (canBarre && (suitsBarre || notes.length > FINGERS)) {
     const presses = notes.filter(({ fret, row }) => fret > low || row === from);
-    if (presses.length > FINGERS) return undefined;
-    numberFingers(presses, 1);
-    return { presses, barreTo: to };
+    return placeFingers(presses, 1) ? { presses, barreTo: to } : undefined;
   }
-  if (notes.length > FINGERS) return undefined;
 
   // A bass on a higher fret slants the hand, so the first finger falls on the far side: Gmaj7 is 3 2 0 0 0 1.
-  if (frets[from - 1] && notes[1].row === to && to - from > 3) [notes[0], notes[1]] = [notes[1], notes[0]];
+  if (frets[from - 1] && to - from > 3 && notes[1].row === to) [notes[0], notes[1]] = [notes[1], notes[0]];
   // With fingers to spare, an open chord keeps the first for fret 1: Em is 0 2 3 0 0 0.
-  numberFingers(notes, frets.includes(0) && low === 2 && notes.length < 3 ? 2 : 1);
-  return { presses: notes };
+  const first = frets.includes(0) && low === 2 && notes.length < 3 ? 2 : 1;
+  return placeFingers(notes, first) ? { presses: notes } : undefined;
 }

@@ -15,6 +15,9 @@ import { gripIn, gripNearNut } from './grips';
 // Jest reaches globals slowly, and these are used millions of times.
 const { Boolean, Math, Object } = globalThis;
 
+/** The most frets between two fingers. */
+const MOST_APART = { 12: 2, 23: 1, 34: 2, 13: 3, 24: 3, 14: 5 };
+
 const broken = (rules) => Object.keys(rules).filter((rule) => !rules[rule]);
 const notesOf = (frets, opens) =>
   frets.flatMap((fret, row) => (fret === null ? [] : [{ row, fret, midi: opens[row] + fret }]));
@@ -51,6 +54,9 @@ function faults(grip, chord, opens, position) {
       'fingers 1 to 4': stopped.every(({ finger }) => [1, 2, 3, 4].includes(finger)),
       'only the first finger barres': everyPair((a, b) => a === b || a.finger !== b.finger || a.finger === 1),
       'fingers rise with the frets': everyPair((a, b) => a.fret >= b.fret || a.finger < b.finger),
+      'within reach': everyPair(
+        (a, b) => a.finger >= b.finger || b.fret - a.fret <= MOST_APART[10 * a.finger + b.finger],
+      ),
       'a barre is reported': barre
         ? first.length > 1 &&
           [barre.fret, barre.fromString, barre.toString].join() ===
@@ -122,6 +128,11 @@ test('in any tuning, every stack near the nut keeps the rules', () => {
   );
 });
 
+function fitsWithoutBarre(frets) {
+  const [first, second, third, fourth, fifth] = frets.filter(Boolean).sort((a, b) => a - b);
+  return !fourth || (!fifth && second - first <= 2 && third - second <= 1 && fourth - third <= 2);
+}
+
 test('no shape is missed, and the root is in the bass whenever four fingers can put it there', () => {
   const anyCase = fc.tuple(
     fc.constantFrom(...SETUPS.flatMap(({ key, named }) => (key === 'C' ? named : []))),
@@ -143,10 +154,7 @@ test('no shape is missed, and the root is in the bass whenever four fingers can 
           (shapes, open) => shapes.flatMap((frets) => onString(open).map((fret) => [...frets, fret])),
           [[]],
         )
-        .filter(
-          (frets) =>
-            frets.filter(Boolean).length <= 4 && fretFaults(frets, chord, opens, position).length === 0,
-        );
+        .filter((frets) => fitsWithoutBarre(frets) && fretFaults(frets, chord, opens, position).length === 0);
       const onRoot = (frets) => bassOf(notesOf(frets, opens)) === chord.pitchClasses[0];
       const grip = gripIn(chord, opens, position);
       if (holdable.length > 0) expect(grip).toBeDefined();

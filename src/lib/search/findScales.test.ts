@@ -104,6 +104,7 @@ describe('keys', () =>
     e-flat dorian → Eb: Dorian
     b flat blues → Bb: Minor blues
     B natural minor → B: Natural minor
+    Ｇ ｍａｊｏｒ → G: Major
     B♮ dorian → B: Dorian
     Cb major → B: Major
     Am → A: Natural minor
@@ -130,8 +131,8 @@ describe('formulas', () =>
     1 3 5 b7 9 → Dominant pentatonic
     1 b3 4 b → Minor pentatonic
     #4 #5 6 → Lydian augmented
-    b5 → Locrian
-    flat 5 → Locrian`));
+    b5 → Minor blues
+    flat 5 → Minor blues`));
 
 test('every scale comes first by its name and by its formula, in any key', () => {
   for (const { name, degreeNames } of SCALES) {
@@ -159,6 +160,11 @@ test('a scale stays listed by its family, and at every keystroke of its name or 
     expect(queries.filter((query) => !lists(query))).toEqual([]);
   }
 });
+
+test('part of a name comes before part of another name', () =>
+  expect(found('minor').slice(0, 6).join(', ')).toBe(
+    'Natural minor, Minor pentatonic, Minor blues, Minor 6 pentatonic, Harmonic minor, Melodic minor',
+  ));
 
 test('a lone letter is a key, and then the start of a name', () => {
   expect(found('d').slice(0, 4)).toEqual(['D: Major', 'D: Natural minor', 'Mixolydian', 'Dorian']);

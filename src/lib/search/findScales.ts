@@ -2,6 +2,7 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { SCALES, scaleById, type Scale } from '@/data/scales';
+import { plainText } from '@/lib/typedText';
 
 import { matchFormula } from './formulas';
 import { matchNames, meantWords, type Hit } from './names';
@@ -18,7 +19,10 @@ export interface ScaleMatch {
 const MAJOR_AND_MINOR = ['major', 'natural-minor'].map(scaleById);
 
 /** These win a tie, and then the library's order does: "harmonic" is harmonic minor before harmonic major. */
-const BEST_KNOWN = [...MAJOR_AND_MINOR, ...['minor-pentatonic', 'harmonic-minor'].map(scaleById)];
+const BEST_KNOWN = [
+  ...MAJOR_AND_MINOR,
+  ...['minor-pentatonic', 'minor-blues', 'harmonic-minor'].map(scaleById),
+];
 
 const scoreOf = ({ rank, scale }: Hit) => rank + (BEST_KNOWN.includes(scale) ? 0 : 0.5);
 
@@ -31,8 +35,9 @@ function matchesFor({ keyName, words }: Reading): ScaleMatch[] {
 
 /** With no query, the whole library in its own order. */
 export function findScales(query: string): ScaleMatch[] {
-  const typed = wordsOf(query);
-  if (typed.length === 0 && query.trim()) return [];
+  const text = plainText(query);
+  const typed = wordsOf(text);
+  if (typed.length === 0 && text) return [];
   const matches: ScaleMatch[] = [];
   for (const { keyName, words } of readingsOf(typed)) {
     const meant = meantWords(words);

@@ -50,13 +50,16 @@ const isFiller = (word: string, index: number) =>
 export const meantWords = (words: string[]): string[] =>
   words.flatMap((word) => SHORT_FORMS.get(word) ?? correct(word)).filter((word, i) => !isFiller(word, i));
 
-/** From the exact name, through its short forms and its start, to words found anywhere in it or only in its tags. */
-function rankName({ words, joined }: (typeof NAMES)[number], typed: string[]): number {
-  if (joined === typed.join('')) return 0;
-  if (!typed.every((part) => joined.includes(part))) return 6;
-  if (!typed.every((part) => words.some((word) => word.startsWith(part)))) return 5;
-  const inOrder = typed.every((part, i) => words[i]?.startsWith(part));
-  return (typed.length < words.length ? 3 : 1) + (inOrder ? 0 : 1);
+/** How well a name answers, best first. Words out of order come just after the same words in order. */
+const RANK = { exact: 0, shortForm: 1, partOfName: 3, partOfOtherName: 5, insideWords: 7, withTags: 8 };
+
+function rankName({ words, joined, otherName }: (typeof NAMES)[number], typed: string[]): number {
+  if (joined === typed.join('')) return RANK.exact;
+  if (!typed.every((part) => joined.includes(part))) return RANK.withTags;
+  if (!typed.every((part) => words.some((word) => word.startsWith(part)))) return RANK.insideWords;
+  const disorder = typed.every((part, i) => words[i]?.startsWith(part)) ? 0 : 1;
+  if (typed.length >= words.length) return RANK.shortForm + disorder;
+  return (otherName ? RANK.partOfOtherName : RANK.partOfName) + disorder;
 }
 
 /** Every name that has all of the words, in itself or in its tags: its scale's family and degrees. */

@@ -16,6 +16,7 @@ export function wordsOf(text: string): string[] {
       // A sign belongs to the degree after it, or else to the key's letter before it.
       .replace(/(^| )(bb?|#) (?=[2-9]|1[13])/g, '$1$2')
       .replace(/(^| )([a-g]) ([b#])(?= |$)/g, '$1$2$3')
+      // A sharp ends a key, as in "c#dorian".
       .replace(/^([a-g]#)(?=[a-z]{2})/, '$1 ')
       // Chord extensions are degrees an octave up.
       .replace(/(^|\D)(8|9|11|13)(?= |$)/g, (_, before, degree) => before + (degree - 7))

@@ -1,70 +1,74 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState } from 'react';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Page } from '@/components/Page';
+import { AppText } from '@/components/ui/AppText';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Field } from '@/components/ui/Field';
 import { LongList } from '@/components/ui/LongList';
 import { GroupName } from '@/components/ui/Panel';
-import { AppText } from '@/components/ui/AppText';
-import type { Scale } from '@/data/scales';
+import { SCALES } from '@/data/scales';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useSetting } from '@/hooks/useSetting';
+import { findScales, type ScaleMatch } from '@/lib/search/findScales';
 import { writeFormula } from '@/lib/theory/notes';
-import { searchScales } from '@/lib/theory/scaleSearch';
+import { scaleTitle } from '@/lib/theory/spelling';
+import { useSettings } from '@/stores/settingsStore';
+import { changeScale } from '@/stores/setupStore';
 import { MAX_WIDTH, SPACE } from '@/theme/sizes';
 
-/** Each family's name, then its scales. */
-const withFamilies = (scales: Scale[]): (Scale | string)[] =>
-  scales.flatMap((scale, i) =>
-    scale.family === scales[i - 1]?.family
-      ? [scale]
-      : [scale.family[0].toUpperCase() + scale.family.slice(1), scale],
-  );
+/** A scale, or the name of the family that follows. */
+type Row = ScaleMatch | string;
+
+const BY_FAMILY = SCALES.flatMap((scale, i): Row[] =>
+  scale.family === SCALES[i - 1]?.family ? [{ scale }] : [upperFirst(scale.family), { scale }],
+);
+
+const EXAMPLES = 'Dorian, A blues, 1 b3 4 5 b7';
 
 export function ScalePickerScreen() {
   const navigation = useAppNavigation();
-  const scaleId = useSetting('scaleId');
+  const currentKey = useSettings((settings) => settings.keyName);
+  const currentScaleId = useSettings((settings) => settings.scaleId);
   const [query, setQuery] = useState('');
-  const rows = useMemo(() => withFamilies(searchScales(query)), [query]);
-  const list = useRef<FlashListRef<Scale | string>>(null);
-  const search = (typed: string) => {
-    setQuery(typed);
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  };
-  const choose = ({ id }: Scale) => {
-    scaleId.onChange(id);
+  const rows = useMemo(() => (query.trim() ? findScales(query) : BY_FAMILY), [query]);
+  const isCurrent = (row: Row) =>
+    typeof row !== 'string' && row.scale.id === currentScaleId && (row.keyName ?? currentKey) === currentKey;
+  const choose = ({ scale, keyName = currentKey }: ScaleMatch) => {
+    changeScale({ keyName, scaleId: scale.id });
     navigation.goBack();
   };
   return (
     <Page title="Scales" icon="scales">
       <Field
         label="Search scales"
+        placeholder={EXAMPLES}
         returnKeyType="search"
         autoCapitalize="none"
         value={query}
-        onChangeText={search}
+        onChangeText={setQuery}
         style={styles.search}
       />
       <LongList
         data={rows}
-        ref={list}
-        keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+        // The library opens at the current scale, and results at the best.
+        chosenIndex={rows === BY_FAMILY ? rows.findIndex(isCurrent) : 0}
+        revealKey={rows}
+        keyExtractor={(row) => (typeof row === 'string' ? row : row.scale.id)}
         getItemType={(row) => typeof row}
-        ListEmptyComponent={<AppText color="muted">No scales match</AppText>}
+        ListEmptyComponent={
+          <>
+            <AppText variant="strong">No scales match</AppText>
+            <AppText color="muted">Try a name or a formula: {EXAMPLES}</AppText>
+          </>
+        }
         renderItem={({ item }) =>
           typeof item === 'string' ? (
             <View style={styles.family}>
               <GroupName>{item}</GroupName>
             </View>
           ) : (
-            <ChoiceRow
-              title={item.name}
-              detail={writeFormula(item.degreeNames)}
-              chosen={item.id === scaleId.value}
-              onPress={() => choose(item)}
-            />
+            <ChoiceRow {...describe(item)} chosen={isCurrent(item)} onPress={() => choose(item)} />
           )
         }
       />
@@ -72,7 +76,18 @@ export function ScalePickerScreen() {
   );
 }
 
+const describe = ({ scale, keyName, otherName }: ScaleMatch) => ({
+  title: keyName ? scaleTitle(keyName, scale) : scale.name,
+  detail: writeFormula(scale.degreeNames) + (otherName ? ` · also called ${otherName}` : ''),
+});
+
 const styles = StyleSheet.create({
-  search: { width: '100%', maxWidth: MAX_WIDTH, alignSelf: 'center', paddingHorizontal: SPACE.md },
+  search: {
+    width: '100%',
+    maxWidth: MAX_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SPACE.md,
+    paddingBottom: SPACE.xs,
+  },
   family: { paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
 });

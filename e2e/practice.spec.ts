@@ -58,12 +58,16 @@ test('a running drill shows every string, the beat, the tempo and its position a
   }
 });
 
-test('tap tempo goes by when the finger landed, though the page is busy then', async ({ page, open }) => {
+test('tap tempo goes by when the finger landed, however late the page hears of it', async ({
+  page,
+  open,
+}) => {
   await open();
   await press(page, 'Metronome');
   const { x, y } = await button(page, 'Tap tempo').boundingBox();
   const input = await page.context().newCDPSession(page);
-  const first = Date.now() / 1000 - 2;
+  await page.waitForFunction(() => performance.now() > 2000);
+  const first = Date.now() / 1000 - 1;
   // Two taps made 0.75 s apart, which the page hears of together.
   for (const timestamp of [first, first + 0.75]) {
     for (const type of ['mousePressed', 'mouseReleased'] as const)

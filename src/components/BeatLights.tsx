@@ -19,7 +19,14 @@ export const LEAST_LIGHTS_HEIGHT = 2 * MIN_TOUCH + SPACE.xs;
 
 type OnPress = (beat: number, level: BeatLevel) => void;
 
-function Light({ beat, level, onPress }: { beat: number; level: BeatLevel; onPress?: OnPress }) {
+interface LightProps {
+  beat: number;
+  level: BeatLevel;
+  large: boolean;
+  onPress?: OnPress;
+}
+
+function Light({ beat, level, large, onPress }: LightProps) {
   const styles = useStyles();
   const light = {
     'aria-label': `Beat ${beat + 1}, ${level}`,
@@ -28,7 +35,11 @@ function Light({ beat, level, onPress }: { beat: number; level: BeatLevel; onPre
       <>
         <BeatGlow beat={beat} style={[styles.glow, styles[`${level}Glow`]]} />
         <View style={styles.number}>
-          <AppText variant="strong" color={level === 'silent' ? 'muted' : 'text'} singleLine>
+          <AppText
+            variant={large ? 'title' : 'strong'}
+            color={level === 'silent' ? 'muted' : 'text'}
+            singleLine
+          >
             {level === 'accent' ? `>${beat + 1}` : beat + 1}
           </AppText>
         </View>
@@ -57,7 +68,7 @@ export function BeatLights({ height, onPress }: { height: number; onPress?: OnPr
             .map((place) => row * perRow + place)
             .map((beat) =>
               beat < beats ? (
-                <Light key={beat} beat={beat} level={levels[beat]} onPress={onPress} />
+                <Light key={beat} beat={beat} level={levels[beat]} large={rows === 1} onPress={onPress} />
               ) : (
                 <View key={beat} style={styles.vacant} />
               ),

@@ -79,6 +79,9 @@ function readPlan(drill: ReadyDrill): DrillPlan {
   };
 }
 
+/** What Start or Resume would play. */
+export const nextDrillScore = (drill: ReadyDrill) => drillScore(readPlan(drill), drillCue());
+
 /** Starts the drill, or goes on with it if it is paused. */
 export function startDrill(drill: ReadyDrill): void {
   const paused = drillCue();

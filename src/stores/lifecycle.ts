@@ -6,7 +6,7 @@ import { engine } from '@/services/audio/engine';
 import { holdScreenAwake, suspendScreenAwake } from '@/services/keepAwake';
 
 import { forgetDrillPlace } from './drillStore';
-import { followPlan, pauseSound, stopNotes, usePlayer } from './playerStore';
+import { followPlan, pauseSound, prepareTaps, stopNotes, usePlayer } from './playerStore';
 import { presetRecords } from './presetStore';
 import { storedSettings, useSettings, watchSettings } from './settingsStore';
 import { refreshSetup, SETUP_SETTINGS, useSetup } from './setupStore';
@@ -37,6 +37,7 @@ export function makeSubscriptions(): () => void {
       if (shallow(now, before)) return;
       stopNotes();
       forgetDrillPlace();
+      if (now.position !== before.position) prepareTaps(now.position?.cells.map(({ midi }) => midi) ?? []);
     }),
     watchSettings(['drillType', 'drillNotesPerBeat'], stopNotes),
     useSettings.subscribe(followPlan),

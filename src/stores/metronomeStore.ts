@@ -32,6 +32,9 @@ function readPlan(): MetronomePlan {
   };
 }
 
+/** What Start would play. */
+export const nextMetronomeScore = () => metronomeScore(readPlan());
+
 export const toggleMetronome = () =>
   isRunning() ? stopSound() : startSound({ activity: 'metronome' }, readPlan, metronomeScore);
 

@@ -62,3 +62,10 @@ test('Play all shows its first position from the press, and climbs the neck', as
   }
   expect(frets).toEqual([5, 7, 9, 12, 14]);
 });
+
+test('the chosen position’s notes are made ready for tapping', async () => {
+  const app = await open({ instrumentId: 'bass', positionSystem: 'penta', positionIndex: 1 });
+  expect(app.engine.prepareNotes.mock.lastCall[0]).toEqual([33, 36, 38, 40, 43, 45, 48, 50]);
+  await app.change({ positionIndex: 0 });
+  expect(app.engine.prepareNotes.mock.lastCall[0]).toEqual([]);
+});

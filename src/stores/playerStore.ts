@@ -75,10 +75,9 @@ export function stopSound(): void {
 
 /** Stops everything; a drill keeps its place, and its note stays lit. */
 export function pauseSound(): void {
-  const { cue } = usePlayer.getState();
-  if (cue?.kind !== 'drill') return stopSound();
+  if (usePlayer.getState().cue?.kind !== 'drill') return stopSound();
   silence();
-  usePlayer.setState({ activity: undefined, paused: true, cue: { ...cue, beatInBar: undefined } });
+  usePlayer.setState({ activity: undefined, paused: true });
 }
 
 /** Stops every note, and leaves the metronome running. */
@@ -86,5 +85,8 @@ export function stopNotes(): void {
   if (usePlayer.getState().activity !== 'metronome') stopSound();
   else engine.stopTaps();
 }
+
+/** Loads these notes, so that a tap on one sounds sooner. */
+export const prepareTaps = (midis: number[]) => engine.prepareNotes(midis, NOTE_RING);
 
 export const tapNote = (midi: number) => engine.playNote(midi, engine.now(), NOTE_RING);

@@ -1,11 +1,13 @@
 /** The bar under the neck: Start, Pause and Stop, and what they will play. */
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@/components/ui/AppButton';
 import { AppText } from '@/components/ui/AppText';
 import { FILL, HStack } from '@/components/ui/HStack';
+import { usePrepared } from '@/hooks/usePrepared';
 import type { ReadyDrill } from '@/lib/practice/readyDrill';
-import { startDrill, useDrillTempo } from '@/stores/drillStore';
+import { nextDrillScore, startDrill, useDrillTempo } from '@/stores/drillStore';
 import { pauseSound, stopSound, usePlayer } from '@/stores/playerStore';
 import { SPACE, TOOLBAR_HEIGHT } from '@/theme/sizes';
 
@@ -13,6 +15,10 @@ export function DrillControls({ drill }: { drill: ReadyDrill }) {
   const running = usePlayer(({ activity }) => activity === 'drill');
   const paused = usePlayer((player) => player.paused);
   const bpm = useDrillTempo();
+  usePrepared(
+    'drill',
+    useCallback(() => nextDrillScore(drill), [drill]),
+  );
   return (
     <HStack style={styles.bar}>
       <AppButton
@@ -26,8 +32,8 @@ export function DrillControls({ drill }: { drill: ReadyDrill }) {
         <AppText variant="small" singleLine>
           {drill.position.name}
         </AppText>
-        <AppText variant="small" color="muted" singleLine>
-          {`${bpm} BPM`}
+        <AppText variant="small" color={paused ? 'mint' : 'muted'} singleLine>
+          {paused ? 'Paused' : `${bpm} BPM`}
         </AppText>
       </View>
     </HStack>

@@ -20,8 +20,7 @@ import { MIN_TOUCH, SPACE } from '@/theme/sizes';
 const LIGHTS_SHARE = 0.2;
 
 function Count() {
-  const text = usePlayer(({ cue, paused }) => {
-    if (paused) return 'Paused';
+  const text = usePlayer(({ cue }) => {
     if (cue?.kind !== 'drill' || cue.beatInBar === undefined) return 'Count-in';
     return `${cue.waiting ? 'Count-in' : 'Beat'} ${cue.beatInBar + 1}`;
   });

@@ -8,25 +8,27 @@ import { DrillControls } from './DrillControls';
 import { DrillPulse } from './DrillPulse';
 import { DrillOptions, PaceOptions, PositionOptions, SpeedUpOptions } from './options';
 
-/** While a drill runs, its tempo and beat take the place of the options. Paused, it shows both. */
+/** While a drill runs, its beat and tempo take the place of the options. */
 export function DrillsScreen() {
   const drill = useDrill();
   const running = usePlayer(({ activity }) => activity === 'drill');
-  const started = usePlayer(({ paused }) => paused) || running;
   return (
     <NeckPage
       title="Drills"
       icon="drills"
       focus={drill?.focus}
       bar={drill && <DrillControls drill={drill} />}
+      listKey={running ? 'pulse' : 'options'}
     >
-      {!drill && <AppText>{`No position to drill. ${NO_FIT}. Choose another scale or tuning.`}</AppText>}
-      {drill && started && <DrillPulse drill={drill} />}
-      {drill && !running && (
+      {!drill ? (
+        <AppText>{`No position to drill. ${NO_FIT}. Choose another scale or tuning.`}</AppText>
+      ) : running ? (
+        <DrillPulse drill={drill} />
+      ) : (
         <>
           <DrillOptions drill={drill} />
           <PositionOptions drill={drill} />
-          <PaceOptions drill={drill} started={started} />
+          <PaceOptions drill={drill} />
           <SpeedUpOptions />
         </>
       )}

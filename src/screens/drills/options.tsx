@@ -20,6 +20,8 @@ import {
   chooseDrillSystem,
   chooseNotesPerBeat,
   notesPerBeatOf,
+  setDrillTempo,
+  useDrillTempo,
 } from '@/stores/drillStore';
 import { useSettings } from '@/stores/settingsStore';
 import { useSetup } from '@/stores/setupStore';
@@ -80,15 +82,6 @@ export function PositionOptions({ drill }: Props) {
     );
   return (
     <Panel>
-      {offers.length > 1 && (
-        <Choices
-          label="System"
-          options={offers.map(({ system }) => system)}
-          nameOf={(system) => offers.find((offer) => offer.system === system)!.name}
-          value={position.system}
-          onChange={(system) => chooseDrillSystem(drill, system)}
-        />
-      )}
       <Choices
         label={`Position: ${position.name}`}
         options={lowest.map(({ index }) => index)}
@@ -106,17 +99,25 @@ export function PositionOptions({ drill }: Props) {
           onChange={(i) => chooseDrillPosition(drill, octaves[i])}
         />
       )}
+      {offers.length > 1 && (
+        <Choices
+          label="System"
+          options={offers.map(({ system }) => system)}
+          nameOf={(system) => offers.find((offer) => offer.system === system)!.name}
+          value={position.system}
+          onChange={(system) => chooseDrillSystem(drill, system)}
+        />
+      )}
     </Panel>
   );
 }
 
-/** Once the drill has `started`, the tempo and the switch are with its lights. */
-export function PaceOptions({ drill, started }: Props & { started: boolean }) {
-  const tempo = useSetting('drillBpm');
+export function PaceOptions({ drill }: Props) {
+  const tempo = { value: useDrillTempo(), onChange: setDrillTempo };
   const beats = useSettings(({ beatsPerBar }) => beatsPerBar);
   return (
     <Panel>
-      {!started && <SlidingStepper label="Tempo" unit="BPM" range={LIMITS.bpm} {...tempo} />}
+      <SlidingStepper label="Tempo" unit="BPM" range={LIMITS.bpm} {...tempo} />
       <Choices
         joined
         label="Notes a beat"
@@ -124,7 +125,7 @@ export function PaceOptions({ drill, started }: Props & { started: boolean }) {
         value={useSettings((settings) => notesPerBeatOf(settings, drill))}
         onChange={(count) => chooseNotesPerBeat(drill, count)}
       />
-      {!started && <PlayNotesToggle />}
+      <PlayNotesToggle />
       <AppText variant="small" color="muted">
         {`${beats} ${beats === 1 ? 'beat' : 'beats'} a bar, with the metronome’s accents and sound`}
       </AppText>

@@ -3,7 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { LEAST_LIGHTS_HEIGHT } from '@/components/BeatLights';
 import { Page, PAGE_HEAD } from '@/components/Page';
-import { Scroller } from '@/components/ui/Scroller';
+import { AppText } from '@/components/ui/AppText';
+import { FILL } from '@/components/ui/HStack';
+import { Panel } from '@/components/ui/Panel';
+import { columnStyles, Scroller } from '@/components/ui/Scroller';
 import { useHotkey } from '@/hooks/useHotkey';
 import { useSafeSize } from '@/hooks/useSafeSize';
 import { toggleMetronome } from '@/stores/metronomeStore';
@@ -29,9 +32,16 @@ export function MetronomeScreen() {
     <Page title="Metronome" icon="metronome">
       <View style={styles.columns}>
         {sideways && <Scroller contentContainerStyle={styles.pulse}>{pulse}</Scroller>}
-        <Scroller>
+        <Scroller contentContainerStyle={[columnStyles.spaced, styles.options]}>
           {!sideways && pulse}
-          {!withSlider && <TempoSlider />}
+          {!withSlider && (
+            <Panel style={styles.slider}>
+              <AppText>Tempo</AppText>
+              <View style={FILL}>
+                <TempoSlider />
+              </View>
+            </Panel>
+          )}
           <BarOptions />
           <TrainerOptions />
           <SilenceOptions />
@@ -44,5 +54,7 @@ export function MetronomeScreen() {
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
+  options: { paddingTop: SPACE.xs },
+  slider: { flexDirection: 'row', alignItems: 'center', paddingVertical: 0 },
   pulse: { paddingLeft: SPACE.md, paddingVertical: SPACE.xs },
 });

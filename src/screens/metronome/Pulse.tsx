@@ -8,11 +8,12 @@ import { AppText } from '@/components/ui/AppText';
 import { FILL, HStack } from '@/components/ui/HStack';
 import { Stepper } from '@/components/ui/Stepper';
 import { LIMITS } from '@/constants/limits';
+import { usePrepared } from '@/hooks/usePrepared';
 import { levelAfter, type BeatLevel } from '@/lib/rhythm/beatLevels';
 import { canSwing, STRAIGHT } from '@/lib/rhythm/score';
 import { clockText, tempoMarking } from '@/lib/rhythm/tempo';
 import { setBeatLevel } from '@/stores/beatLevelStore';
-import { setTempo, toggleMetronome, useShownTempo } from '@/stores/metronomeStore';
+import { nextMetronomeScore, setTempo, toggleMetronome, useShownTempo } from '@/stores/metronomeStore';
 import { usePlayer } from '@/stores/playerStore';
 import { useSettings, type Settings } from '@/stores/settingsStore';
 import { MIN_TOUCH, SPACE } from '@/theme/sizes';
@@ -78,6 +79,7 @@ function Tempo() {
 }
 
 function StartButton() {
+  usePrepared('metronome', nextMetronomeScore);
   const running = usePlayer(({ activity }) => activity === 'metronome');
   return (
     <AppButton
@@ -104,5 +106,5 @@ export const Pulse = ({ lightsHeight, withSlider }: { lightsHeight: number; with
 
 const styles = StyleSheet.create({
   pulse: { gap: SPACE.xs },
-  line: { minHeight: LINE_HEIGHT, justifyContent: 'center' },
+  line: { minHeight: LINE_HEIGHT, justifyContent: 'center', gap: SPACE.md },
 });

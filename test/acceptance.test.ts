@@ -75,7 +75,7 @@ test('5. Play all positions', async () => {
 
 test('6. Left-handed mode', async () => {
   const app = await launch();
-  const leftOf = (fret) => app.boxOf(new RegExp(`^String 6, fret ${fret},`)).left;
+  const leftOf = (fret) => app.boxOf({ string: 6, fret }).left;
   expect(leftOf(0)).toBeLessThan(leftOf(24));
   await app.press('Settings');
   await app.flip('Left-handed mode');

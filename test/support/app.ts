@@ -1,5 +1,6 @@
 /** Launches the real app, freshly loaded, on a recording engine and an in-memory storage. */
 import { createMemoryStorage } from './memoryStorage';
+import { readNeck, type Layer } from './neck';
 import { createRecordingEngine } from './recordingEngine';
 
 type Testing = typeof import('@testing-library/react-native/pure');
@@ -45,16 +46,10 @@ export async function launch(stored: Record<string, unknown> = {}, storage = cre
 
   const animatedStyle = (testID: string) =>
     jest.requireActual('react-native-reanimated').getAnimatedStyle(view.getByTestId(testID));
-  const boxOf = (label: string | RegExp) => StyleSheet.flatten(view.getByLabelText(label).props.style);
   // Android's switch calls its value `on`.
   const isOn = (label: string) =>
     view.getByLabelText(label).props.value ?? view.getByLabelText(label).props.on;
-  const textsIn = (testID: string): string[] =>
-    view
-      .getAllByTestId(testID, { includeHiddenElements: true })
-      .flatMap((group) =>
-        group.findAll((node) => String(node.type) === 'RNSVGTSpan').map((node) => node.props.content),
-      );
+  const neck = () => readNeck(within(view.getByTestId('neck')), StyleSheet.flatten);
 
   return {
     ...view,
@@ -64,7 +59,7 @@ export async function launch(stored: Record<string, unknown> = {}, storage = cre
     within,
     fireEvent,
     run,
-    boxOf,
+    boxOf: (fret: { string: number; fret: number }) => neck().boxOf(fret),
     isOn,
     animatedStyle,
     restart: () => launch({}, storage),
@@ -79,47 +74,15 @@ export async function launch(stored: Record<string, unknown> = {}, storage = cre
     flip: (label: string) => run(() => fireEvent(view.getByLabelText(label), 'valueChange', !isOn(label))),
     wait: (seconds: number) => run(() => engine.advance(seconds)),
     moveTo: (state: string) => run(() => appStateListeners.forEach((listener) => listener(state))),
-    /** The labels on the neck's dots: all of them, or the undimmed ones. */
-    dots: (which: 'dots' | 'bright' = 'dots') => textsIn(which),
-    /** The dots as they are drawn: "string:fret label", with [square], <pointed> and outlined* ones marked so. */
-    markers(which: 'bright' | 'dim' | 'lit' | 'badge' = 'bright') {
-      const frets = view.getAllByLabelText(/^String \d, fret/).map(({ props }) => ({
-        name: props.accessibilityLabel.replace(/String (\d), fret (\d+).*/, '$1:$2'),
-        ...StyleSheet.flatten(props.style),
-      }));
-      const fretAt = (x: number, y: number) =>
-        frets.find(
-          ({ left, top, width, height }) => x > left && x < left + width && y > top && y < top + height,
-        )?.name;
-      const neck = within(view.getByTestId('neck'));
-      const groupsOf = (testID: string) => neck.queryAllByTestId(testID, { includeHiddenElements: true });
-      const propsIn = (group, type: string) =>
-        group.findAll((node) => String(node.type) === type).map(({ props }) => props);
-      const dotsIn = (group) =>
-        [...propsIn(group, 'RNSVGPath')[0].d.matchAll(/M([\d.]+) ([\d.]+)/g)].map(([, x, y]) =>
-          fretAt(+x, +y),
-        );
-      const outlined = groupsOf('outline').flatMap(dotsIn);
-      return groupsOf(which).flatMap((group) => {
-        const partsOf = (type: string) => propsIn(group, type);
-        const [path, dots] = [partsOf('RNSVGPath')[0].d, dotsIn(group)];
-        const labels = new Map(
-          partsOf('RNSVGText').map(({ x, y }, i) => [fretAt(x[0], y[0]), partsOf('RNSVGTSpan')[i].content]),
-        );
-        return dots.map((dot) => {
-          const label = labels.get(dot) ?? '';
-          const shaped = path.includes('a4 4') ? `[${label}]` : path.includes('l') ? `<${label}>` : label;
-          return `${dot} ${shaped}${which !== 'badge' && outlined.includes(dot) ? '*' : ''}`.trim();
-        });
-      });
-    },
+    dots: (which?: Layer) => neck().labels(which),
+    markers: (which?: Layer) => neck().markers(which),
     isAwake: () =>
       keepAwake.activateKeepAwakeAsync.mock.calls.length > keepAwake.deactivateKeepAwake.mock.calls.length,
     notesHeard: () => engine.heard().flatMap((sound) => (sound.kind === 'note' ? [sound.midi] : [])),
     /** Whether the highlight is on this fret. */
     isLit({ string, fret }: { string: number; fret: number }) {
       const { opacity, transform, width, height } = animatedStyle('highlight');
-      const cell = boxOf(new RegExp(`^String ${string}, fret ${fret},`));
+      const cell = neck().boxOf({ string, fret });
       const [x, y] = [transform[0].translateX + width / 2, transform[1].translateY + height / 2];
       return opacity === 1 && x === cell.left + cell.width / 2 && y === cell.top + cell.height / 2;
     },

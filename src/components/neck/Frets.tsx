@@ -1,43 +1,35 @@
-import { memo, useCallback, useEffect, useRef, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { chunk } from 'es-toolkit/array/chunk';
+import { memo, useCallback, useEffect, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { useLanding } from '@/hooks/useLanding';
 import { dotFor } from '@/lib/neck/dots';
 import type { Geometry } from '@/lib/neck/geometry';
 import type { Spot } from '@/lib/positions/position';
 import { formatNote, octaveOf } from '@/lib/theory/notes';
-import { themedStyles } from '@/theme/appTheme';
+import { useColors } from '@/theme/appTheme';
 import { CORNER } from '@/theme/sizes';
 
 const NAME_SHOWN_MS = 1200;
 /** Just long enough for a swipe along the neck to take the touch first. Browsers wait as long unasked. */
 const PRESS_DELAY_MS = 50;
 
-interface FretProps {
-  geometry: Geometry;
-  spot: Spot;
+interface FretProps extends Spot {
   note: string;
   onTap(spot: Spot, pitch: string): void;
 }
 
-/** It sounds when the finger lands. A screen reader's press has no landing, so it counts as it comes. */
-const Fret = memo(function Fret({ geometry, spot, note, onTap }: FretProps) {
+/** It has no size of its own, so it is not rendered again when the neck is enlarged. */
+const Fret = memo(function Fret({ note, onTap, ...spot }: FretProps) {
   const pitch = `${formatNote(note)}${octaveOf(note, spot.midi)}`;
-  const landed = useRef(false);
   return (
     <Pressable
       role="button"
       aria-label={`String ${spot.string}, fret ${spot.fret}, ${pitch}`}
-      style={{ position: 'absolute', ...geometry.cell(spot) }}
+      style={styles.cell}
       unstable_pressDelay={PRESS_DELAY_MS}
-      onPressIn={() => {
-        landed.current = true;
-        onTap(spot, pitch);
-      }}
-      onPress={() => {
-        if (!landed.current) onTap(spot, pitch);
-        landed.current = false;
-      }}
+      {...useLanding(() => onTap(spot, pitch))}
     />
   );
 });
@@ -50,7 +42,7 @@ interface Props {
 
 /** Every fret as a button, which shows its name for a moment. */
 export function Frets({ geometry, noteNames, onPress }: Props) {
-  const styles = useStyles();
+  const colors = useColors();
   const [tapped, setTapped] = useState<{ spot: Spot; pitch: string }>();
   const onTap = useCallback(
     (spot: Spot, pitch: string) => {
@@ -67,11 +59,21 @@ export function Frets({ geometry, noteNames, onPress }: Props) {
 
   return (
     <>
-      {geometry.spots.map((spot, i) => (
-        <Fret key={i} geometry={geometry} spot={spot} note={noteNames[spot.midi % 12]} onTap={onTap} />
-      ))}
+      {chunk(geometry.spots, geometry.frets + 1)
+        .reverse()
+        .map((spots, i) => (
+          <View
+            key={i}
+            testID="string"
+            style={{ height: geometry.rowHeight, flexDirection: geometry.mirrored ? 'row-reverse' : 'row' }}
+          >
+            {spots.map((spot) => (
+              <Fret key={spot.fret} {...spot} note={noteNames[spot.midi % 12]} onTap={onTap} />
+            ))}
+          </View>
+        ))}
       {tapped && (
-        <View style={[styles.tag, geometry.cell(tapped.spot)]}>
+        <View style={[styles.tag, geometry.cell(tapped.spot), { backgroundColor: colors.text }]}>
           <AppText
             variant="strong"
             color="page"
@@ -90,13 +92,13 @@ export function Frets({ geometry, noteNames, onPress }: Props) {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
+  cell: { flex: 1 },
   tag: {
     position: 'absolute',
     pointerEvents: 'none',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: CORNER.control,
-    backgroundColor: colors.text,
   },
-}));
+});

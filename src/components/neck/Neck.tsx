@@ -69,7 +69,7 @@ export function Neck(props: Props) {
     <Flip mirrored={mirrored}>
       <OpenStrings strings={strings} held={held} rowHeight={rowHeight} />
       <ScrollView horizontal showsHorizontalScrollIndicator={false} style={{ flexGrow: 0 }} {...scrolling}>
-        <View style={{ width: geometry.width, height: fullHeight }}>
+        <View testID="board" style={{ width: geometry.width, height: fullHeight }}>
           <View aria-hidden style={{ position: 'absolute', pointerEvents: 'none', left: picture.left }}>
             <Svg
               width={picture.width}

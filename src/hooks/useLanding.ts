@@ -1,0 +1,17 @@
+import { useRef } from 'react';
+import type { GestureResponderEvent } from 'react-native';
+
+/** Props for a button that acts when the finger lands. A screen reader's press has no landing, so it acts as it comes. */
+export function useLanding(act: (landing?: GestureResponderEvent) => void) {
+  const landed = useRef(false);
+  return {
+    onPressIn(event: GestureResponderEvent) {
+      landed.current = true;
+      act(event);
+    },
+    onPress() {
+      if (!landed.current) act();
+      landed.current = false;
+    },
+  };
+}

@@ -19,7 +19,7 @@ const UNWANTED_PERMISSIONS = [
 export default {
   name: 'Guitar Scale Trainer',
   slug: 'guitar-scale-trainer',
-  version: '1.0.0',
+  version: '1.1.0',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

@@ -73,7 +73,7 @@ test('the widest labels fit their dots at 13 points or more', async ({ page, ope
         dot.setAttribute('d', dot.getAttribute('d').split('z')[0]);
         const { width } = group.appendChild(dot).getBBox();
         dot.remove();
-        const label = group.querySelector('text');
+        const label = group.querySelector('tspan');
         return label.getBBox().width > width - 2 || parseFloat(getComputedStyle(label).fontSize) < 13
           ? [label.textContent]
           : [];

@@ -15,7 +15,7 @@ const readLabels = (page) =>
   page
     .getByTestId('bright')
     .filter({ visible: true })
-    .locator('text')
+    .locator('tspan')
     .evaluateAll((labels) => ({
       smallest: Math.min(...labels.map((label) => parseFloat(getComputedStyle(label).fontSize))),
       covered: labels

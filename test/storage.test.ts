@@ -25,7 +25,7 @@ async function open(storage, ...failures) {
   await stores.syncStorage();
   return {
     ...stores,
-    names: () => stores.usePresets.getState().items.map(({ name }) => name),
+    names: () => stores.presetRecords.useItems.getState().items.map(({ name }) => name),
     toast: () => stores.useToast.getState().message,
   };
 }
@@ -33,7 +33,7 @@ async function open(storage, ...failures) {
 test('what version 1 stored opens whole', async () => {
   const app = await open(createMemoryStorage(v1));
   expect(app.useSettings.getState()).toMatchObject(v1.settings);
-  expect(app.usePresets.getState().items).toMatchObject(v1.presets);
+  expect(app.presetRecords.useItems.getState().items).toMatchObject(v1.presets);
   expect(app.useCustomTunings.getState().items).toMatchObject(v1.tunings);
   expect(app.useSetup.getState().neckScale.opens).toEqual([38, 45, 50, 53, 57, 62]);
   expect(app.toast()).toBeUndefined();
@@ -116,7 +116,7 @@ test('one bad record hides no others, and survives a save', async () => {
   ];
   const storage = createMemoryStorage({ presets, tunings });
   const app = await open(storage);
-  expect(app.usePresets.getState().items).toEqual([{ ...preset, labelMode: 'note' }, bassPreset]);
+  expect(app.presetRecords.useItems.getState().items).toEqual([{ ...preset, labelMode: 'note' }, bassPreset]);
   expect(app.useCustomTunings.getState().items).toEqual([tuning]);
   await app.renamePreset(preset.id, 'Renamed');
   await app.deletePreset(bassPreset.id);
@@ -133,7 +133,7 @@ test('one bad record hides no others, and survives a save', async () => {
 test("a preset whose tuning is gone uses the instrument's default, and is left as stored", async () => {
   const storage = createMemoryStorage({ presets: [{ ...bassPreset, tuningId: 'gone' }] });
   const app = await open(storage);
-  app.applyPreset(app.usePresets.getState().items[0]);
+  app.applyPreset(app.presetRecords.useItems.getState().items[0]);
   await app.syncStorage();
   expect(app.useSetup.getState().tuning.id).toBe('bass-standard');
   expect(storage.json('presets')[0].tuningId).toBe('gone');
@@ -143,7 +143,7 @@ test("a preset whose tuning is gone uses the instrument's default, and is left a
 async function tuningsAfterRestart(storage) {
   const app = await open(createMemoryStorage(Object.fromEntries(storage.texts)));
   const current = app.useSetup.getState().tuning.id;
-  app.applyPreset(app.usePresets.getState().items[0]);
+  app.applyPreset(app.presetRecords.useItems.getState().items[0]);
   return [app.useCustomTunings.getState().items.length, app.useSetup.getState().tuning.id, current];
 }
 

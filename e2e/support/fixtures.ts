@@ -47,7 +47,7 @@ export const listeningTest = test.extend<object, { speaker: Speaker }>({
 
 /** The labels on the neck that is in view: all of them, or the undimmed ones. */
 export const dots = (page: Page, which: 'dots' | 'bright' = 'dots') =>
-  page.getByTestId(which).filter({ visible: true }).locator('text').allTextContents();
+  page.getByTestId(which).filter({ visible: true }).locator('tspan').allTextContents();
 
 export const distinct = (labels: string[]) => [...new Set(labels)].sort().join(' ');
 

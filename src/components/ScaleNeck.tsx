@@ -19,10 +19,6 @@ interface Props extends Pick<MarkerOptions, 'chord' | 'grip' | 'litNote'> {
 
 const playFret = ({ midi }: Spot) => tapNote(midi);
 
-/** Tapping the chosen bracket again goes back to the whole neck. */
-const togglePosition = (position: Position) =>
-  useSetup.getState().position === position ? showWholeNeck() : choosePosition(position);
-
 const watchSpot: WatchSpot = (listener) => {
   listener(litSpot(usePlayer.getState().cue));
   return usePlayer.subscribe(({ cue }, before) => {
@@ -32,12 +28,15 @@ const watchSpot: WatchSpot = (listener) => {
 
 /** The neck with the current scale and tuning on it. */
 export function ScaleNeck({ width, height, focus, chord, grip, litNote }: Props) {
-  const { tuning, neckScale, places } = useSetup();
+  const { tuning, neckScale, places, position: chosen } = useSetup();
   const position = useShownPosition();
   const labelMode = useSettings((settings) => settings.labelMode);
   const solfegeMode = useSettings((settings) => settings.solfegeMode);
   const spelled = focus?.spelled ?? neckScale;
   const cells = focus?.cells ?? (position && labelMode === 'finger' ? fingersOf(position) : position?.cells);
+  // Tapping the chosen bracket again goes back to the whole neck.
+  const toggle = (place: Position) =>
+    place === chosen && place === position ? showWholeNeck() : choosePosition(place);
   return (
     <Neck
       width={width}
@@ -49,10 +48,10 @@ export function ScaleNeck({ width, height, focus, chord, grip, litNote }: Props)
       noteNames={pitchClassNames(spelled)}
       places={focus ? [] : places}
       focus={focus ?? position ?? grip}
-      held={chord && grip?.frets}
+      grip={chord && grip}
       watchSpot={watchSpot}
       onPressFret={playFret}
-      onPressBracket={togglePosition}
+      onPressBracket={toggle}
     />
   );
 }

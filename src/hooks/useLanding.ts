@@ -5,6 +5,8 @@ import type { GestureResponderEvent } from 'react-native';
 export function useLanding(act: (landing?: GestureResponderEvent) => void) {
   const landed = useRef(false);
   return {
+    // Android would add a click of its own when the finger lifts.
+    android_disableSound: true,
     onPressIn(event: GestureResponderEvent) {
       landed.current = true;
       act(event);

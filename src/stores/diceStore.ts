@@ -1,6 +1,5 @@
 /** The dice remember their last roll, so that reopening the sheet cannot repeat it either. */
 import { rollDice, type Roll } from '@/lib/practice/dice';
-import { DRILLS } from '@/lib/practice/drills';
 
 import { changeSettings } from './settingsStore';
 import { changeScale, useSetup } from './setupStore';
@@ -14,5 +13,5 @@ export function nextRoll(): Roll | undefined {
 
 export function applyRoll({ drillType, ...scale }: Roll): void {
   changeScale(scale);
-  changeSettings({ drillType, drillNotesPerBeat: DRILLS[drillType].notesPerBeat });
+  changeSettings({ drillType, drillNotesPerBeat: null });
 }

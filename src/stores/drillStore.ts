@@ -31,8 +31,7 @@ export function useDrill(): ReadyDrill | undefined {
 // Choosing what is already chosen changes nothing, so a paused drill keeps its place.
 
 export function chooseDrill(drill: ReadyDrill, drillType: DrillType): void {
-  if (drillType !== drill.type)
-    changeSettings({ drillType, drillNotesPerBeat: DRILLS[drillType].notesPerBeat });
+  if (drillType !== drill.type) changeSettings({ drillType, drillNotesPerBeat: null });
 }
 
 export function chooseDrillSystem({ position }: ReadyDrill, system: PositionSystem): void {

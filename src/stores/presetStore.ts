@@ -11,7 +11,6 @@ import { editSettings, useSettings, type Settings } from './settingsStore';
 export type { Preset };
 
 export const presetRecords = createRecordStore(presetsFormat);
-export const usePresets = presetRecords.useItems;
 
 const setupOf = (source: Preset | Settings) =>
   pick(source, ['keyName', 'scaleId', 'instrumentId', 'tuningId', 'labelMode']);

@@ -11,6 +11,7 @@ import { positionsFor } from '@/lib/positions/systems';
 import { pitchMidi } from '@/lib/theory/notes';
 import { resolveTuning } from '@/lib/tunings';
 
+import { stopNotes } from './playerStore';
 import { changeSettings, useSettings, type Settings } from './settingsStore';
 import { useCustomTunings } from './tuningStore';
 
@@ -80,15 +81,19 @@ const settingsFor = ({ system, index, upper }: Position) => ({
   positionUpper: upper,
 });
 
-export const choosePosition = (position: Position) => changeSettings(settingsFor(position));
+export function choosePosition(position: Position): void {
+  // Play all may be showing another position than the chosen one, so choosing that again ends it too.
+  stopNotes();
+  changeSettings(settingsFor(position));
+}
 
 /** The whole neck, with one system's brackets. */
 export const chooseSystem = (positionSystem: PositionSystem | null) =>
   changeSettings({ positionSystem, positionIndex: 0 });
 
 export function showWholeNeck(): void {
-  const { positionSystem } = useSettings.getState();
-  chooseSystem(positionSystem === 'open' ? null : positionSystem);
+  if (useSettings.getState().positionSystem === 'open') chooseSystem(null);
+  else changeSettings({ positionIndex: 0 });
 }
 
 /**
@@ -103,8 +108,7 @@ export function changeScale(change: Partial<Pick<Settings, 'keyName' | 'scaleId'
   const { offers } = neckScaleFor({ ...settings, ...change }, tuning);
   const place =
     position && nearestPlace(placesOf(positionsFor(offers, system), settings.fretCount), position);
-  changeSettings({
-    ...change,
-    ...(place ? settingsFor(place) : { positionSystem: system, positionIndex: 0 }),
-  });
+  // Nothing is written about the position unless it moves: after a failed read, what is stored may differ.
+  const moved = system !== settings.positionSystem && { positionSystem: system, positionIndex: 0 };
+  changeSettings({ ...change, ...(place ? settingsFor(place) : moved) });
 }

@@ -6,7 +6,7 @@ import debounce from 'es-toolkit/compat/debounce';
 import { create } from 'zustand';
 
 /** In points from the window's top left corner. */
-interface Spot {
+interface Point {
   x: number;
   y: number;
 }
@@ -15,9 +15,9 @@ const GUARD_MS = 600;
 /** A second tap strays less than this, and the button next to the one that was tapped starts further off. */
 export const GUARD_RADIUS = 24;
 
-export const useGuardedSpot = create<{ spot?: Spot }>(() => ({}));
+export const useGuardedSpot = create<{ spot?: Point }>(() => ({}));
 
-let lastTouch: Spot | undefined;
+let lastTouch: Point | undefined;
 
 const releaseLater = debounce(() => useGuardedSpot.setState({ spot: undefined }), GUARD_MS);
 
@@ -28,7 +28,7 @@ export function guardLastTouch(): void {
 }
 
 /** Takes note of a touch, and says whether it is to be ignored. */
-export function noteTouch(touch: Spot): boolean {
+export function noteTouch(touch: Point): boolean {
   const { spot } = useGuardedSpot.getState();
   lastTouch = touch;
   return !!spot && Math.max(Math.abs(touch.x - spot.x), Math.abs(touch.y - spot.y)) <= GUARD_RADIUS;

@@ -40,9 +40,8 @@ export function readNeck(neck, flatten) {
         [...pathOf(group).matchAll(/M([\d.]+) ([\d.]+)/g)].map(([, x, y]) => placeAt(+x, +y));
       const outlined = layer === 'badge' ? [] : groupsOf('outline').flatMap(placesIn);
       return groupsOf(layer).flatMap((group) => {
-        const texts = propsIn(group, 'RNSVGTSpan');
         const labels = new Map(
-          propsIn(group, 'RNSVGText').map(({ x, y }, i) => [placeAt(x[0], y[0]), texts[i].content]),
+          propsIn(group, 'RNSVGTSpan').map(({ x, y, content }) => [placeAt(x[0], y[0]), content]),
         );
         const [open, close] = pathOf(group).includes('a4 4')
           ? '[]'

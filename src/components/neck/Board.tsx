@@ -1,10 +1,12 @@
 import { memo, useId } from 'react';
-import { Defs, G, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
+import { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import { baseline, boxAroundPen } from '@/lib/neck/dots';
+import { boxAroundPen } from '@/lib/neck/dots';
 import { NUMBERS_HEIGHT, type Geometry } from '@/lib/neck/geometry';
 import { useColors } from '@/theme/appTheme';
 import { SPACE, TEXT_STYLES } from '@/theme/sizes';
+
+import { Labels } from './Labels';
 
 const NUT_WIDTH = 6;
 const isMarked = (fret: number) => fret > 0 && [0, 3, 5, 7, 9].includes(fret % 12);
@@ -56,19 +58,17 @@ export const Board = memo(function Board({ geometry, drawn }: { geometry: Geomet
           strokeWidth={0.8 + (2 * i) / (opens.length - 1)}
         />
       ))}
-      <G fontSize={TEXT_STYLES.strong.fontSize}>
-        {drawn.map((fret) => (
-          <Text
-            key={fret}
-            x={x(fret)}
-            y={baseline(boardHeight + NUMBERS_HEIGHT / 2, TEXT_STYLES.strong.fontSize)}
-            fill={isMarked(fret) ? colors.text : colors.muted}
-            fontWeight={isMarked(fret) ? '800' : '500'}
-          >
-            {String(fret)}
-          </Text>
-        ))}
-      </G>
+      {[false, true].map((marked) => (
+        <Labels
+          key={String(marked)}
+          labels={drawn
+            .filter((fret) => isMarked(fret) === marked)
+            .map((fret) => ({ text: String(fret), x: x(fret), y: boardHeight + NUMBERS_HEIGHT / 2 }))}
+          size={TEXT_STYLES.strong.fontSize}
+          color={marked ? colors.text : colors.muted}
+          weight={marked ? '800' : '500'}
+        />
+      ))}
     </>
   );
 });

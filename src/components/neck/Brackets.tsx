@@ -1,12 +1,15 @@
 /** A band under the neck for each position, and a button over it. */
+import { Fragment } from 'react';
 import { Pressable } from 'react-native';
-import { G, Path, Text } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
 import type { Bracket } from '@/lib/neck/brackets';
-import { baseline, boxAroundPen } from '@/lib/neck/dots';
+import { boxAroundPen } from '@/lib/neck/dots';
 import type { FretRange, Position } from '@/lib/positions/position';
 import { useColors } from '@/theme/appTheme';
 import { SPACE, TEXT_STYLES } from '@/theme/sizes';
+
+import { Labels } from './Labels';
 
 const TALLEST_BAND = 32;
 /** A narrower band has room for its number alone. */
@@ -24,20 +27,20 @@ export function Bands({ brackets, chosen }: Props) {
     if (alike.length === 0) return null;
     const height = Math.min(TALLEST_BAND, alike[0].box.height - 2);
     const { fontSize } = height > SPACE.xl ? TEXT_STYLES.strong : TEXT_STYLES.small;
-    const middles = alike.map(({ box }) => [box.left + box.width / 2, box.top + box.height / 2]);
-    const outlines = alike.map(
-      ({ box }, i) =>
-        `M${middles[i].join(' ')}${boxAroundPen(box.width - SPACE.xs, height, Math.min(SPACE.sm, height / 2))}`,
+    const labels = alike.map(({ position, box }) => ({
+      text: box.width > NARROWEST_NAMED ? position.name : String(position.index),
+      x: box.left + box.width / 2,
+      y: box.top + box.height / 2,
+    }));
+    const outlines = labels.map(
+      ({ x, y }, i) =>
+        `M${x} ${y}${boxAroundPen(alike[i].box.width - SPACE.xs, height, Math.min(SPACE.sm, height / 2))}`,
     );
     return (
-      <G key={String(isChosen)} fontSize={fontSize} fill={isChosen ? colors.onFill : colors.action}>
+      <Fragment key={String(isChosen)}>
         <Path d={outlines.join('')} fill={isChosen ? colors.action : colors.actionTint} />
-        {alike.map(({ position, box }, i) => (
-          <Text key={i} x={middles[i][0]} y={baseline(middles[i][1], fontSize)}>
-            {box.width > NARROWEST_NAMED ? position.name : String(position.index)}
-          </Text>
-        ))}
-      </G>
+        <Labels labels={labels} size={fontSize} color={isChosen ? colors.onFill : colors.action} />
+      </Fragment>
     );
   });
 }

@@ -1,12 +1,14 @@
 import { memo } from 'react';
-import { G, Path, Text } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 import { shallow } from 'zustand/shallow';
 
-import { baseline, boxAroundPen, dotFor } from '@/lib/neck/dots';
+import { boxAroundPen, dotFor } from '@/lib/neck/dots';
 import type { Geometry } from '@/lib/neck/geometry';
 import type { Marker, MarkerAt } from '@/lib/neck/markers';
 import type { Spot } from '@/lib/positions/position';
 import { useColors } from '@/theme/appTheme';
+
+import { Labels } from './Labels';
 
 const FILLS = { round: 'action', square: 'mint', pointed: 'violet', dim: 'dimDot', lit: 'glow' } as const;
 const SMALLEST_BADGE = 17;
@@ -25,12 +27,7 @@ const DotGroup = memo(
     const points = spots.map(({ string, fret }) => [geometry.x(fret), geometry.y(string)]);
     const pathOf = (around: string, shift = 0) =>
       points.map(([x, y]) => `M${x + shift} ${y}${around}`).join('');
-    const copiesOf = (text: string, size: number, shift = 0) =>
-      points.map(([x, y], i) => (
-        <Text key={i} x={x + shift} y={baseline(y, size)}>
-          {text}
-        </Text>
-      ));
+    const copiesOf = (text: string, shift = 0) => points.map(([x, y]) => ({ text, x: x + shift, y }));
     const ring = Math.max(6, 0.22 * geometry.dotSize);
     const badgeSize = Math.max(SMALLEST_BADGE, Math.round(0.56 * geometry.dotSize));
     const [badgeFont, badgeShift] = [Math.round(0.78 * badgeSize), width / 2 + 0.5 * badgeSize];
@@ -42,17 +39,23 @@ const DotGroup = memo(
             <Path d={pathOf(outline)} stroke={colors.panel} strokeWidth={0.4 * ring} />
           </G>
         )}
-        <G testID={emphasis} fill={emphasis === 'dim' ? colors.dimText : colors.onFill} fontSize={fontSize}>
+        <G testID={emphasis}>
           <Path d={pathOf(outline)} fill={colors[FILLS[emphasis === 'bright' ? shape : emphasis]]} />
-          {label !== '' && copiesOf(label, fontSize)}
+          {label !== '' && (
+            <Labels
+              labels={copiesOf(label)}
+              size={fontSize}
+              color={emphasis === 'dim' ? colors.dimText : colors.onFill}
+            />
+          )}
         </G>
         {badge && (
-          <G testID="badge" fill={colors.page} fontSize={badgeFont}>
+          <G testID="badge">
             <Path
               d={pathOf(boxAroundPen(badgeSize, badgeSize, badgeSize / 2), badgeShift)}
               fill={colors.text}
             />
-            {copiesOf(badge, badgeFont, badgeShift)}
+            <Labels labels={copiesOf(badge, badgeShift)} size={badgeFont} color={colors.page} />
           </G>
         )}
       </>
@@ -68,9 +71,10 @@ interface Props {
 }
 
 export function Dots({ geometry, drawn, markerAt }: Props) {
+  const [first, last] = [drawn[0], drawn[drawn.length - 1]];
   const groups = new Map<string, { marker: Marker; spots: Spot[] }>();
   for (const spot of geometry.spots) {
-    const marker = drawn.includes(spot.fret) && markerAt(spot);
+    const marker = spot.fret >= first && spot.fret <= last && markerAt(spot);
     if (!marker) continue;
     const look = Object.values(marker).join();
     if (!groups.has(look)) groups.set(look, { marker, spots: [] });

@@ -4,12 +4,14 @@ import { Platform, ScrollView, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 
 import type { StringPitch } from '@/data/tunings';
-import { bracketsOf } from '@/lib/neck/brackets';
+import type { Grip } from '@/lib/grips/grips';
+import { bracketsOf, type Bracket } from '@/lib/neck/brackets';
 import { fitNeck, neckGeometry, NUMBERS_HEIGHT } from '@/lib/neck/geometry';
 import type { MarkerAt } from '@/lib/neck/markers';
 import type { FretRange, Position, Spot } from '@/lib/positions/position';
 import { pitchMidi } from '@/lib/theory/notes';
 
+import { Barre } from './Barre';
 import { Board } from './Board';
 import { Bands, BracketButtons } from './Brackets';
 import { Dots } from './Dots';
@@ -34,8 +36,8 @@ interface Props {
   places: Position[];
   /** The frets to enlarge and bring into view. If it is one of `places`, its bracket is the chosen one. */
   focus?: FretRange;
-  /** A chord shape's fret on each string, to mark those that it leaves out. */
-  held?: (number | null)[];
+  /** A chord's shape, for its barre and the strings that it leaves out. */
+  grip?: Grip;
   watchSpot: WatchSpot;
   onPressFret(spot: Spot): void;
   onPressBracket(position: Position): void;
@@ -45,8 +47,8 @@ interface Props {
 const FONT = Platform.select({ web: '-apple-system, "Segoe UI", Roboto, Arial, sans-serif' });
 
 export function Neck(props: Props) {
-  const { width, height, strings, fretCount, mirrored, places, focus, held, watchSpot } = props;
-  const viewWidth = width - openStringsWidth(held);
+  const { width, height, strings, fretCount, mirrored, places, focus, grip, watchSpot } = props;
+  const viewWidth = width - openStringsWidth(grip?.frets);
   // Sized for the widest position, so that the neck keeps its scale from one to the next.
   const span = focus && Math.max(...[focus, ...places].map(({ fretMin, fretMax }) => fretMax - fretMin + 1));
   const { fretWidth, rowHeight, bracketsHeight } = fitNeck(
@@ -64,10 +66,12 @@ export function Neck(props: Props) {
   const fullHeight = geometry.boardHeight + NUMBERS_HEIGHT + bracketsHeight;
   // Android draws the picture into a bitmap of its own size.
   const picture = geometry.across(drawn[0], drawn[drawn.length - 1]);
+  const isInPicture = ({ box }: Bracket) =>
+    box.left < picture.left + picture.width && box.left + box.width > picture.left;
 
   return (
     <Flip mirrored={mirrored}>
-      <OpenStrings strings={strings} held={held} rowHeight={rowHeight} />
+      <OpenStrings strings={strings} held={grip?.frets} rowHeight={rowHeight} />
       <ScrollView horizontal showsHorizontalScrollIndicator={false} style={{ flexGrow: 0 }} {...scrolling}>
         <View testID="board" style={{ width: geometry.width, height: fullHeight }}>
           <View aria-hidden style={{ position: 'absolute', pointerEvents: 'none', left: picture.left }}>
@@ -78,8 +82,9 @@ export function Neck(props: Props) {
             >
               <G fontFamily={FONT} fontWeight="700" textAnchor="middle">
                 <Board geometry={geometry} drawn={drawn} />
+                {grip?.barre && <Barre geometry={geometry} {...grip.barre} />}
                 <Dots geometry={geometry} drawn={drawn} markerAt={props.markerAt} />
-                <Bands brackets={brackets} chosen={focus} />
+                <Bands brackets={brackets.filter(isInPicture)} chosen={focus} />
               </G>
             </Svg>
           </View>

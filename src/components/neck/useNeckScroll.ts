@@ -10,8 +10,8 @@ import type { FretRange, Spot } from '@/lib/positions/position';
 import type { WatchSpot } from './Highlight';
 
 /**
- * Scrolls the neck to its focus, or the nut, and follows the playing note. Only the frets in view are drawn;
- * once the neck moves, a screenful either side is too, so that a swipe seldom needs another drawing.
+ * Scrolls the neck to its focus, or the nut, and follows the playing note. Only the frets in view are drawn, and
+ * those that a glide passes. A swipe draws half a screenful either side too, so that it seldom outruns the picture.
  */
 export function useNeckScroll(
   geometry: Geometry,
@@ -27,11 +27,14 @@ export function useNeckScroll(
   const focused = geometry.across(focus?.fretMin ?? 0, focus?.fretMax ?? 0);
   const home = within(focused.left + (focused.width - viewWidth) / 2);
 
+  /** What is drawn: every view that starts within `margin` of `at`. */
   const [area, setArea] = useState({ geometry, home, at: home, margin: 0 });
   const isDrawn = (x: number) => Math.abs(x - area.at) <= area.margin + 1;
-  const drawAround = (at: number) => setArea({ geometry, home, at, margin: viewWidth });
-  if (area.geometry !== geometry) setArea({ geometry, home, at: home, margin: 0 });
-  else if (area.home !== home) drawAround(isDrawn(home) ? area.at : home);
+  if (area.geometry !== geometry || area.home !== home) {
+    const isNear = area.geometry === geometry && Math.abs(home - area.home) < viewWidth;
+    const from = isNear ? area.home : home;
+    setArea({ geometry, home, at: (from + home) / 2, margin: Math.abs(from - home) / 2 });
+  }
   const drawn = useMemo(() => {
     const reach = viewWidth / 2 + area.margin + geometry.fretWidth;
     return range(geometry.frets + 1).filter(
@@ -61,13 +64,16 @@ export function useNeckScroll(
     // The first scroll has to wait for something to scroll. A browser also reports a screen being hidden and shown.
     onContentSizeChange(width: number) {
       if (width === 0) return;
-      scrollTo(width === contentWidth.current && !focus ? offset.current : home, false);
+      const x = width === contentWidth.current && !focus ? offset.current : home;
+      scrollTo(x, false);
+      // Android scrolls before it resizes the content, and stops at the old end.
+      requestAnimationFrame(() => scrollTo(x, false));
       contentWidth.current = width;
     },
     onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
       if (nativeEvent.layoutMeasurement.width === 0) return;
       offset.current = within(nativeEvent.contentOffset.x);
-      if (!isDrawn(offset.current)) drawAround(offset.current);
+      if (!isDrawn(offset.current)) setArea({ geometry, home, at: offset.current, margin: viewWidth / 2 });
     },
   };
   return { drawn, scrolling };

@@ -6,6 +6,7 @@ import { useColors } from '@/theme/appTheme';
 import { CORNER, TEXT_STYLES, SPACE, SINGLE_LINE_SCALE, MIN_TOUCH } from '@/theme/sizes';
 
 import { AppIcon } from './AppIcon';
+import { finishTyping } from './useNumberDraft';
 
 interface Props {
   label: string;
@@ -35,7 +36,7 @@ export function AppButton({ label, icon, tone = 'main', style, onPress, ...rest 
       contentStyle={styles.content}
       labelStyle={[styles.label, icon && styles.besideIcon]}
       onPress={() => {
-        // A field that is still being typed in takes effect when it loses the keyboard.
+        finishTyping();
         Keyboard.dismiss();
         onPress?.();
       }}

@@ -23,6 +23,11 @@ interface State {
   refused?: boolean;
 }
 
+let finishPending: (() => void) | undefined;
+
+/** Takes what is being typed. On a phone, a field hears that it has lost the keyboard only after a button has acted. */
+export const finishTyping = () => finishPending?.();
+
 export function useNumberDraft({ label, range, value, onChange, changesByItself }: NumberField) {
   const [state, setState] = useState<State>({ value });
   const { held, draft, refused } = state;
@@ -39,6 +44,14 @@ export function useNumberDraft({ label, range, value, onChange, changesByItself 
   }
   const finish = () =>
     typed === undefined ? setState({ value, refused: refused || draft !== undefined }) : commit(typed);
+
+  useEffect(() => {
+    if (draft === undefined) return;
+    finishPending = finish;
+    return () => {
+      if (finishPending === finish) finishPending = undefined;
+    };
+  });
 
   // On a phone, a field that is closed while it has the keyboard never hears that it lost it. In a browser it
   // does, but its message goes with it.

@@ -7,8 +7,8 @@ import { placesOf } from '@/lib/positions/places';
 import { bracketsOf } from './brackets';
 import { neckGeometry, NUMBERS_HEIGHT } from './geometry';
 
-const geometryOf = (opens, mirrored = false) =>
-  neckGeometry({ opens, frets: 24, fretWidth: 50, rowHeight: 30, mirrored });
+const geometryOf = (opens, mirrored = false, frets = 24) =>
+  neckGeometry({ opens, frets, fretWidth: 50, rowHeight: 30, mirrored });
 
 test('with room, each bracket spans its own frets', () => {
   const places = placesOf(positionsOf('penta', 'A', 'minor-pentatonic'), 12);
@@ -20,10 +20,10 @@ test('with room, each bracket spans its own frets', () => {
 });
 
 test('brackets never overlap, stay inside their band and their frets, and are big enough to tap', () => {
-  const check = ({ offers, opens }, height, pick, mirrored) => {
-    const geometry = geometryOf(opens, mirrored);
+  const check = ({ offers, opens }, height, pick, mirrored, fretCount) => {
     for (const { positions } of offers) {
-      const places = placesOf(positions, 24);
+      const places = placesOf(positions, fretCount);
+      const geometry = geometryOf(opens, mirrored, Math.max(fretCount, places[pick]?.fretMax ?? 0));
       const brackets = bracketsOf(places, geometry, height, places[pick]);
       expect(brackets).toHaveLength(places.length);
       for (const [i, { position, box }] of brackets.entries()) {
@@ -45,8 +45,18 @@ test('brackets never overlap, stay inside their band and their frets, and are bi
       }
     }
   };
-  fc.assert(fc.property(anyNeckScale, fc.integer({ min: 44, max: 132 }), fc.nat(20), fc.boolean(), check), {
-    seed: 7,
-    numRuns: 150,
-  });
+  fc.assert(
+    fc.property(
+      anyNeckScale,
+      fc.integer({ min: 36, max: 132 }),
+      fc.nat(20),
+      fc.boolean(),
+      fc.integer({ min: 12, max: 24 }),
+      check,
+    ),
+    {
+      seed: 7,
+      numRuns: 400,
+    },
+  );
 });

@@ -14,13 +14,28 @@ export interface Bracket {
 
 const LANE_HEIGHT = { min: 18, max: 44 };
 
+interface Band extends FretRange {
+  position: Position;
+}
+
 const middleOf = ({ fretMin, fretMax }: FretRange) => (fretMin + fretMax) / 2;
 
 /** The chosen bracket has a lane to itself, so it is always whole. */
-function lanesOf(places: Position[], most: number, chosen?: FretRange): number[] {
-  if (places.some((place) => place === chosen)) return places.map((place) => (place === chosen ? 0 : 1));
-  const stacked = assignLanes(places);
-  return Math.max(...stacked) < most ? stacked : places.map((_, i) => i % most);
+function lanesOf(bands: Band[], most: number, chosen?: FretRange): number[] {
+  const beside = bands.map(({ position }) => (position === chosen ? 0 : 1));
+  if (beside.includes(0)) return beside;
+  const stacked = assignLanes(bands);
+  return Math.max(...stacked) < most ? stacked : bands.map((_, i) => i % most);
+}
+
+/** A band's frets, less what its neighbours in the lane are nearer to. */
+function cutShort(band: Band, lane: Band[]): [from: number, to: number] {
+  const [below, above] = [-1, 1].map((side) => lane[lane.indexOf(band) + side]);
+  const meeting = (other: Band) => (middleOf(other) + middleOf(band)) / 2;
+  return [
+    below?.fretMax >= band.fretMin ? Math.max(band.fretMin, meeting(below) + 0.5) : band.fretMin,
+    above?.fretMin <= band.fretMax ? Math.min(band.fretMax, meeting(above) - 0.5) : band.fretMax,
+  ];
 }
 
 export function bracketsOf(
@@ -29,25 +44,21 @@ export function bracketsOf(
   height: number,
   chosen?: FretRange,
 ): Bracket[] {
-  const ordered = [...places].sort((a, b) => middleOf(a) - middleOf(b));
-  const lanes = lanesOf(ordered, Math.floor(height / LANE_HEIGHT.min), chosen);
-  const laneHeight = Math.min(LANE_HEIGHT.max, height / (Math.max(...lanes) + 1));
-  return ordered.map((position, i) => {
-    const lane = ordered.filter((_, other) => lanes[other] === lanes[i]);
-    const [below, above] = [-1, 1].map((side) => lane[lane.indexOf(position) + side]);
-    const meeting = (other: Position) => (middleOf(other) + middleOf(position)) / 2;
-    const from =
-      below?.fretMax >= position.fretMin
-        ? Math.max(position.fretMin, meeting(below) + 0.5)
-        : position.fretMin;
-    const to =
-      above?.fretMin <= position.fretMax
-        ? Math.min(position.fretMax, meeting(above) - 0.5)
-        : position.fretMax;
-    const top = geometry.boardHeight + NUMBERS_HEIGHT + lanes[i] * laneHeight;
-    return {
+  const bands = places
+    .map((position) => ({
       position,
-      box: { ...geometry.across(from, Math.min(to, geometry.frets)), top, height: laneHeight },
-    };
+      fretMin: position.fretMin,
+      fretMax: Math.min(position.fretMax, geometry.frets),
+    }))
+    .sort((a, b) => middleOf(a) - middleOf(b));
+  const lanes = lanesOf(bands, Math.floor(height / LANE_HEIGHT.min), chosen);
+  const laneHeight = Math.min(LANE_HEIGHT.max, height / (Math.max(...lanes) + 1));
+  return bands.map((band, i) => {
+    const frets = cutShort(
+      band,
+      bands.filter((_, other) => lanes[other] === lanes[i]),
+    );
+    const top = geometry.boardHeight + NUMBERS_HEIGHT + lanes[i] * laneHeight;
+    return { position: band.position, box: { ...geometry.across(...frets), top, height: laneHeight } };
   });
 }

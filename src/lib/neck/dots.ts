@@ -54,6 +54,3 @@ export function dotFor({ label, shape, emphasis }: Marker, { dotSize, fretWidth 
       : boxAroundPen(width, height, shape === 'square' ? SQUARE_CORNER : height / 2);
   return { fontSize, width, outline };
 }
-
-/** The baseline that centres text on a height. */
-export const baseline = (middle: number, fontSize: number): number => middle + Math.round(0.35 * fontSize);

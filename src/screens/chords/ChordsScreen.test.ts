@@ -42,6 +42,10 @@ test('the arrows move a shape along the neck, a second tap replays it, and it ca
   const app = await launch();
   await app.press('Chords', /^I, C major/, 'Next shape');
   expect(app.getByText('x35553')).toBeTruthy();
+  const [top, bottom] = [1, 5].map((string) => app.boxOf({ string, fret: 3 }));
+  expect(app.getByTestId('barre', { includeHiddenElements: true }).props.d).toBe(
+    `M${top.left + top.width / 2} ${bottom.top + top.height / 2}V${top.height / 2}`,
+  );
   await app.press('Next shape', 'Next shape', 'Next shape');
   expect(app.getByText('x x 10 12 13 12')).toBeTruthy();
   await app.press('Previous shape', /^I, C major/);

@@ -187,3 +187,12 @@ test('the engine is given what Start or Resume will play ahead of the press, and
   await app.press('Stop');
   expect(firstNote()).toEqual([61, 48]);
 });
+
+test('a drill that stands in for an unsuited one takes its own notes a beat', async () => {
+  const app = await launch({ settings: { keyName: 'A', scaleId: 'minor-pentatonic' } });
+  await app.press('Drills', 'Pentatonic run', 'Back', /^Scale: /);
+  await app.enter('Search scales', 'dorian');
+  await app.press(/^Dorian, /, 'Drills');
+  for (const label of ['Sequence of 3', '3'])
+    expect(app.getByLabelText(label).props.accessibilityState.checked).toBe(true);
+});

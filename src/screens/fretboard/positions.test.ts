@@ -1,5 +1,6 @@
 /** Choosing, walking and fingering positions on the fretboard. */
 import { launch } from '@test/app';
+import { createMemoryStorage } from '@test/memoryStorage';
 
 const inPosition = (keyName, scaleId, positionSystem, positionIndex, more = {}) => ({
   settings: {
@@ -150,4 +151,18 @@ test('the practice switches are off at first, and remembered', async () => {
   expect(names.map(app.isOn)).toEqual([false, false, false]);
   for (const name of names) await app.flip(name);
   expect(app.storage.json('settings')).toEqual({ playRepeat: true, playFromRoot: true, playDrone: true });
+});
+
+test('during Play all, an arrow that leads to the chosen position stops the notes there', async () => {
+  const app = await launch(inPosition('C', 'major', 'caged', 2));
+  await app.press('Play all', 'Next position');
+  expect([chosen(app), app.queryByLabelText('Stop')]).toEqual(['CAGED 2 (A), frets 2 to 6', null]);
+});
+
+test('after a failed read, a change of key leaves the stored position alone', async () => {
+  const storage = createMemoryStorage(inPosition('G', 'major', '3nps', 2));
+  storage.failOnce('read settings');
+  const app = await launch({}, storage);
+  await app.press(/^Key: /, 'A');
+  expect(storage.json('settings')).toMatchObject({ keyName: 'A', positionSystem: '3nps', positionIndex: 2 });
 });

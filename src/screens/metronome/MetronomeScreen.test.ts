@@ -176,3 +176,15 @@ test('tap tempo goes by when the finger landed, however late the app hears of it
   }
   expect(app.tempo()).toBe('100');
 });
+
+test('a tempo that is still being typed is the one that Start plays and saves', async () => {
+  const app = await launch({ settings: { trainerOn: true } });
+  await app.press('Metronome');
+  await app.run(() => app.fireEvent.changeText(app.getByLabelText('Tempo'), '60'));
+  await app.press('Start');
+  await app.wait(1.5);
+  const [first, second] = app.engine.heard();
+  expect([Math.round(1000 * (second.when - first.when)), app.storage.json('settings').metronomeBpm]).toEqual([
+    1000, 60,
+  ]);
+});

@@ -104,3 +104,21 @@ test('a tap elsewhere, or a key, answers at once', async ({ page, open }) => {
   await expect(field(page, 'Tempo')).toHaveValue('122');
   await expect(page.getByTestId('tap-shield')).toBeAttached();
 });
+
+for (const [name, expected] of [
+  [/^CAGED 3 \(G\), frets 6/, { scaleId: 'dorian', positionIndex: 3 }],
+  ['E Phrygian', { keyName: 'E', scaleId: 'phrygian' }],
+]) {
+  test(`two taps on ${name} choose it once, though something else moves under the finger`, async ({
+    page,
+    open,
+  }) => {
+    await open({ settings: { keyName: 'D', scaleId: 'dorian', positionSystem: 'caged', positionIndex: 2 } });
+    if (typeof name === 'string') await button(page, name).scrollIntoViewIfNeeded();
+    const { x, y, height } = await button(page, name).boundingBox();
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await stopClock(page);
+    await tapTwice(page, { x: x + 40, y: y + height / 2 });
+    expect(await stored(page, 'settings')).toMatchObject(expected);
+  });
+}

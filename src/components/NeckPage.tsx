@@ -8,38 +8,38 @@ import { Scroller } from '@/components/ui/Scroller';
 import { useSafeSize } from '@/hooks/useSafeSize';
 import { scaleTitle } from '@/lib/theory/spelling';
 import { useSetup } from '@/stores/setupStore';
-import { TOOLBAR_HEIGHT, SPACE } from '@/theme/sizes';
+import { SPACE, TOOLBAR_HEIGHT } from '@/theme/sizes';
 
 import { Page, PAGE_HEAD } from './Page';
 
-type Props = Omit<ComponentProps<typeof Page>, 'subtitle'> &
-  Pick<ComponentProps<typeof ScaleNeck>, 'focus' | 'chord' | 'grip'> & {
-    /** One row of controls that stays under the neck. */
-    bar?: ReactNode;
-    /** When it changes, the list starts again at its top. */
-    listKey?: string;
-  };
+interface Props extends Omit<ComponentProps<typeof Page>, 'subtitle'> {
+  neck: Omit<ComponentProps<typeof ScaleNeck>, 'width' | 'height'>;
+  /** One row of controls that stays under the neck. */
+  bar?: ReactNode;
+  /** The least width that the list needs beside the neck. */
+  listWidth: number;
+  /** When it changes, the list starts again at its top. */
+  listKey?: string;
+}
 
-const SIDE_WIDTH = { min: 284, max: 312 };
-/** The share of the width that the list takes when it is beside the neck. */
-const SIDE_SHARE = 0.36;
+/** The list's share of the width when it is beside the neck, and the most that it takes. */
+const LIST_SHARE = 0.36;
+const WIDEST_LIST = 312;
 /** The share of the height that the neck and its bar take when the list is under them. */
 const NECK_SHARE = 0.48;
 
 /** A page with the neck always in view, and a scrolling list beside or under it. */
-export function NeckPage({ focus, chord, grip, bar, listKey, children, ...page }: Props) {
+export function NeckPage({ neck, bar, listWidth, listKey, children, ...page }: Props) {
   const { width, height, wide } = useSafeSize();
   const subtitle = useSetup(({ neckScale }) => scaleTitle(neckScale.tonic, neckScale.scale));
-  const neckWidth = wide
-    ? width - Math.round(clamp(SIDE_SHARE * width, SIDE_WIDTH.min, SIDE_WIDTH.max))
-    : width;
+  const neckWidth = wide ? width - Math.round(clamp(LIST_SHARE * width, listWidth, WIDEST_LIST)) : width;
   const neckHeight =
     (wide ? height - PAGE_HEAD - SPACE.sm : NECK_SHARE * height) - (bar ? TOOLBAR_HEIGHT + SPACE.xs : 0);
   return (
     <Page {...page} subtitle={subtitle}>
       <View style={[FILL, wide && styles.sideBySide]}>
         <View style={[styles.neck, { width: neckWidth }]}>
-          <ScaleNeck width={neckWidth} height={neckHeight} focus={focus} chord={chord} grip={grip} />
+          <ScaleNeck {...neck} width={neckWidth} height={neckHeight} />
           {bar}
         </View>
         <Scroller key={listKey}>{children}</Scroller>

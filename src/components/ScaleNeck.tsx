@@ -1,6 +1,5 @@
 import type { WatchSpot } from '@/components/neck/Highlight';
 import { Neck } from '@/components/neck/Neck';
-import { useShownPosition } from '@/hooks/useShownPosition';
 import { markScale, type Focus, type MarkerOptions } from '@/lib/neck/markers';
 import { fingersOf } from '@/lib/positions/fingers';
 import type { Position, Spot } from '@/lib/positions/position';
@@ -8,13 +7,18 @@ import { litSpot } from '@/lib/rhythm/score';
 import { pitchClassNames } from '@/lib/theory/spelling';
 import { tapNote, usePlayer } from '@/stores/playerStore';
 import { useSettings } from '@/stores/settingsStore';
-import { choosePosition, showWholeNeck, useSetup } from '@/stores/setupStore';
+import { useSetup } from '@/stores/setupStore';
+import { guardLastTouch } from '@/stores/tapGuardStore';
 
 interface Props extends Pick<MarkerOptions, 'chord' | 'grip' | 'litNote'> {
   width: number;
   height: number;
-  /** Shown in place of the chosen position, and without brackets. */
+  /** Undefined for the whole neck. */
+  position?: Position;
+  /** Shown in place of a position. */
   focus?: Focus;
+  /** Without it, there are no brackets. */
+  onPressBracket?(place: Position): void;
 }
 
 const playFret = ({ midi }: Spot) => tapNote(midi);
@@ -26,17 +30,13 @@ const watchSpot: WatchSpot = (listener) => {
   });
 };
 
-/** The neck with the current scale and tuning on it. */
-export function ScaleNeck({ width, height, focus, chord, grip, litNote }: Props) {
-  const { tuning, neckScale, places, position: chosen } = useSetup();
-  const position = useShownPosition();
+/** The neck with the current scale, the current tuning and the playing note on it. */
+export function ScaleNeck({ width, height, position, focus, chord, grip, litNote, onPressBracket }: Props) {
+  const { tuning, neckScale, places } = useSetup();
   const labelMode = useSettings((settings) => settings.labelMode);
   const solfegeMode = useSettings((settings) => settings.solfegeMode);
   const spelled = focus?.spelled ?? neckScale;
   const cells = focus?.cells ?? (position && labelMode === 'finger' ? fingersOf(position) : position?.cells);
-  // Tapping the chosen bracket again goes back to the whole neck.
-  const toggle = (place: Position) =>
-    place === chosen && place === position ? showWholeNeck() : choosePosition(place);
   return (
     <Neck
       width={width}
@@ -46,12 +46,16 @@ export function ScaleNeck({ width, height, focus, chord, grip, litNote }: Props)
       mirrored={useSettings((settings) => settings.leftHanded)}
       markerAt={markScale(spelled, { labelMode, solfegeMode, cells, chord, grip, litNote })}
       noteNames={pitchClassNames(spelled)}
-      places={focus ? [] : places}
+      places={onPressBracket ? places : []}
       focus={focus ?? position ?? grip}
       grip={chord && grip}
       watchSpot={watchSpot}
       onPressFret={playFret}
-      onPressBracket={toggle}
+      onPressBracket={(place) => {
+        // The brackets move under the finger.
+        guardLastTouch();
+        onPressBracket?.(place);
+      }}
     />
   );
 }

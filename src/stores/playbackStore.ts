@@ -3,10 +3,11 @@ import { climb } from '@/lib/positions/places';
 import type { Position, Spot } from '@/lib/positions/position';
 import { arpeggio, dronePitch, positionRun } from '@/lib/practice/runs';
 import { runScore, type RunPlan } from '@/lib/rhythm/runScore';
+import { playingPosition } from '@/lib/rhythm/score';
 import { strumScore } from '@/lib/rhythm/strumScore';
 import type { Chord } from '@/lib/theory/chords';
 
-import { startSound, type Activity } from './playerStore';
+import { startSound, usePlayer, type Activity } from './playerStore';
 import { useSettings } from './settingsStore';
 import { useSetup } from './setupStore';
 
@@ -25,16 +26,15 @@ function playPositions(activity: Activity, positions: Position[]): void {
 
 export function playPosition(): void {
   const { position, positions } = useSetup.getState();
-  playPositions('position', [position ?? positions[0]]);
+  playPositions('position', [playingPosition(usePlayer.getState().cue) ?? position ?? positions[0]]);
 }
 
 export const playAll = () =>
   playPositions('all', climb(useSetup.getState().positions, useSettings.getState().fretCount));
 
-/** `shape` is played where no position is chosen. */
-export function playChord(chord: Chord, shape?: Spot[]): void {
-  const { neckScale, position } = useSetup.getState();
-  const runs = [arpeggio(neckScale, chord, position, shape)];
+/** `shape` is played where there is no position. */
+export function playChord(chord: Chord, position?: Position, shape?: Spot[]): void {
+  const runs = [arpeggio(useSetup.getState().neckScale, chord, position, shape)];
   startSound({ activity: 'chord' }, () => ({ ...readPace(), runs }), runScore);
 }
 

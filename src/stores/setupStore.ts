@@ -60,7 +60,10 @@ function derive(before?: Setup): Setup {
   const positions = positionsFor(neckScale.offers, positionSystem);
   // From the open position, the way up the neck is through the usual ones.
   const onward = positionSystem === 'open' ? positionsFor(neckScale.offers, null) : [];
-  const places = [...placesOf(positions, fretCount), ...placesOf(onward, fretCount)];
+  const places = [
+    ...placesOf(positions, fretCount),
+    ...placesOf(onward, fretCount).filter(({ fretMin }) => fretMin > 0),
+  ];
   const chosen = places.filter(({ system, index }) => system === positionSystem && index === positionIndex);
   return {
     tuning,

@@ -4,7 +4,7 @@ import { Pressable } from 'react-native';
 import { Path } from 'react-native-svg';
 
 import type { Bracket } from '@/lib/neck/brackets';
-import { boxAroundPen } from '@/lib/neck/dots';
+import { boxAroundPen, pointsAroundPen } from '@/lib/neck/dots';
 import type { FretRange, Position } from '@/lib/positions/position';
 import { useColors } from '@/theme/appTheme';
 import { SPACE, TEXT_STYLES } from '@/theme/sizes';
@@ -12,8 +12,19 @@ import { SPACE, TEXT_STYLES } from '@/theme/sizes';
 import { Labels } from './Labels';
 
 const TALLEST_BAND = 32;
-/** A narrower band has room for its number alone. */
-const NARROWEST_NAMED = 80;
+/** Points a character, roughly. */
+const LETTER_WIDTH = 8.2;
+
+/** As much as fits. A band that is cut short says which frets it stands for. */
+function titleOf({ position: { name, index, fretMin, fretMax }, box, isCut }: Bracket): string {
+  const titles = isCut ? [`${name} · ${fretMin}–${fretMax}`, name] : [name];
+  return titles.find(({ length }) => length * LETTER_WIDTH < box.width) ?? String(index);
+}
+
+function outlineOf({ box, isCut }: Bracket, height: number): string {
+  const width = box.width - SPACE.xs;
+  return isCut ? pointsAroundPen(width, height) : boxAroundPen(width, height, Math.min(SPACE.sm, height / 2));
+}
 
 interface Props {
   brackets: Bracket[];
@@ -27,15 +38,12 @@ export function Bands({ brackets, chosen }: Props) {
     if (alike.length === 0) return null;
     const height = Math.min(TALLEST_BAND, alike[0].box.height - 2);
     const { fontSize } = height > SPACE.xl ? TEXT_STYLES.strong : TEXT_STYLES.small;
-    const labels = alike.map(({ position, box }) => ({
-      text: box.width > NARROWEST_NAMED ? position.name : String(position.index),
-      x: box.left + box.width / 2,
-      y: box.top + box.height / 2,
+    const labels = alike.map((bracket) => ({
+      text: titleOf(bracket),
+      x: bracket.box.left + bracket.box.width / 2,
+      y: bracket.box.top + bracket.box.height / 2,
     }));
-    const outlines = labels.map(
-      ({ x, y }, i) =>
-        `M${x} ${y}${boxAroundPen(alike[i].box.width - SPACE.xs, height, Math.min(SPACE.sm, height / 2))}`,
-    );
+    const outlines = labels.map(({ x, y }, i) => `M${x} ${y}${outlineOf(alike[i], height)}`);
     return (
       <Fragment key={String(isChosen)}>
         <Path d={outlines.join('')} fill={isChosen ? colors.action : colors.actionTint} />

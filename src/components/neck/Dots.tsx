@@ -25,12 +25,17 @@ const DotGroup = memo(
     const { label, shape, emphasis, outlined, badge } = marker;
     const { fontSize, width, outline } = dotFor(marker, geometry);
     const points = spots.map(({ string, fret }) => [geometry.x(fret), geometry.y(string)]);
-    const pathOf = (around: string, shift = 0) =>
-      points.map(([x, y]) => `M${x + shift} ${y}${around}`).join('');
-    const copiesOf = (text: string, shift = 0) => points.map(([x, y]) => ({ text, x: x + shift, y }));
+    const pathOf = (around: string, at = points) => at.map(([x, y]) => `M${x} ${y}${around}`).join('');
+    const copiesOf = (text: string, at = points) => at.map(([x, y]) => ({ text, x, y }));
     const ring = Math.max(6, 0.22 * geometry.dotSize);
     const badgeSize = Math.max(SMALLEST_BADGE, Math.round(0.56 * geometry.dotSize));
-    const [badgeFont, badgeShift] = [Math.round(0.78 * badgeSize), width / 2 + 0.5 * badgeSize];
+    // Beside the dot, clear of the playing ring, if the fret has room; else on its corner, clear of the next label.
+    const isRoomy = geometry.fretWidth - width > 1.5 * badgeSize;
+    const badges = points.map(([x, y]) =>
+      isRoomy
+        ? [x + width / 2 + ring + badgeSize / 2, y]
+        : [x + width / 2 + 0.2 * badgeSize, y - (geometry.rowHeight - badgeSize) / 2],
+    );
     return (
       <>
         {outlined && (
@@ -51,11 +56,12 @@ const DotGroup = memo(
         </G>
         {badge && (
           <G testID="badge">
-            <Path
-              d={pathOf(boxAroundPen(badgeSize, badgeSize, badgeSize / 2), badgeShift)}
-              fill={colors.text}
+            <Path d={pathOf(boxAroundPen(badgeSize, badgeSize, badgeSize / 2), badges)} fill={colors.text} />
+            <Labels
+              labels={copiesOf(badge, badges)}
+              size={Math.round(0.78 * badgeSize)}
+              color={colors.page}
             />
-            <Labels labels={copiesOf(badge, badgeShift)} size={badgeFont} color={colors.page} />
           </G>
         )}
       </>

@@ -9,6 +9,8 @@ import type { FretRange, Spot } from '@/lib/positions/position';
 
 import type { WatchSpot } from './Highlight';
 
+const NUT = { fretMin: 0, fretMax: 0 };
+
 /**
  * Scrolls the neck to its focus, or the nut, and follows the playing note. Only the frets in view are drawn, and
  * those that a glide passes. A swipe draws half a screenful either side too, so that it seldom outruns the picture.
@@ -24,7 +26,11 @@ export function useNeckScroll(
   const contentWidth = useRef(0);
   const smooth = !useReducedMotion();
   const within = (x: number) => clamp(x, 0, Math.max(0, geometry.width - viewWidth));
-  const focused = geometry.across(focus?.fretMin ?? 0, focus?.fretMax ?? 0);
+  // Back on the whole neck, the last frets that were in focus stay in view.
+  const [last, setLast] = useState(focus ?? NUT);
+  if (focus && focus !== last) setLast(focus);
+  const { fretMin, fretMax } = focus ?? last;
+  const focused = geometry.across(fretMin, fretMax);
   const home = within(focused.left + (focused.width - viewWidth) / 2);
 
   /** What is drawn: every view that starts within `margin` of `at`. */

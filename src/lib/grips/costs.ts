@@ -2,7 +2,8 @@
 import type { Frets, Hand, Press } from './hand';
 
 export const COST = {
-  /** More than all the rest together. */
+  /** Each of these two is more than all that follow it together. */
+  outsideCagedShape: 2000,
   otherBass: 1000,
   mutedInside: 25,
   /** Each string short of six. */

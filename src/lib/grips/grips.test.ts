@@ -116,3 +116,16 @@ test('a shape is looked for up the neck when the nut has none, and some tunings 
   expect(gripNearNut(chordIn('C', 'C'), [45, 57, 64, 69]).frets).toEqual([7, 10, 8, 7]);
   expect(gripNearNut(chordIn('C', 'C'), [40, 40, 40, 40])).toBeUndefined();
 });
+
+test('in drop D, each CAGED position keeps its own shape on the upper strings', () => {
+  const shapes = positionsOf('caged', 'C', 'major', 'guitar-drop-d').map((position) =>
+    write(gripIn(chordIn('C', 'C'), opensOf('guitar-drop-d'), position).frets, ' '),
+  );
+  expect(shapes).toEqual([
+    'x 3 2 0 1 0',
+    'x 3 5 5 5 3',
+    '5 7 5 5 5 x',
+    '10 10 10 9 x x',
+    '10 10 10 12 13 12',
+  ]);
+});

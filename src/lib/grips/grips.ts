@@ -1,7 +1,8 @@
 /** Chord shapes, found by search in any tuning. A shape is a `Grip`, since a position's is a `Shape`. */
 import { minBy } from 'es-toolkit/array/minBy';
 
-import { spotAt, type FretRange, type Spot } from '@/lib/positions/position';
+import { wrap } from '@/lib/numbers';
+import { spotAt, type Position, type Spot } from '@/lib/positions/position';
 import { foldOctaves } from '@/lib/positions/shape';
 import type { Chord } from '@/lib/theory/chords';
 
@@ -25,6 +26,7 @@ export interface Grip {
   fretMax: number;
 }
 
+const FOURTH = 5;
 const NEAR_NUT = 6;
 /** Past this fret, shapes only repeat an octave higher. */
 const ANYWHERE = 15;
@@ -60,19 +62,30 @@ function bestGrip(chord: Chord, opens: number[], area: Area): Grip | undefined {
   return best && gripOf(chord, opens, best.frets, best.hand);
 }
 
-/** The best shape within a position's frets. Between equals, the one on the position's own notes. */
-export function gripIn(
-  chord: Chord,
-  opens: number[],
-  { fretMin, fretMax, cells }: FretRange & { cells: Spot[] },
-): Grip | undefined {
-  const isOwn = (row: number, fret: number) =>
-    cells.some((cell) => cell.fret === fret && cell.string === opens.length - row);
-  return bestGrip(chord, opens, {
-    fretMin,
-    fretMax,
-    costAt: (row, fret) => (isOwn(row, fret) ? 0 : COST.outsidePosition),
-  });
+/** What a CAGED position would hold if its lowest string were not dropped by `drop` frets. */
+function undroppedFrets(chord: Chord, opens: number[], position: Position, drop: number): Frets | undefined {
+  const cells = position.cells.map((cell) =>
+    cell.string === opens.length ? { ...cell, fret: cell.fret - drop } : cell,
+  );
+  const frets = cells.map(({ fret }) => Math.max(0, fret));
+  const standard = { ...position, cells, fretMin: Math.min(...frets), fretMax: Math.max(...frets) };
+  return gripIn(chord, [opens[0] + drop, ...opens.slice(1)], standard)?.frets;
+}
+
+/**
+ * The best shape within a position's frets. Between equals, the one on the position's own notes. In a drop tuning's
+ * CAGED position, the upper strings keep the frets that they have in standard tuning.
+ */
+export function gripIn(chord: Chord, opens: number[], position: Position): Grip | undefined {
+  const { fretMin, fretMax, cells, letter } = position;
+  const drop = letter ? wrap(opens[1] - opens[0] - FOURTH, 12) : 0;
+  const usual = drop > 0 ? undroppedFrets(chord, opens, position, drop) : undefined;
+  function costAt(row: number, fret: number): number {
+    if (row > 0 && (usual?.[row] ?? fret) !== fret) return COST.outsideCagedShape;
+    const isOwn = cells.some((cell) => cell.fret === fret && cell.string === opens.length - row);
+    return isOwn ? 0 : COST.outsidePosition;
+  }
+  return bestGrip(chord, opens, { fretMin, fretMax, costAt });
 }
 
 /** The easiest shape near the nut, or further up if the tuning has none there. */

@@ -10,6 +10,8 @@ import { NUMBERS_HEIGHT, type Box, type Geometry } from './geometry';
 export interface Bracket {
   position: Position;
   box: Box;
+  /** The position goes on past an end of the box. */
+  isCut: boolean;
 }
 
 const LANE_HEIGHT = { min: 18, max: 44 };
@@ -59,6 +61,7 @@ export function bracketsOf(
       bands.filter((_, other) => lanes[other] === lanes[i]),
     );
     const top = geometry.boardHeight + NUMBERS_HEIGHT + lanes[i] * laneHeight;
-    return { position: band.position, box: { ...geometry.across(...frets), top, height: laneHeight } };
+    const isCut = frets[0] > band.fretMin || frets[1] < band.position.fretMax;
+    return { position: band.position, isCut, box: { ...geometry.across(...frets), top, height: laneHeight } };
   });
 }

@@ -24,7 +24,8 @@ export function boxAroundPen(width: number, height: number, corner: number): str
   return `m${-across / 2} ${-height / 2}h${across}${turn(1, 1)}v${down}${turn(-1, 1)}h${-across}${turn(-1, -1)}v${-down}${turn(1, -1)}z`;
 }
 
-function pointsAroundPen(width: number, height: number): string {
+/** A box with a point at either side. */
+export function pointsAroundPen(width: number, height: number): string {
   const [point, half] = [Math.round(POINT * height), height / 2];
   const across = width - 2 * point;
   return `m${-across / 2} ${-half}h${across}l${point} ${half}l${-point} ${half}h${-across}l${-point} ${-half}z`;

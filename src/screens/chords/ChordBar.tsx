@@ -11,7 +11,7 @@ import { placesAround } from '@/lib/neck/steps';
 import type { Position } from '@/lib/positions/position';
 import type { Chord } from '@/lib/theory/chords';
 import { strumChord } from '@/stores/playbackStore';
-import { choosePosition, useSetup } from '@/stores/setupStore';
+import { useSetup } from '@/stores/setupStore';
 import { SPACE, TOOLBAR_HEIGHT } from '@/theme/sizes';
 
 /** As a chord book writes it: x32010, or x x 10 12 13 12. */
@@ -20,11 +20,13 @@ const tabOf = ({ frets, fretMax }: Grip) => frets.map((fret) => fret ?? 'x').joi
 interface Props {
   chord?: Chord;
   grip?: Grip;
+  position?: Position;
+  onMove(place: Position): void;
   onClear(): void;
 }
 
-export function ChordBar({ chord, grip, onClear }: Props) {
-  const { neckScale, places, position } = useSetup();
+export function ChordBar({ chord, grip, position, onMove, onClear }: Props) {
+  const { neckScale, places } = useSetup();
   const around = placesAround(places, position ?? grip);
 
   /** Neighbouring positions often share a shape, so this goes on to the next that has another. */
@@ -33,7 +35,7 @@ export function ChordBar({ chord, grip, onClear }: Props) {
       const other = chord && gripIn(chord, neckScale.opens, place);
       return other && other.frets.join() !== grip?.frets.join();
     };
-    choosePosition(ahead.find(hasAnother) ?? ahead[0]);
+    onMove(ahead.find(hasAnother) ?? ahead[0]);
   }
   const arrow = (side: 'left' | 'right') => (
     <StepButton side={side} noun={chord ? 'shape' : 'position'} around={around} onPress={step} />
@@ -49,7 +51,12 @@ export function ChordBar({ chord, grip, onClear }: Props) {
             <AppText variant="heading" singleLine>
               {grip.name}
             </AppText>
-            <AppText variant="small" color="muted" singleLine>
+            <AppText
+              variant={grip.frets.length > 6 ? 'tiny' : 'small'}
+              color="muted"
+              singleLine
+              numberOfLines={2}
+            >
               {tabOf(grip)}
             </AppText>
           </>

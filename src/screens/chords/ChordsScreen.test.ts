@@ -97,3 +97,10 @@ test('where the tuning allows no shape the screen says so, and the arpeggio stil
       .map((midi) => midi % 12),
   ).toEqual([0, 4, 7]);
 });
+
+test('moving a shape leaves the fretboard’s position as it was', async () => {
+  const settings = { positionSystem: 'caged', positionIndex: 2 };
+  const app = await launch({ settings });
+  await app.press('Chords', /^I, C major/, 'Next shape', /^CAGED 5 \(D\), frets 9/, 'Back');
+  expect([app.getByLabelText('Position: CAGED 2 (A)') && app.storage.json('settings')]).toEqual([settings]);
+});

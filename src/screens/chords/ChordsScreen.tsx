@@ -6,6 +6,7 @@ import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { GroupName } from '@/components/ui/Panel';
 import { useAwakeInView } from '@/hooks/useAwakeInView';
 import { gripIn, gripNearNut } from '@/lib/grips/grips';
+import type { Position } from '@/lib/positions/position';
 import { harmonise, type Chord } from '@/lib/theory/chords';
 import { playChord } from '@/stores/playbackStore';
 import { stopNotes } from '@/stores/playerStore';
@@ -13,9 +14,13 @@ import { useSetup } from '@/stores/setupStore';
 
 import { ChordBar } from './ChordBar';
 
+const LIST_WIDTH = 228;
+
 export function ChordsScreen() {
   useAwakeInView();
-  const { neckScale, position } = useSetup();
+  const { neckScale, position: atHome } = useSetup();
+  // It starts from the fretboard's position, and changes nothing there.
+  const [position, setPosition] = useState(atHome);
   const { triads, sevenths } = useMemo(() => harmonise(neckScale), [neckScale]);
   const [chosen, setChosen] = useState<Chord>();
   const grip = useMemo(
@@ -25,8 +30,12 @@ export function ChordsScreen() {
   );
 
   function choose(chord: Chord): void {
-    playChord(chord, position ? undefined : gripNearNut(chord, neckScale.opens)?.spots);
+    playChord(chord, position, position ? undefined : gripNearNut(chord, neckScale.opens)?.spots);
     setChosen(chord);
+  }
+  function move(place?: Position): void {
+    stopNotes();
+    setPosition(place);
   }
   function clear(): void {
     stopNotes();
@@ -40,9 +49,14 @@ export function ChordsScreen() {
     <NeckPage
       title="Chords"
       icon="chords"
-      chord={chosen}
-      grip={grip}
-      bar={<ChordBar chord={chosen} grip={grip} onClear={clear} />}
+      neck={{
+        position,
+        chord: chosen,
+        grip,
+        onPressBracket: (place) => move(place === position ? undefined : place),
+      }}
+      listWidth={LIST_WIDTH}
+      bar={<ChordBar chord={chosen} grip={grip} position={position} onMove={move} onClear={clear} />}
     >
       {groups.map(([name, chords]) => (
         <Fragment key={name}>

@@ -9,6 +9,9 @@ import { DrillPulse } from './DrillPulse';
 import { DrillOptions, PaceOptions, PositionOptions, SpeedUpOptions } from './options';
 
 /** While a drill runs, its beat and tempo take the place of the options. */
+/** Room for the tempo between its − and +. */
+const LIST_WIDTH = 284;
+
 export function DrillsScreen() {
   const drill = useDrill();
   const running = usePlayer(({ activity }) => activity === 'drill');
@@ -16,7 +19,8 @@ export function DrillsScreen() {
     <NeckPage
       title="Drills"
       icon="drills"
-      focus={drill?.focus}
+      neck={{ focus: drill?.focus }}
+      listWidth={LIST_WIDTH}
       bar={drill && <DrillControls drill={drill} />}
       listKey={running ? 'pulse' : 'options'}
     >

@@ -1,5 +1,7 @@
 /** Home. Wide, everything fits round the neck without scrolling; upright, the middle scrolls. */
+import { useRef, type ComponentProps } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { ScreenFrame } from '@/components/Page';
 import { RunningMetronome } from '@/components/RunningMetronome';
@@ -35,10 +37,10 @@ const CARD_HEIGHT = 200;
 const NECK_SHARE = 0.5;
 const LEAST_NECK = 300;
 
-function Card() {
+function Card(props: ComponentProps<typeof ScaleCard>) {
   return (
     <Panel style={useStyles().card}>
-      <ScaleCard />
+      <ScaleCard {...props} />
     </Panel>
   );
 }
@@ -103,6 +105,8 @@ function WideLayout({ width, height }: Size) {
 
 function UprightLayout({ width, height }: Size) {
   const styles = useStyles();
+  const middle = useRef<ScrollView>(null);
+  const animated = !useReducedMotion();
   const narrow = width < NARROW;
   return (
     <>
@@ -119,7 +123,7 @@ function UprightLayout({ width, height }: Size) {
           </AppText>
           <Shortcuts group="setup" />
         </HStack>
-        <ScrollView contentContainerStyle={styles.middle}>
+        <ScrollView ref={middle} contentContainerStyle={styles.middle}>
           <HStack style={styles.row}>
             <KeyTile />
             <ScaleTile />
@@ -131,7 +135,7 @@ function UprightLayout({ width, height }: Size) {
           </HStack>
           <StatusLine lines={3} />
           <NeckArea width={width} height={Math.max(LEAST_NECK, NECK_SHARE * height)} />
-          <Card />
+          <Card onPicked={() => middle.current?.scrollTo({ y: 0, animated })} />
         </ScrollView>
       </UnderPickers>
       <View style={styles.dock}>

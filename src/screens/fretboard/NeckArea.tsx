@@ -13,7 +13,7 @@ import { useShownPosition } from '@/hooks/useShownPosition';
 import { gripIn, type Grip } from '@/lib/grips/grips';
 import { placesAround } from '@/lib/neck/steps';
 import { tonicChord } from '@/lib/theory/chords';
-import { choosePosition, useSetup } from '@/stores/setupStore';
+import { choosePosition, showWholeNeck, useSetup } from '@/stores/setupStore';
 import { themedStyles } from '@/theme/appTheme';
 import { CORNER, MIN_TOUCH, SPACE } from '@/theme/sizes';
 
@@ -71,7 +71,7 @@ interface Props {
 
 export function NeckArea({ width, height, wide, withNotesButton }: Props) {
   const styles = useStyles();
-  const { neckScale, places } = useSetup();
+  const { neckScale, places, position: chosen } = useSetup();
   const position = useShownPosition();
   const showChord = useSetting('showChord').value;
   const grip = useMemo(() => {
@@ -94,7 +94,12 @@ export function NeckArea({ width, height, wide, withNotesButton }: Props) {
     <ScaleNeck
       width={wide ? width - 2 * (ARROW + SPACE.sm) : width}
       height={wide ? height : height - ARROW - SPACE.sm}
+      position={position}
       grip={grip}
+      // Tapping the chosen bracket again goes back to the whole neck.
+      onPressBracket={(place) =>
+        place === chosen && place === position ? showWholeNeck() : choosePosition(place)
+      }
       litNote={useLitNote()}
     />
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { HStack } from '@/components/ui/HStack';
 import { Pill } from '@/components/ui/Pill';
+import { useShownPosition } from '@/hooks/useShownPosition';
 import { placesOf } from '@/lib/positions/places';
 import type { Position } from '@/lib/positions/position';
 import { useSettings } from '@/stores/settingsStore';
@@ -12,7 +13,8 @@ import { MIN_TOUCH, SPACE } from '@/theme/sizes';
 
 /** All, a system with all its brackets, or one position in either octave. A system that does not apply says why. */
 export function PositionPicker({ onClose }: { onClose: () => void }) {
-  const { neckScale, positions, position } = useSetup();
+  const { neckScale, positions } = useSetup();
+  const position = useShownPosition();
   const fretCount = useSettings((settings) => settings.fretCount);
   const [upper, setUpper] = useState(position?.upper ?? false);
   const [open] = neckScale.offers.find(({ system }) => system === 'open')!.positions;
@@ -43,6 +45,12 @@ export function PositionPicker({ onClose }: { onClose: () => void }) {
           onPress={switchOctave}
         />
       </HStack>
+      {upper && (
+        <AppText
+          variant="small"
+          color="muted"
+        >{`Those that would pass fret ${fretCount} are greyed out.`}</AppText>
+      )}
       {neckScale.offers
         .filter(({ system }) => system !== 'open')
         .map(({ system, name, positions: own, reason }) => (

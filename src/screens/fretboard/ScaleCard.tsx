@@ -16,6 +16,7 @@ import { wrap } from '@/lib/numbers';
 import { tapNote } from '@/stores/playerStore';
 import { useSettings } from '@/stores/settingsStore';
 import { changeScale, useSetup } from '@/stores/setupStore';
+import { guardLastTouch } from '@/stores/tapGuardStore';
 import { themedStyles } from '@/theme/appTheme';
 import { CORNER, MIN_TOUCH, SPACE } from '@/theme/sizes';
 
@@ -93,6 +94,8 @@ function Related({
         {scales.map(({ keyName, scale, change }, i) => {
           const name = scaleTitle(spellScale(keyName, scale).tonic, scale) + (change ? ` (${change})` : '');
           const go = () => {
+            // Another scale's name comes up under the finger.
+            guardLastTouch();
             changeScale({ keyName, scaleId: scale.id });
             onPicked?.();
           };

@@ -166,3 +166,20 @@ test('after a failed read, a change of key leaves the stored position alone', as
   await app.press(/^Key: /, 'A');
   expect(storage.json('settings')).toMatchObject({ keyName: 'A', positionSystem: '3nps', positionIndex: 2 });
 });
+
+test('during Play all, the picker and Play position go by the position that is shown', async () => {
+  const app = await launch(inPosition('A', 'minor-pentatonic', 'penta', 4));
+  await app.press('Play all', /^Position: /);
+  expect(app.getByLabelText('Box 1').props.accessibilityState.checked).toBe(true);
+  await app.press('Close', 'Play position');
+  await app.wait(0.2);
+  expect(app.notesHeard()).toEqual([45]);
+});
+
+test('back on the whole neck, the same frets are still in view', async () => {
+  const app = await launch(inPosition('A', 'minor-pentatonic', 'penta', 2, { positionUpper: true }));
+  await app.press('Box 2, frets 19 to 22');
+  expect([app.getByLabelText('Position: All') && app.markers()]).toEqual([
+    expect.arrayContaining(['6:22 D']),
+  ]);
+});

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { AppIcon } from '@/components/ui/AppIcon';
 import { Tappable } from '@/components/ui/Tappable';
-import type { Position } from '@/lib/positions/position';
+import type { Direction } from '@/lib/neck/steps';
 import { useSettings } from '@/stores/settingsStore';
 import { themedStyles } from '@/theme/appTheme';
 import { CORNER } from '@/theme/sizes';
@@ -11,27 +12,27 @@ interface Props {
   side: 'left' | 'right';
   /** What it moves, for its name: "Next position". */
   noun: string;
-  /** The places towards the nut and towards the bridge, each nearest first. */
-  around: { below: Position[]; above: Position[] };
+  canGoUp: boolean;
+  canGoDown: boolean;
   style?: StyleProp<ViewStyle>;
-  onPress(ahead: Position[]): void;
+  onStep(direction: Direction): void;
 }
 
 /** An arrow that moves along the neck the way it points, for either hand. */
-export function StepButton({ side, noun, around, style, onPress }: Props) {
+export const StepButton = memo(function StepButton({ side, noun, canGoUp, canGoDown, style, onStep }: Props) {
   const goesUp = useSettings(({ leftHanded }) => leftHanded === (side === 'left'));
-  const ahead = goesUp ? around.above : around.below;
+  const disabled = !(goesUp ? canGoUp : canGoDown);
   return (
     <Tappable
       aria-label={`${goesUp ? 'Next' : 'Previous'} ${noun}`}
-      disabled={ahead.length === 0}
+      disabled={disabled}
       style={[useStyles().button, style]}
-      onPress={() => onPress(ahead)}
+      onPress={() => onStep(goesUp ? 'up' : 'down')}
     >
-      <AppIcon name={side} color={ahead.length === 0 ? 'outline' : 'text'} size={36} />
+      <AppIcon name={side} color={disabled ? 'outline' : 'text'} size={36} />
     </Tappable>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   button: {

@@ -3,13 +3,12 @@ import { climb } from '@/lib/positions/places';
 import type { Position, Spot } from '@/lib/positions/position';
 import { arpeggio, dronePitch, positionRun } from '@/lib/practice/runs';
 import { runScore, type RunPlan } from '@/lib/rhythm/runScore';
-import { playingPosition } from '@/lib/rhythm/score';
 import { strumScore } from '@/lib/rhythm/strumScore';
 import type { Chord } from '@/lib/theory/chords';
 
-import { startSound, usePlayer, type Activity } from './playerStore';
+import { startSound, type Activity } from './playerStore';
 import { useSettings } from './settingsStore';
-import { useSetup } from './setupStore';
+import { shownPosition, useSetup } from './setupStore';
 
 const readPace = () => ({ bpm: useSettings.getState().playBpm, notesPerBeat: 2 });
 
@@ -25,8 +24,7 @@ function playPositions(activity: Activity, positions: Position[]): void {
 }
 
 export function playPosition(): void {
-  const { position, positions } = useSetup.getState();
-  playPositions('position', [playingPosition(usePlayer.getState().cue) ?? position ?? positions[0]]);
+  playPositions('position', [shownPosition() ?? useSetup.getState().positions[0]]);
 }
 
 export const playAll = () =>

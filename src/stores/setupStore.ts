@@ -4,14 +4,16 @@ import { shallow } from 'zustand/shallow';
 
 import { scaleById } from '@/data/scales';
 import type { Tuning } from '@/data/tunings';
+import { placesAhead, type Direction } from '@/lib/neck/steps';
 import { neckScaleOf, type NeckScale } from '@/lib/neckScale';
 import { nearestPlace, placesOf } from '@/lib/positions/places';
 import type { Position, PositionSystem } from '@/lib/positions/position';
 import { positionsFor } from '@/lib/positions/systems';
+import { playingPosition } from '@/lib/rhythm/score';
 import { pitchMidi } from '@/lib/theory/notes';
 import { resolveTuning } from '@/lib/tunings';
 
-import { stopNotes } from './playerStore';
+import { stopNotes, usePlayer } from './playerStore';
 import { changeSettings, useSettings, type Settings } from './settingsStore';
 import { useCustomTunings } from './tuningStore';
 
@@ -84,11 +86,28 @@ const settingsFor = ({ system, index, upper }: Position) => ({
   positionUpper: upper,
 });
 
+/** The position that is playing, or else the one chosen. */
+export const shownPosition = () => playingPosition(usePlayer.getState().cue) ?? useSetup.getState().position;
+
+export function useShownPosition() {
+  useSetup(shownPosition);
+  return usePlayer(shownPosition);
+}
+
 export function choosePosition(position: Position): void {
   // Play all may be showing another position than the chosen one, so choosing that again ends it too.
   stopNotes();
   changeSettings(settingsFor(position));
 }
+
+export const stepPosition = (direction: Direction) =>
+  choosePosition(placesAhead(useSetup.getState().places, shownPosition(), direction)[0]);
+
+/** Tapping the chosen bracket again goes back to the whole neck. */
+export const togglePosition = (place: Position) =>
+  place === shownPosition() && place === useSetup.getState().position
+    ? showWholeNeck()
+    : choosePosition(place);
 
 /** The whole neck, with one system's brackets. */
 export const chooseSystem = (positionSystem: PositionSystem | null) =>

@@ -1,5 +1,6 @@
 /** Hands the system's choice of dark or light to the app, Paper and the navigator. */
 import { DarkTheme, DefaultTheme, type Theme as NavigatorTheme } from '@react-navigation/native';
+import { memoize } from 'es-toolkit/function/memoize';
 import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 // Importing Paper's MD3 themes by name would pull the whole library into the bundle.
@@ -12,13 +13,13 @@ const ColorsContext = createContext(DARK);
 
 export const useColors = () => use(ColorsContext);
 
-/** A hook for styles that need colours. Both sets are built once. */
+/** A hook for styles that need colours. Each set is built once, when it is first needed. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Colors) => Styles,
 ): () => Styles {
-  const [dark, light] = [DARK, LIGHT].map((colors) => StyleSheet.create(build(colors)));
+  const stylesFor = memoize((colors: Colors) => StyleSheet.create(build(colors)));
   return function useStyles() {
-    return useColors() === LIGHT ? light : dark;
+    return stylesFor(useColors());
   };
 }
 

@@ -13,7 +13,7 @@ import { Labels } from './Labels';
 
 const TALLEST_BAND = 32;
 /** Points a character, roughly. */
-const LETTER_WIDTH = 8.2;
+const LETTER_WIDTH = 9;
 
 /** As much as fits. A band that is cut short says which frets it stands for. */
 function titleOf({ position: { name, index, fretMin, fretMax }, box, isCut }: Bracket): string {

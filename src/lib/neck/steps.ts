@@ -1,12 +1,24 @@
 import type { FretRange, Position } from '@/lib/positions/position';
 
+/** Up is towards the bridge. */
+export type Direction = 'up' | 'down';
+
 /**
- * The places on either side of the hand, each nearest first. The hand is on one of them, on other frets, or
+ * The places that lie one way from the hand, nearest first. The hand is on one of them, on other frets, or
  * off the neck, from where either end is a step away.
  */
-export function placesAround(places: Position[], hand?: FretRange) {
+export function placesAhead(
+  places: Position[],
+  hand: FretRange | undefined,
+  direction: Direction,
+): Position[] {
   const at = places.findIndex((place) => place === hand);
   const isBelow = (place: Position, i: number) => !hand || (at < 0 ? place.fretMax < hand.fretMax : i < at);
   const isAbove = (place: Position, i: number) => !hand || (at < 0 ? place.fretMin > hand.fretMin : i > at);
-  return { below: places.filter(isBelow).reverse(), above: places.filter(isAbove) };
+  return direction === 'up' ? places.filter(isAbove) : places.filter(isBelow).reverse();
 }
+
+export const waysToGo = (places: Position[], hand?: FretRange) => ({
+  canGoUp: placesAhead(places, hand, 'up').length > 0,
+  canGoDown: placesAhead(places, hand, 'down').length > 0,
+});

@@ -7,7 +7,7 @@ import { AppButton } from '@/components/ui/AppButton';
 import { AppText } from '@/components/ui/AppText';
 import { FILL, HStack } from '@/components/ui/HStack';
 import { gripIn, type Grip } from '@/lib/grips/grips';
-import { placesAround } from '@/lib/neck/steps';
+import { placesAhead, waysToGo, type Direction } from '@/lib/neck/steps';
 import type { Position } from '@/lib/positions/position';
 import type { Chord } from '@/lib/theory/chords';
 import { strumChord } from '@/stores/playbackStore';
@@ -27,10 +27,11 @@ interface Props {
 
 export function ChordBar({ chord, grip, position, onMove, onClear }: Props) {
   const { neckScale, places } = useSetup();
-  const around = placesAround(places, position ?? grip);
+  const hand = position ?? grip;
 
   /** Neighbouring positions often share a shape, so this goes on to the next that has another. */
-  function step(ahead: Position[]): void {
+  function step(direction: Direction): void {
+    const ahead = placesAhead(places, hand, direction);
     const hasAnother = (place: Position) => {
       const other = chord && gripIn(chord, neckScale.opens, place);
       return other && other.frets.join() !== grip?.frets.join();
@@ -38,7 +39,7 @@ export function ChordBar({ chord, grip, position, onMove, onClear }: Props) {
     onMove(ahead.find(hasAnother) ?? ahead[0]);
   }
   const arrow = (side: 'left' | 'right') => (
-    <StepButton side={side} noun={chord ? 'shape' : 'position'} around={around} onPress={step} />
+    <StepButton side={side} noun={chord ? 'shape' : 'position'} {...waysToGo(places, hand)} onStep={step} />
   );
 
   return (

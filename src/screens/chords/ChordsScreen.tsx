@@ -14,7 +14,7 @@ import { useSetup } from '@/stores/setupStore';
 
 import { ChordBar } from './ChordBar';
 
-const LIST_WIDTH = 228;
+const LIST_WIDTH = 264;
 
 export function ChordsScreen() {
   useAwakeInView();

@@ -8,10 +8,10 @@ import { DrillControls } from './DrillControls';
 import { DrillPulse } from './DrillPulse';
 import { DrillOptions, PaceOptions, PositionOptions, SpeedUpOptions } from './options';
 
-/** While a drill runs, its beat and tempo take the place of the options. */
 /** Room for the tempo between its − and +. */
 const LIST_WIDTH = 284;
 
+/** While a drill runs, its beat and tempo take the place of the options. */
 export function DrillsScreen() {
   const drill = useDrill();
   const running = usePlayer(({ activity }) => activity === 'drill');

@@ -1,5 +1,5 @@
 /** The neck with the buttons that belong to it: the two arrows, and the switch for the tonic chord's shape. */
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { ScaleNeck } from '@/components/ScaleNeck';
@@ -9,11 +9,10 @@ import { AppText } from '@/components/ui/AppText';
 import { FILL, HStack } from '@/components/ui/HStack';
 import { Tappable } from '@/components/ui/Tappable';
 import { useSetting } from '@/hooks/useSetting';
-import { useShownPosition } from '@/hooks/useShownPosition';
 import { gripIn, type Grip } from '@/lib/grips/grips';
-import { placesAround } from '@/lib/neck/steps';
+import { waysToGo } from '@/lib/neck/steps';
 import { tonicChord } from '@/lib/theory/chords';
-import { choosePosition, showWholeNeck, useSetup } from '@/stores/setupStore';
+import { stepPosition, togglePosition, useSetup, useShownPosition } from '@/stores/setupStore';
 import { themedStyles } from '@/theme/appTheme';
 import { CORNER, MIN_TOUCH, SPACE } from '@/theme/sizes';
 
@@ -24,7 +23,7 @@ import { useLitNote } from './ScaleCard';
 const ARROW = MIN_TOUCH + SPACE.md;
 
 /** Outlined like the shape that it names. A shape belongs to a position, so the whole neck has none. */
-function ChordSwitch({
+const ChordSwitch = memo(function ChordSwitch({
   grip,
   disabled,
   style,
@@ -58,7 +57,7 @@ function ChordSwitch({
       </AppText>
     </Tappable>
   );
-}
+});
 
 interface Props {
   width: number;
@@ -71,7 +70,7 @@ interface Props {
 
 export function NeckArea({ width, height, wide, withNotesButton }: Props) {
   const styles = useStyles();
-  const { neckScale, places, position: chosen } = useSetup();
+  const { neckScale, places } = useSetup();
   const position = useShownPosition();
   const showChord = useSetting('showChord').value;
   const grip = useMemo(() => {
@@ -79,14 +78,13 @@ export function NeckArea({ width, height, wide, withNotesButton }: Props) {
     return chord && gripIn(chord, neckScale.opens, position!);
   }, [neckScale, position, showChord]);
 
-  const around = placesAround(places, position);
   const arrow = (side: 'left' | 'right') => (
     <StepButton
       side={side}
       noun="position"
-      around={around}
+      {...waysToGo(places, position)}
       style={wide ? FILL : styles.underNeck}
-      onPress={([next]) => choosePosition(next)}
+      onStep={stepPosition}
     />
   );
   const chordSwitch = <ChordSwitch grip={grip} disabled={!position} style={!wide && styles.underNeck} />;
@@ -96,10 +94,7 @@ export function NeckArea({ width, height, wide, withNotesButton }: Props) {
       height={wide ? height : height - ARROW - SPACE.sm}
       position={position}
       grip={grip}
-      // Tapping the chosen bracket again goes back to the whole neck.
-      onPressBracket={(place) =>
-        place === chosen && place === position ? showWholeNeck() : choosePosition(place)
-      }
+      onPressBracket={togglePosition}
       litNote={useLitNote()}
     />
   );

@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { HStack } from '@/components/ui/HStack';
 import { Pill } from '@/components/ui/Pill';
-import { useShownPosition } from '@/hooks/useShownPosition';
 import { placesOf } from '@/lib/positions/places';
 import type { Position } from '@/lib/positions/position';
 import { useSettings } from '@/stores/settingsStore';
-import { choosePosition, chooseSystem, showWholeNeck, useSetup } from '@/stores/setupStore';
+import { choosePosition, chooseSystem, showWholeNeck, useSetup, useShownPosition } from '@/stores/setupStore';
 import { MIN_TOUCH, SPACE } from '@/theme/sizes';
 
 /** All, a system with all its brackets, or one position in either octave. A system that does not apply says why. */

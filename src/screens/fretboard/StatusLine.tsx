@@ -4,11 +4,10 @@ import { SoundOffHint } from '@/components/SoundOffHint';
 import { AppText } from '@/components/ui/AppText';
 import { FILL, HStack } from '@/components/ui/HStack';
 import { instrumentById } from '@/data/instruments';
-import { useShownPosition } from '@/hooks/useShownPosition';
 import { NO_FIT } from '@/lib/positions/systems';
 import { twinNotice } from '@/lib/theory/spelling';
 import { useSettings } from '@/stores/settingsStore';
-import { useSetup } from '@/stores/setupStore';
+import { useSetup, useShownPosition } from '@/stores/setupStore';
 import { SPACE } from '@/theme/sizes';
 
 export const STATUS_HEIGHT = 20;

@@ -7,11 +7,10 @@ import { FILL } from '@/components/ui/HStack';
 import { Tappable } from '@/components/ui/Tappable';
 import type { IconName } from '@/constants/icons';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useShownPosition } from '@/hooks/useShownPosition';
 import { LABEL_MODE_NAMES } from '@/lib/theory/labels';
 import { formatNote } from '@/lib/theory/notes';
 import { useSettings } from '@/stores/settingsStore';
-import { useSetup } from '@/stores/setupStore';
+import { useSetup, useShownPosition } from '@/stores/setupStore';
 import { themedStyles } from '@/theme/appTheme';
 import { CORNER, MIN_TOUCH, SPACE } from '@/theme/sizes';
 

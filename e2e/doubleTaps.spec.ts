@@ -106,7 +106,7 @@ test('a tap elsewhere, or a key, answers at once', async ({ page, open }) => {
 });
 
 for (const [name, expected] of [
-  [/^CAGED 3 \(G\), frets 6/, { scaleId: 'dorian', positionIndex: 3 }],
+  [/^CAGED 3 \(G\), frets 7/, { scaleId: 'dorian', positionIndex: 3 }],
   ['E Phrygian', { keyName: 'E', scaleId: 'phrygian' }],
 ]) {
   test(`two taps on ${name} choose it once, though something else moves under the finger`, async ({

@@ -196,3 +196,9 @@ test('a drill that stands in for an unsuited one takes its own notes a beat', as
   for (const label of ['Sequence of 3', '3'])
     expect(app.getByLabelText(label).props.accessibilityState.checked).toBe(true);
 });
+
+test('in the chromatic warm-up, a tap names a note as its dot does', async () => {
+  const app = await launch({ settings: { drillType: 'chromatic' } });
+  await app.press('Drills', /^String 5, fret 1,/);
+  expect([app.markers().includes('5:1 B♭'), app.queryAllByText('B♭2').length]).toEqual([true, 1]);
+});

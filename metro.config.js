@@ -14,9 +14,6 @@ config.resolver.resolveRequest = (context, name, platform) => {
   // So that a browser's screen reader hears which segment is chosen, and whether an accordion is open.
   if (platform === 'web' && isFrom('react-native-paper') && name === './Pressable')
     return { type: 'sourceFile', filePath: require.resolve('./src/components/ui/PaperPressable.tsx') };
-  // The slider's compiled form loads the whole of react-native-web, and its source only what it uses.
-  if (platform === 'web' && name === '@react-native-community/slider')
-    return context.resolveRequest(context, `${name}/src/Slider`, platform);
   return context.resolveRequest(context, name, platform);
 };
 

@@ -209,6 +209,7 @@ class Simulated {
   release() {
     this.pause();
     this.released = true;
+    this.listeners.clear();
   }
 
   /** Adds what it sounded to `levels`, which begin at the time `origin`. */

@@ -63,9 +63,11 @@ test('every tempo and bar length is one loop of whole bars that drifts under 10 
 });
 
 test('the longest pattern is a queue of short links that meet exactly', () => {
-  let passage = opening({ bpm: 30, levels: bar('A'.repeat(12)), silence: { play: 8, rest: 8 } });
+  let passage = passageAfter(
+    opening({ bpm: 30, levels: bar('A'.repeat(12)), silence: { play: 8, rest: 8 } }),
+  );
   for (let link = 0; link < 120; link++, passage = passageAfter(passage))
-    expect(passage).toMatchObject({ kind: 'link', start: 4 * link, firstBeat: 2 * link, seconds: 4 });
+    expect(passage).toMatchObject({ kind: 'link', start: 2 + 4 * link, firstBeat: 1 + 2 * link, seconds: 4 });
 });
 
 test('a ramp is one clip that ends where its loop begins', () => {

@@ -30,6 +30,8 @@ const LONGEST_CLIP = 150;
 /** For a clip that has not been built ahead of time, and is unlikely to be played again. */
 const LONGEST_QUICK_CLIP = 15;
 const LINK = 4;
+/** Shorter, since the user is waiting for it. */
+const FIRST_LINK = 2;
 const SHORTEST_LOOP = 4;
 /** From this length on, even the worst rounding, half a sample a lap, is under 10 ms an hour. */
 const ALWAYS_STEADY = 7.5;
@@ -85,7 +87,7 @@ function planLoop<S extends Score>(score: S, beat: number, start: number): Passa
 }
 
 function planLink<S extends Score>(score: S, firstBeat: number, start: number): Passage<S> | undefined {
-  const { beats } = beatsAhead(score, firstBeat, LINK);
+  const { beats } = beatsAhead(score, firstBeat, firstBeat === 0 ? FIRST_LINK : LINK);
   return beats.length > 0 ? { score, kind: 'link', start, skip: 0, firstBeat, ...layOut(beats) } : undefined;
 }
 

@@ -110,6 +110,15 @@ test.each([0.05, 0.45, 1.3, 2.4])(
   },
 );
 
+test('over AirPlay, with two seconds in flight, a queue plays every note and a change lands on a beat', async () => {
+  const { play, events } = switchOn({ inFlight: 2 });
+  const { revise } = play(metronome({ bpm: 240, trainer: { step: 1, bars: 32, target: 300 } }));
+  await run(5);
+  await run(12, () => revise(() => metronome({ bpm: 150 })));
+  const gaps = gapsOf(phone.heard()).map((gap) => Math.round(gap / 0.05) * 50);
+  expect([gaps.join(' '), events]).toEqual([expect.stringMatching(/^(250 )+(400 )+400$/), []]);
+});
+
 test('a position read that blocks does not put the clock ahead', async () => {
   const { engine, startMetronome } = switchOn();
   await run(2, startMetronome);

@@ -6,7 +6,7 @@ import { clipKey, renderClip, soften, type Clip } from '@/lib/sound/clip';
 import { FULL_SCALE, SAMPLE_RATE, toSamples } from '@/lib/sound/sound';
 import { allAtOnce } from '@/lib/sound/steps';
 
-import { PATIENCE } from './time';
+import { inSlices, PATIENCE } from './time';
 import type { ClipPlayer, Output } from './types';
 
 /** Seconds: enough for the audio thread to be told in time. */
@@ -27,12 +27,13 @@ function openSpeaker() {
   return { context, limiter };
 }
 
-function bufferOf(clip: Clip): AudioBuffer {
-  const samples = allAtOnce(renderClip(clip));
+function toBuffer(samples: Int16Array): AudioBuffer {
   const buffer = new AudioBuffer({ length: samples.length, sampleRate: SAMPLE_RATE });
   buffer.getChannelData(0).set(samples);
   return buffer;
 }
+
+const bufferOf = (clip: Clip) => toBuffer(allAtOnce(renderClip(clip)));
 
 /** Stands in when the browser has no audio device. */
 const FAILED: ClipPlayer = {
@@ -66,15 +67,15 @@ export function createOutput(): Output {
     fader.connect(limiter);
     const sources = new Set<AudioBufferSourceNode>();
     return {
-      /** Times are the context's. */
-      play(buffer: AudioBuffer, loop: boolean, time: number, skip: number) {
+      /** The source that it returns has to be started. */
+      add(buffer: AudioBuffer, loop = false) {
         const source = new AudioBufferSourceNode(context, { buffer, loop });
         sources.add(source);
         source.onended = () => sources.delete(source);
         source.connect(fader);
-        source.start(time, skip);
         return source;
       },
+      /** On the context's clock. */
       fadeAt(time: number) {
         const from = Math.max(context.currentTime, time);
         fader.gain.setTargetAtTime(0, from, FADE / 6);
@@ -94,21 +95,22 @@ export function createOutput(): Output {
     let [start, end] = [Infinity, Infinity];
 
     /** A clip that is late joins part-way through, so that the beat stays where it was. */
-    function play(next: AudioBuffer, time: number, from: number): void {
+    function play(source: AudioBufferSourceNode, time: number, from: number): void {
+      const { duration } = source.buffer!;
       const late = context.currentTime > time ? onSample(context.currentTime - time + HEAD_START) : 0;
-      const loop = clip.kind === 'loop';
-      channel.play(next, loop, time + late, loop ? (from + late) % next.duration : late);
-      end = time + next.duration;
+      source.start(time + late, source.loop ? (from + late) % duration : late);
+      end = time + duration;
     }
 
     return {
       whenLoaded: (act) => act(),
       playAt(time) {
+        const source = channel.add(buffer, clip.kind === 'loop');
         if (fromSilence) origin = context.currentTime + HEAD_START - time;
         start = onSample(origin + time);
-        play(buffer, start, onSample(skip));
+        play(source, start, onSample(skip));
       },
-      append: (link) => void (stopped || play(bufferOf(link), onSample(end), 0)),
+      append: (link) => void (stopped || play(channel.add(bufferOf(link)), onSample(end), 0)),
       read: () => ({
         position: context.currentTime - latency() - start,
         state: failed ? 'failed' : context.state === 'running' ? 'ready' : 'held',
@@ -130,9 +132,9 @@ export function createOutput(): Output {
   return {
     notice: () => HEAD_START + latency(),
 
-    prepare(clip) {
+    async prepare(clip) {
       const key = clipKey(clip);
-      if (prepared?.key !== key) prepared = { key, buffer: bufferOf(clip) };
+      if (prepared?.key !== key) prepared = { key, buffer: toBuffer(await inSlices(renderClip(clip))) };
     },
 
     open(clip, skip) {
@@ -152,7 +154,9 @@ export function createOutput(): Output {
         const channel = openChannel(volume);
         const fadeOut = () => channel.fadeAt(0);
         taps.add(fadeOut);
-        channel.play(bufferOf(clip), false, 0, 0).addEventListener('ended', () => taps.delete(fadeOut));
+        const source = channel.add(bufferOf(clip));
+        source.addEventListener('ended', () => taps.delete(fadeOut));
+        source.start();
         onResult(await Promise.race([running, delay(1000 * PATIENCE).then(() => false)]));
       } catch {
         onResult(false);

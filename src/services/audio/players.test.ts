@@ -72,7 +72,8 @@ describe('files', () => {
     await run(32, () => play(playAll({ bpm: 300 })));
     const [queue] = phone.players;
     expect([phone.heard().length, events, queue.released]).toEqual([7 * 35, ['end'], true]);
-    expect(queue.sources.length - queue.removed).toBe(Platform.select({ ios: 7, android: 3 }));
+    expect(queue.sources).toHaveLength(8);
+    expect(queue.removed).toBe(Platform.select({ ios: 0, android: 5 }));
   });
 });
 

@@ -46,13 +46,15 @@ test('5. Play all positions', async ({ page, open, speaker }) => {
   expect(medianGap(notes)).toBeCloseTo(0.2, 2);
   expect(notes.at(-1).at).toBeLessThan(stoppedAt + 0.25);
 
-  const played = positionsOf('3nps', 'G', 'major').flatMap(({ cells }) => [
-    ...cells,
-    ...cells.slice(0, -1).reverse(),
-  ]);
+  // It climbs the neck, so the two positions that lie lowest are played an octave up.
+  const played = positionsOf('3nps', 'G', 'major').flatMap(({ cells }, i) =>
+    [...cells, ...cells.slice(0, -1).reverse()].map(
+      ({ string, fret }) => `${string}:${i < 5 ? fret : fret + 12}`,
+    ),
+  );
   const lit = await visits();
   let next = 0;
-  for (const { string, fret } of played) if (lit[next] === `${string}:${fret}`) next++;
+  for (const spot of played) if (lit[next] === spot) next++;
   expect([next, lit.length > 200]).toEqual([lit.length, true]);
 });
 

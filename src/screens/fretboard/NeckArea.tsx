@@ -17,7 +17,7 @@ import { themedStyles } from '@/theme/appTheme';
 import { CORNER, MIN_TOUCH, SPACE } from '@/theme/sizes';
 
 import { openPicker } from './pickers';
-import { useLitNote } from './ScaleCard';
+import { useLitNote } from './ScaleNotes';
 
 /** The width of the columns beside the neck, and the height of the row under it. */
 const ARROW = MIN_TOUCH + SPACE.md;

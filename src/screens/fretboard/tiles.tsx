@@ -15,7 +15,7 @@ import { themedStyles } from '@/theme/appTheme';
 import { CORNER, MIN_TOUCH, SPACE } from '@/theme/sizes';
 
 import { closePicker, openPicker } from './pickers';
-import { useNoteLabels } from './ScaleCard';
+import { useNoteLabels } from './ScaleNotes';
 import { useTuningTitle } from './StatusLine';
 
 /** `compact` leaves out the arrow, where a row is short of room. */

@@ -68,16 +68,17 @@ test('the widest labels fit their dots at 13 points or more', async ({ page, ope
   for (const mode of ['Solfège', 'Sargam', 'Notes', 'Intervals']) {
     await press(page, /^Labels: /, mode);
     const tooWide = await page.getByTestId('bright').evaluateAll((groups) =>
-      groups.flatMap((group) => {
-        const dot = group.querySelector('path').cloneNode();
-        dot.setAttribute('d', dot.getAttribute('d').split('z')[0]);
-        const { width } = group.appendChild(dot).getBBox();
-        dot.remove();
-        const label = group.querySelector('tspan');
-        return label.getBBox().width > width - 2 || parseFloat(getComputedStyle(label).fontSize) < 13
-          ? [label.textContent]
-          : [];
-      }),
+      groups.flatMap((group) =>
+        [...group.querySelectorAll('tspan')].flatMap((label, i) => {
+          const dot = group.querySelector('path').cloneNode();
+          dot.setAttribute('d', dot.getAttribute('d').split('z')[i]);
+          const { width } = group.appendChild(dot).getBBox();
+          dot.remove();
+          return label.getBBox().width > width - 2 || parseFloat(getComputedStyle(label).fontSize) < 13
+            ? [label.textContent]
+            : [];
+        }),
+      ),
     );
     expect(tooWide).toEqual([]);
   }

@@ -1,74 +1,39 @@
-import { memo } from 'react';
+/** The markers on the neck. Dots of one colour are one path, and their labels one text. */
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { G, Path } from 'react-native-svg';
-import { shallow } from 'zustand/shallow';
 
-import { boxAroundPen, dotFor } from '@/lib/neck/dots';
+import { badgeFor, dotsOf, ringWidth, type Dot } from '@/lib/neck/dots';
 import type { Geometry } from '@/lib/neck/geometry';
-import type { Marker, MarkerAt } from '@/lib/neck/markers';
-import type { Spot } from '@/lib/positions/position';
+import type { MarkerAt } from '@/lib/neck/markers';
 import { useColors } from '@/theme/appTheme';
 
 import { Labels } from './Labels';
 
 const FILLS = { round: 'action', square: 'mint', pointed: 'violet', dim: 'dimDot', lit: 'glow' } as const;
-const SMALLEST_BADGE = 17;
 
-interface GroupProps extends Marker {
-  geometry: Geometry;
-  spots: Spot[];
+type Shape = Pick<Dot, 'x' | 'y' | 'outline' | 'text' | 'fontSize'>;
+
+const pathOf = (shapes: Shape[]) => shapes.map(({ x, y, outline }) => `M${x} ${y}${outline}`).join('');
+
+function Group({
+  testID,
+  shapes,
+  fill,
+  color,
+}: {
+  testID: string;
+  shapes: Shape[];
+  fill: string;
+  color: string;
+}) {
+  const labels = shapes.filter(({ text }) => text !== '');
+  return (
+    <G testID={testID}>
+      <Path d={pathOf(shapes)} fill={fill} />
+      {labels.length > 0 && <Labels labels={labels} size={labels[0].fontSize} color={color} />}
+    </G>
+  );
 }
-
-/** Dots that look alike, as one path. Those that two keys share are not drawn again. */
-const DotGroup = memo(
-  function DotGroup({ geometry, spots, ...marker }: GroupProps) {
-    const colors = useColors();
-    const { label, shape, emphasis, outlined, badge } = marker;
-    const { fontSize, width, outline } = dotFor(marker, geometry);
-    const points = spots.map(({ string, fret }) => [geometry.x(fret), geometry.y(string)]);
-    const pathOf = (around: string, at = points) => at.map(([x, y]) => `M${x} ${y}${around}`).join('');
-    const copiesOf = (text: string, at = points) => at.map(([x, y]) => ({ text, x, y }));
-    const ring = Math.max(6, 0.22 * geometry.dotSize);
-    const badgeSize = Math.max(SMALLEST_BADGE, Math.round(0.56 * geometry.dotSize));
-    // Beside the dot, clear of the playing ring, if the fret has room; else on its corner, clear of the next label.
-    const isRoomy = geometry.fretWidth - width > 1.5 * badgeSize;
-    const badges = points.map(([x, y]) =>
-      isRoomy
-        ? [x + width / 2 + ring + badgeSize / 2, y]
-        : [x + width / 2 + 0.2 * badgeSize, y - (geometry.rowHeight - badgeSize) / 2],
-    );
-    return (
-      <>
-        {outlined && (
-          <G testID="outline">
-            <Path d={pathOf(outline)} stroke={colors.text} strokeWidth={ring} />
-            <Path d={pathOf(outline)} stroke={colors.panel} strokeWidth={0.4 * ring} />
-          </G>
-        )}
-        <G testID={emphasis}>
-          <Path d={pathOf(outline)} fill={colors[FILLS[emphasis === 'bright' ? shape : emphasis]]} />
-          {label !== '' && (
-            <Labels
-              labels={copiesOf(label)}
-              size={fontSize}
-              color={emphasis === 'dim' ? colors.dimText : colors.onFill}
-            />
-          )}
-        </G>
-        {badge && (
-          <G testID="badge">
-            <Path d={pathOf(boxAroundPen(badgeSize, badgeSize, badgeSize / 2), badges)} fill={colors.text} />
-            <Labels
-              labels={copiesOf(badge, badges)}
-              size={Math.round(0.78 * badgeSize)}
-              color={colors.page}
-            />
-          </G>
-        )}
-      </>
-    );
-  },
-  (before, now) => before.geometry === now.geometry && shallow(before.spots, now.spots),
-);
 
 interface Props {
   geometry: Geometry;
@@ -77,22 +42,37 @@ interface Props {
 }
 
 export function Dots({ geometry, drawn, markerAt }: Props) {
-  const [first, last] = [drawn[0], drawn[drawn.length - 1]];
-  const groups = new Map<string, { marker: Marker; spots: Spot[] }>();
-  for (const spot of geometry.spots) {
-    const marker = spot.fret >= first && spot.fret <= last && markerAt(spot);
-    if (!marker) continue;
-    const look = Object.values(marker).join();
-    if (!groups.has(look)) groups.set(look, { marker, spots: [] });
-    groups.get(look)!.spots.push(spot);
-  }
-  // A badge reaches into the next fret, so it is drawn last.
-  const ordered = [...groups].sort(([, a], [, b]) => Number(!!a.marker.badge) - Number(!!b.marker.badge));
+  const colors = useColors();
+  const dots = dotsOf(geometry, drawn, markerAt);
+  const groups = groupBy(
+    dots,
+    ({ marker, fontSize }): string => `${marker.emphasis} ${marker.shape} ${fontSize}`,
+  );
+  const outlined = pathOf(dots.filter(({ marker }) => marker.outlined));
+  const badges = dots.filter(({ marker }) => marker.badge).map((dot) => badgeFor(dot, geometry));
   return (
     <G testID="dots">
-      {ordered.map(([look, { marker, spots }]) => (
-        <DotGroup key={look} geometry={geometry} spots={spots} {...marker} />
-      ))}
+      {outlined !== '' && (
+        <G testID="outline">
+          <Path d={outlined} stroke={colors.text} strokeWidth={ringWidth(geometry)} />
+          <Path d={outlined} stroke={colors.panel} strokeWidth={0.4 * ringWidth(geometry)} />
+        </G>
+      )}
+      {Object.keys(groups)
+        .sort()
+        .map((look) => {
+          const { emphasis, shape } = groups[look][0].marker;
+          return (
+            <Group
+              key={look}
+              testID={emphasis}
+              shapes={groups[look]}
+              fill={colors[FILLS[emphasis === 'bright' ? shape : emphasis]]}
+              color={emphasis === 'dim' ? colors.dimText : colors.onFill}
+            />
+          );
+        })}
+      {badges.length > 0 && <Group testID="badge" shapes={badges} fill={colors.text} color={colors.page} />}
     </G>
   );
 }

@@ -1,12 +1,14 @@
 /** The size and outline of a note's dot, which widens to hold its label. Outlines are SVG path commands. */
+import { memoize } from 'es-toolkit/function/memoize';
 import { clamp } from 'es-toolkit/math/clamp';
 
 import type { Geometry } from './geometry';
-import type { Marker } from './markers';
+import type { Marker, MarkerAt } from './markers';
 
 const SMALLEST_LABEL = 13;
 /** Unless it is too long for its fret. */
 const SMALLEST_BRIGHT_LABEL = 15;
+const SMALLEST_BADGE = 17;
 const SQUARE_CORNER = 4;
 /** A dim dot's size, against a bright one's. */
 const DIM_SIZE = 0.72;
@@ -54,4 +56,46 @@ export function dotFor({ label, shape, emphasis }: Marker, { dotSize, fretWidth 
       ? pointsAroundPen(width, height)
       : boxAroundPen(width, height, shape === 'square' ? SQUARE_CORNER : height / 2);
   return { fontSize, width, outline };
+}
+
+export interface Dot extends ReturnType<typeof dotFor> {
+  marker: Marker;
+  text: string;
+  x: number;
+  y: number;
+}
+
+/** A dot for each of these frets' markers. */
+export function dotsOf(geometry: Geometry, frets: number[], markerAt: MarkerAt): Dot[] {
+  const sizeOf = memoize((marker: Marker) => dotFor(marker, geometry), {
+    getCacheKey: ({ label, shape, emphasis }) => label + shape + emphasis,
+  });
+  return geometry.spots.flatMap((spot) => {
+    const marker = frets.includes(spot.fret) && markerAt(spot);
+    return marker
+      ? {
+          ...sizeOf(marker),
+          marker,
+          text: marker.label,
+          x: geometry.x(spot.fret),
+          y: geometry.y(spot.string),
+        }
+      : [];
+  });
+}
+
+/** The stroke round a dot that is part of a chord's shape. Half of it lies under the dot. */
+export const ringWidth = ({ dotSize }: Geometry) => Math.max(6, 0.22 * dotSize);
+
+/** Beside the dot, clear of the playing ring, if the fret has room; else on its corner, clear of the next label. */
+export function badgeFor({ marker, x, y, width }: Dot, geometry: Geometry) {
+  const size = Math.max(SMALLEST_BADGE, Math.round(0.56 * geometry.dotSize));
+  const isRoomy = geometry.fretWidth - width > 1.5 * size;
+  return {
+    text: marker.badge!,
+    x: x + width / 2 + (isRoomy ? ringWidth(geometry) + size / 2 : 0.2 * size),
+    y: isRoomy ? y : y - (geometry.rowHeight - size) / 2,
+    fontSize: Math.round(0.78 * size),
+    outline: boxAroundPen(size, size, size / 2),
+  };
 }

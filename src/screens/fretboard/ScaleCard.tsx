@@ -1,11 +1,9 @@
 /** What the scale is: its notes, its facts, and the scales next to it. */
 import { StyleSheet, View } from 'react-native';
-import { create } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
 import { describeFormula, describeScale } from '@/lib/theory/describeScale';
 import { oneNoteAway, sameNotes } from '@/lib/theory/relatedScales';
-import { wrap } from '@/lib/numbers';
 import { useSetup } from '@/stores/setupStore';
 import { MIN_TOUCH, SPACE } from '@/theme/sizes';
 

@@ -27,6 +27,8 @@ const usual = () => ({
   perMegabyte: 0.005,
   uiThread: 0.002,
   fault: undefined as 'create' | 'load' | 'play' | 'frozen' | undefined,
+  /** Android drops an event that comes before JavaScript has been given the player. */
+  dropsEvents: false,
 
   players: [] as Simulated[],
   /** To iOS's temporary folder. */
@@ -133,16 +135,19 @@ class Simulated {
   protected status() {
     const position = this.position();
     const index = this.sources.findLastIndex(({ start }) => start <= position);
+    // While it starts, an AVPlayer can give a time before its starting point, even a negative one.
+    const early = !isAndroid() && this.isStarting() ? 0.02 : 0;
     return {
       isLoaded: wall() >= this.loadedAt,
       playing: this.isPlaying(),
       isBuffering: !isAndroid() && this.isStarting(),
       currentIndex: index - this.removed,
-      currentTime: Math.floor(1000 * (position - this.sources[index].start)) / 1000,
+      currentTime: Math.floor(1000 * (position - this.sources[index].start)) / 1000 - early,
     };
   }
 
   private emitAt(time: number, extra = {}) {
+    if (phone.dropsEvents) return;
     thread.post(time + 0.001, () => this.listeners.forEach((tell) => tell({ ...this.status(), ...extra })));
   }
 
@@ -172,6 +177,11 @@ class Simulated {
     return this.status();
   }
 
+  get isLoaded() {
+    this.call();
+    return this.status().isLoaded;
+  }
+
   set volume(volume: number) {
     if (this.released) this.call();
     this.volumes.push({ from: wall() + phone.inFlight, volume });
@@ -188,14 +198,18 @@ class Simulated {
     this.halt();
   }
 
-  /** Android rounds down to a millisecond, answers before it is ready, and plays on even from the end. */
+  /**
+   * Android answers before it is ready, and plays on even from the end. ExoPlayer reads a WAV file in pieces of
+   * 100 ms, and drops every piece that begins before the position.
+   */
   protected async seek(seconds: number, isExact: boolean) {
     this.call();
+    if (!isAndroid() && wall() < this.loadedAt) throw new Error('Cannot seek before it is ready to play');
     // Without zero tolerances, iOS may stay where it is.
     if (!isAndroid() && !isExact) return;
     const goesOn = isAndroid() ? this.wanted : this.isPlaying();
     this.halt();
-    this.parked = isAndroid() ? Math.floor(seconds * 1000) / 1000 : seconds;
+    this.parked = isAndroid() ? Math.ceil(Math.floor(seconds * 1000) / 100) / 10 : seconds;
     this.seekEndsAt = wall() + phone.seeking;
     if (goesOn) this.begin();
     if (!isAndroid()) await new Promise<void>((done) => thread.post(this.seekEndsAt, done));

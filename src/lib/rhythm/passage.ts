@@ -111,10 +111,11 @@ export function passageAfter<S extends Score>({ score, firstBeat, offsets, start
 
 export const lapOf = ({ kind, seconds }: Passage) => (kind === 'loop' ? seconds : undefined);
 
-/** A passage's clip starts just before its first beat. */
-export function clipOf(passage: Passage, noteVolume: number): Clip {
+/** A passage's clip starts just before its first beat or, in a loop, the beat `from` seconds in. */
+export function clipOf(passage: Passage, noteVolume: number, from = 0): Clip {
   const { kind, seconds } = passage;
-  const sounds = soundsBetween(passage.sounds, -SEAM_SILENCE, seconds - SEAM_SILENCE, lapOf(passage));
+  const start = from - SEAM_SILENCE;
+  const sounds = soundsBetween(passage.sounds, start, start + seconds, lapOf(passage));
   return { kind, seconds, sounds, noteVolume };
 }
 

@@ -2,12 +2,15 @@
  * Gives expo-audio's two kinds of player one shape. Android always gets a playlist, which has no media session for
  * a headset's Play button to reach. iOS gets one only for links, since its playlist cannot loop without a gap.
  */
+import { attempt } from 'es-toolkit/util/attempt';
 import { createAudioPlayer, createAudioPlaylist, type AudioPlayer } from 'expo-audio';
 import { Platform } from 'react-native';
 
 import type { Clip } from '@/lib/sound/clip';
 
-import { PATIENCE } from './time';
+import { PATIENCE, wallTime } from './time';
+
+const ASK_EVERY_MS = 200;
 
 type Listener = (status: { isLoaded: boolean; error?: unknown }) => void;
 
@@ -22,16 +25,27 @@ interface NativePlayer {
   release(): void;
 }
 
-/** A playlist on iOS reports no errors, so waiting too long is one. */
-function whenLoaded(listen: (listener: Listener) => { remove(): void }): Promise<void> {
+/**
+ * Asks as well as listens, since Android drops an event that comes before JavaScript has been given the player.
+ * A playlist on iOS reports no errors, so waiting too long is one.
+ */
+function whenLoaded(
+  player: { isLoaded: boolean },
+  listen: (listener: Listener) => { remove(): void },
+): Promise<void> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => onStatus({ isLoaded: false, error: 'Timed out' }), 1000 * PATIENCE);
+    const deadline = wallTime() + PATIENCE;
+    const timer = setInterval(() => {
+      // A player that has been released throws.
+      const [error, isLoaded] = attempt(() => player.isLoaded);
+      onStatus({ isLoaded: !!isLoaded, error: error ?? (wallTime() > deadline && 'Timed out') });
+    }, ASK_EVERY_MS);
     const onStatus: Listener = ({ isLoaded, error }) => {
       if (!isLoaded && !error) return;
-      clearTimeout(timer);
+      clearInterval(timer);
       subscription.remove();
-      if (error) reject(new Error('The clip did not load', { cause: error }));
-      else resolve();
+      if (isLoaded) resolve();
+      else reject(new Error('The clip did not load', { cause: error }));
     };
     const subscription = listen(onStatus);
   });
@@ -42,7 +56,7 @@ function singlePlayer(uri: string, { kind }: Clip): NativePlayer {
   const player = createAudioPlayer({ uri }, { keepAudioSessionActive: true });
   player.loop = kind === 'loop';
   return {
-    loaded: whenLoaded((listener) => player.addListener('playbackStatusUpdate', listener)),
+    loaded: whenLoaded(player, (listener) => player.addListener('playbackStatusUpdate', listener)),
     controls: player,
     status() {
       const { currentTime, playing, isBuffering } = player.currentStatus;
@@ -61,7 +75,7 @@ function playlistPlayer(uri: string, { kind, seconds }: Clip): NativePlayer {
   /** Where each link in the playlist starts, and where the last one ends. */
   const starts = [0, seconds];
   return {
-    loaded: whenLoaded((listener) => playlist.addListener('playlistStatusUpdate', listener)),
+    loaded: whenLoaded(playlist, (listener) => playlist.addListener('playlistStatusUpdate', listener)),
     controls: playlist,
     status() {
       const { currentIndex, currentTime, playing, isBuffering } = playlist.currentStatus;
@@ -82,6 +96,9 @@ function playlistPlayer(uri: string, { kind, seconds }: Clip): NativePlayer {
     },
   };
 }
+
+/** Android reads a WAV file in pieces of 100 ms, and a seek drops the piece that it falls in, with its click. */
+export const seeksExactly = () => Platform.OS !== 'android';
 
 export const openNativePlayer = (uri: string, clip: Clip): NativePlayer =>
   (Platform.OS === 'ios' && clip.kind !== 'link' ? singlePlayer : playlistPlayer)(uri, clip);

@@ -10,6 +10,7 @@ import { wavDataUri } from '@/lib/sound/wav';
 import { createClipPool } from './clipPool';
 import { endOnTime, noticeToEnd } from './lastMoments';
 import { createLatency } from './latency';
+import { seeksExactly } from './nativePlayer';
 import { createPlayers, type Player } from './players';
 import { createTapPool } from './tapPool';
 import { inSlices, whenDue } from './time';
@@ -47,6 +48,11 @@ export function createOutput(): Output {
       if (failed) player?.close();
       else if (player) pool.giveBack(clip, player);
       player = undefined;
+    }
+
+    function finish(): void {
+      stopped = true;
+      giveBack();
     }
 
     function start(): void {
@@ -88,13 +94,12 @@ export function createOutput(): Output {
           latency: latency.seconds(),
           now,
           lastMoments,
-          onSwap: giveBack,
+          onSwap: finish,
         });
       },
       stop() {
-        stopped = true;
         openClips--;
-        giveBack();
+        finish();
         cancelEnding?.();
       },
     };
@@ -103,6 +108,7 @@ export function createOutput(): Output {
   return {
     ...createTapPool(openPlayer),
     notice: () => pool.loadingTime() + noticeToEnd(latency.seconds()),
+    canSkip: seeksExactly(),
     prepare: pool.prepare,
     open,
   };

@@ -131,6 +131,7 @@ export function createOutput(): Output {
 
   return {
     notice: () => HEAD_START + latency(),
+    canSkip: true,
 
     async prepare(clip) {
       const key = clipKey(clip);

@@ -38,15 +38,15 @@ describe('files', () => {
     expect(phone.heard(restartedAt)[0] - restartedAt).toBeLessThan(0.15);
   });
 
-  test('a tempo that was reached by a change is not loaded again at Start', async () => {
+  test('a tempo that was reached by a change is not written again at Start', async () => {
     const { startMetronome } = switchOn();
     const { change, stop } = startMetronome();
     await run(2.3);
     await run(3, () => change({ bpm: 90 }));
-    const loaded = sourceCount();
+    const written = phone.bytesWritten;
     await run(1, stop);
     await run(2, () => startMetronome({ bpm: 90 }));
-    expect(sourceCount()).toBe(loaded);
+    expect(phone.bytesWritten).toBe(written);
   });
 
   test('a score that is prepared writes nothing, and starts without being built', async () => {
@@ -102,6 +102,46 @@ test('random starts, stops and changes never double a click, leak a player or le
 });
 
 describe('interruptions', () => {
+  test('leaving the app at any moment of a start, a change or a tap leaves nothing to come back', async () => {
+    const { engine, play, tap, events } = switchOn({ inFlight: 0.1, loading: 0.12 });
+    const noise = seededNoise(2024);
+    const upTo = (most) => ((noise() + 1) / 2) * most;
+    const scores = [
+      (bpm) => metronome({ bpm }),
+      (bpm) => metronome({ bpm, levels: ['accent'], trainer: { step: 50, bars: 1, target: 300 } }),
+      (bpm) => drill({ bpm }),
+      (bpm) => playAll({ bpm }),
+    ];
+    const anyScore = () => scores[Math.floor(upTo(4))](200 + 10 * Math.floor(upTo(4)));
+    for (let round = 0; round < 80; round++) {
+      let playing = play(anyScore());
+      const acts = [
+        () => (playing.stop(), (playing = play(anyScore()))),
+        () => playing.revise(anyScore),
+        () => playing.revise(anyScore),
+        () => tap(45 + Math.floor(upTo(3))),
+      ];
+      for (let count = upTo(8); count > 1; count--)
+        await run(upTo(1) ** 2 * 1.3, acts[Math.floor(upTo(acts.length))]);
+      const resume = phone.interrupt('background');
+      await run(upTo(0.05));
+      await run(0.3, playing.stop);
+      await run(1.5, resume);
+      expect([round, phone.heard(wall() - 1.5)]).toEqual([round, []]);
+      expect(phone.live().length).toBeLessThanOrEqual(4 + 1 + 3);
+    }
+    expect([events.includes('availability'), engine.isAvailable()]).toEqual([false, true]);
+  });
+
+  test('nor does a note that the system paused in its last moment', async () => {
+    const { engine, tap } = switchOn({ firstStart: 0.1, loading: 0 });
+    await run(1.29, () => tap(45));
+    const resume = phone.interrupt('background');
+    await run(1, engine.stopAll);
+    await run(2, resume);
+    expect(phone.heard()).toHaveLength(1);
+  });
+
   test.each(['call', 'unplugged', 'background'])(
     'what the system pauses (%s) is reported, and does not come back by surprise',
     async (cause) => {
@@ -153,6 +193,13 @@ describe('taps', () => {
     expect(peak(phone.speaker())).toBeCloseTo(0.28, 1);
   });
 
+  test('a note that is tapped again while it loads sounds once', async () => {
+    const { tap, events } = switchOn({ loading: 0.2 });
+    await run(0.05, () => tap(45));
+    await run(2, () => tap(45));
+    expect([phone.heard().length, events]).toEqual([1, []]);
+  });
+
   test('the pool stays small, and stopping taps leaves the metronome running', async () => {
     const { engine, startMetronome, tap } = switchOn();
     await run(1, startMetronome);
@@ -198,6 +245,12 @@ describe('sound is off', () => {
     phone.fault = undefined;
     await run(1, () => tap(45));
     expect(engine.isAvailable()).toBe(true);
+  });
+
+  test('not because the news that a clip has loaded was lost', async () => {
+    const { startMetronome, events } = switchOn({ dropsEvents: true });
+    await run(5, startMetronome);
+    expect([phone.heard().length, events]).toEqual([9, []]);
   });
 
   test('for notes at volume 0, but not for the metronome', async () => {

@@ -11,8 +11,6 @@ const SHARED_VOLUME = 0.6;
 const WATCH_EVERY_MS = 50;
 /** Seconds. Positions and seeks come in whole milliseconds. */
 const POSITION_ERROR = 0.002;
-/** Seconds. A player that has stopped this close to the end has finished. */
-const END_ERROR = 0.05;
 
 export type OpenPlayer = ReturnType<typeof createPlayers>;
 export type Player = ReturnType<OpenPlayer>;
@@ -32,13 +30,21 @@ export function createPlayers() {
     let turns = 0;
     let from = 0;
     let isReady = true;
+    let playedAt = Infinity;
+
+    /** A position before the starting point is a loop that has come round or, on iOS, a player that is starting. */
+    function playedUpTo(position: number): number {
+      if (position > from + POSITION_ERROR) return position - from;
+      const wrapped = position - from + clip.seconds;
+      const hasComeRound = position < from - POSITION_ERROR && wrapped < wallTime() - playedAt;
+      return clip.kind === 'loop' && hasComeRound ? wrapped : 0;
+    }
 
     function read() {
       const { position, playing, isBuffering } = native.status();
-      const played = Math.abs(position - from) < POSITION_ERROR ? 0 : position - from;
-      const hasEnded = clip.kind === 'once' && position > clip.seconds - END_ERROR;
+      const hasEnded = clip.kind === 'once' && position > clip.seconds - POSITION_ERROR;
       return {
-        position: played < 0 ? played + clip.seconds : played,
+        position: playedUpTo(position),
         hasEnded,
         isHeld: sounding.has(channel) && !playing && !isBuffering && !hasEnded,
       };
@@ -59,7 +65,9 @@ export function createPlayers() {
     async function seek(position: number): Promise<void> {
       if (isReady && from === position) return;
       const turn = pause();
-      await native.seekTo(position);
+      // iOS cannot seek in a clip that is still loading.
+      await native.loaded;
+      if (turn === turns) await native.seekTo(position);
       if (turn === turns) [from, isReady] = [position, true];
     }
 
@@ -84,14 +92,14 @@ export function createPlayers() {
         isReady = false;
         sounding.add(channel);
         setVolume(volume);
-        const calledAt = wallTime();
+        playedAt = wallTime();
         native.controls.play();
         do {
           await delay(WATCH_EVERY_MS);
           if (turn !== turns) return undefined;
           const { position, hasEnded } = read();
-          if (position > 0) return hasEnded ? undefined : wallTime() - calledAt - position;
-        } while (wallTime() - calledAt < PATIENCE);
+          if (position > 0) return hasEnded ? undefined : wallTime() - playedAt - position;
+        } while (wallTime() - playedAt < PATIENCE);
         throw new Error('The player did not start');
       },
 

@@ -33,7 +33,11 @@ export function createSchedule(output: Output, noteVolume: () => number, report:
     report,
   );
 
-  const open = (passage: Passage) => output.open(clipOf(passage, noteVolume()), passage.skip, now);
+  /** For an output that cannot skip, a loop is built to begin where it is joined. */
+  function open(passage: Passage): ClipPlayer {
+    const from = output.canSkip ? 0 : passage.skip;
+    return output.open(clipOf(passage, noteVolume(), from), passage.skip - from, now);
+  }
 
   function excerpt({ sounds, origin, lap }: ScheduledClip, kind: ClipKind, from: number, to: number): Clip {
     return {
@@ -73,10 +77,10 @@ export function createSchedule(output: Output, noteVolume: () => number, report:
     clip.player.stopAt(end, (from) => excerpt(clip, 'once', Math.max(from, clip.start), end));
   }
 
-  /** A loop that was late is loaded by now, and only has to be joined further on. Anything else is built again. */
+  /** A loop that was late is loaded by now, and can skip to a later beat. Anything else is built again. */
   function nextLoadingTime({ kind }: Passage, took: number, inTime: boolean): number {
     if (inTime) return Math.max(LEAST_LOADING, 1.5 * took);
-    return 2 * loadingTime + (kind === 'loop' ? 0 : took);
+    return 2 * loadingTime + (kind === 'loop' && output.canSkip ? 0 : took);
   }
 
   return {

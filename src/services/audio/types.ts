@@ -55,6 +55,8 @@ export interface ClipPlayer {
 export interface Output {
   /** How long a loaded clip needs to take over from another on time. */
   notice(): number;
+  /** It can start a clip part-way through. */
+  canSkip: boolean;
   /** Builds a clip that may be opened next. */
   prepare(clip: Clip): void;
   /** Loads a clip, to be played from `skip` seconds in. `now` is the engine's clock. */

@@ -19,8 +19,8 @@ export function createClipPool(openPlayer: OpenPlayer) {
   let prepared: { key: string; uri: Promise<string> } | undefined;
   let lastLoad = 0;
 
-  async function open(clip: Clip, key: string): Promise<Player> {
-    const uri = await (prepared?.key === key ? prepared.uri : inSlices(wavDataUri(clip)));
+  async function open(clip: Clip, key: string, isWanted: () => boolean): Promise<Player> {
+    const uri = await (prepared?.key === key ? prepared.uri : inSlices(wavDataUri(clip), isWanted));
     const began = wallTime();
     const player = openPlayer(uri, clip, 'passage');
     player.loaded.then(
@@ -41,10 +41,10 @@ export function createClipPool(openPlayer: OpenPlayer) {
     },
 
     /** A player that is ready to play the clip from `skip` seconds in. */
-    async take(clip: Clip, skip: number): Promise<Player> {
+    async take(clip: Clip, skip: number, isWanted: () => boolean): Promise<Player> {
       const key = clipKey(clip);
       const index = idle.findIndex((kept) => kept.key === key);
-      const player = index >= 0 ? idle.splice(index, 1)[0].player : await open(clip, key);
+      const player = index >= 0 ? idle.splice(index, 1)[0].player : await open(clip, key, isWanted);
       try {
         await player.loaded;
         await player.seek(skip);

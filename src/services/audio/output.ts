@@ -37,7 +37,7 @@ export function createOutput(): Output {
     const fail = () => void (failed = true);
 
     async function load(): Promise<void> {
-      const taken = await pool.take(clip, skip);
+      const taken = await pool.take(clip, skip, () => !stopped);
       if (!fromSilence) await latency.measured();
       player = taken;
       if (stopped) giveBack();

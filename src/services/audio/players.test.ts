@@ -58,6 +58,18 @@ describe('files', () => {
     expect(phone.heard()[0]).toBeLessThan(3.25);
   });
 
+  test('a clip that is stopped while it is being built is never loaded', async () => {
+    const { play } = switchOn();
+    thread.workDone = () => 1;
+    for (let i = 0; i < 4; i++) {
+      const { stop } = play(drill({ bpm: 31 }));
+      await run(0.1);
+      stop();
+    }
+    await run(10);
+    expect(phone.players).toHaveLength(0);
+  });
+
   test('dragging the slider end to end loads only a few clips', async () => {
     const { change } = switchOn().startMetronome({ bpm: 30 });
     for (let bpm = 30; bpm <= 300; bpm += 2) await run(0.016, () => change({ bpm }));

@@ -24,13 +24,14 @@ export function whenDue(remaining: () => number, isWanted: () => boolean, act: (
   act();
 }
 
-/** Does long work in slices of half a frame. */
-export async function inSlices<Result>(steps: Steps<Result>): Promise<Result> {
+/** Does long work in slices of half a frame. Rejects once it is no longer wanted. */
+export async function inSlices<Result>(steps: Steps<Result>, isWanted = () => true): Promise<Result> {
   for (let sliceEnd = wallTime() + SLICE; ;) {
     const step = steps.next();
     if (step.done) return step.value;
     if (wallTime() < sliceEnd) continue;
     await delay(0);
+    if (!isWanted()) throw new Error('No longer wanted');
     sliceEnd = wallTime() + SLICE;
   }
 }

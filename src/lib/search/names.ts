@@ -1,6 +1,7 @@
 /** Matches words against the scales' names and other names. */
 import UFuzzy from '@leeoniya/ufuzzy';
 import { minBy } from 'es-toolkit/array/minBy';
+import { once } from 'es-toolkit/function/once';
 
 import { SCALES, type Scale } from '@/data/scales';
 
@@ -33,11 +34,11 @@ const KNOWN_WORDS = [
 const KNOWN_TEXT = KNOWN_WORDS.join(' ');
 
 /** Forgives one wrong, missing, extra or swapped letter. It only filters, so `compare` spares it a collator. */
-const typos = new UFuzzy({ intraMode: 1, intraSlice: [0, Infinity], compare: () => 0 });
+const typos = once(() => new UFuzzy({ intraMode: 1, intraSlice: [0, Infinity], compare: () => 0 }));
 
 function correct(word: string): string {
   if (KNOWN_TEXT.includes(word) || !/^[a-z]{3,24}$/.test(word)) return word;
-  const near = (typos.filter(KNOWN_WORDS, word) ?? []).map((index) => KNOWN_WORDS[index]);
+  const near = (typos().filter(KNOWN_WORDS, word) ?? []).map((index) => KNOWN_WORDS[index]);
   return minBy(near, ({ length }) => Math.abs(length - word.length)) ?? word;
 }
 

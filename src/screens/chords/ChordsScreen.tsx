@@ -1,4 +1,4 @@
-import { Fragment, useMemo, useState } from 'react';
+import { Fragment, memo, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { NeckPage } from '@/components/NeckPage';
@@ -16,6 +16,24 @@ import { ChordBar } from './ChordBar';
 
 const LIST_WIDTH = 264;
 
+interface RowProps {
+  chord: Chord;
+  chosen: boolean;
+  onChoose(chord: Chord): void;
+}
+
+const ChordRow = memo(function ChordRow({ chord, chosen, onChoose }: RowProps) {
+  return (
+    <ChoiceRow
+      badge={chord.numeral}
+      title={chord.name}
+      detail={[chord.tones.join(' '), chord.formula, chord.inversionOf].filter(Boolean).join(' · ')}
+      chosen={chosen}
+      onPress={() => onChoose(chord)}
+    />
+  );
+});
+
 export function ChordsScreen() {
   useAwakeInView();
   const { neckScale, position: atHome } = useSetup();
@@ -29,10 +47,13 @@ export function ChordsScreen() {
     [chosen, neckScale, position],
   );
 
-  function choose(chord: Chord): void {
-    playChord(chord, position, position ? undefined : gripNearNut(chord, neckScale.opens)?.spots);
-    setChosen(chord);
-  }
+  const choose = useCallback(
+    (chord: Chord) => {
+      playChord(chord, position, position ? undefined : gripNearNut(chord, neckScale.opens)?.spots);
+      setChosen(chord);
+    },
+    [neckScale, position],
+  );
   function move(place?: Position): void {
     stopNotes();
     setPosition(place);
@@ -63,14 +84,7 @@ export function ChordsScreen() {
           <GroupName>{name}</GroupName>
           <View>
             {chords.map((chord) => (
-              <ChoiceRow
-                key={chord.degree}
-                badge={chord.numeral}
-                title={chord.name}
-                detail={[chord.tones.join(' '), chord.formula, chord.inversionOf].filter(Boolean).join(' · ')}
-                chosen={chord === chosen}
-                onPress={() => choose(chord)}
-              />
+              <ChordRow key={chord.degree} chord={chord} chosen={chord === chosen} onChoose={choose} />
             ))}
           </View>
         </Fragment>

@@ -3,7 +3,7 @@ import { Neck } from '@/components/neck/Neck';
 import { markScale, type Focus, type MarkerOptions } from '@/lib/neck/markers';
 import { fingersOf } from '@/lib/positions/fingers';
 import type { Position, Spot } from '@/lib/positions/position';
-import { litSpot } from '@/lib/rhythm/score';
+import { litSpot, playingPosition } from '@/lib/rhythm/score';
 import { pitchClassNames } from '@/lib/theory/spelling';
 import { tapNote, usePlayer } from '@/stores/playerStore';
 import { useSettings } from '@/stores/settingsStore';
@@ -49,6 +49,8 @@ export function ScaleNeck({ width, height, position, focus, chord, grip, litNote
       places={onPressBracket ? places : []}
       focus={focus ?? position ?? grip}
       grip={chord && grip}
+      // A position that is about to sound has to be in view by its first note.
+      jumps={usePlayer(({ cue }) => playingPosition(cue) !== undefined)}
       watchSpot={watchSpot}
       onPressFret={playFret}
       onPressBracket={(place) => {

@@ -38,6 +38,8 @@ interface Props {
   focus?: FretRange;
   /** A chord's shape, for its barre and the strings that it leaves out. */
   grip?: Grip;
+  /** It goes to a new focus at once, rather than gliding. */
+  jumps?: boolean;
   watchSpot: WatchSpot;
   onPressFret(spot: Spot): void;
   onPressBracket(position: Position): void;
@@ -61,7 +63,7 @@ export function Neck(props: Props) {
     () => neckGeometry({ opens: strings.map(pitchMidi), frets, fretWidth, rowHeight, mirrored }),
     [strings, frets, fretWidth, rowHeight, mirrored],
   );
-  const { drawn, scrolling } = useNeckScroll(geometry, viewWidth, watchSpot, focus);
+  const { drawn, scrolling } = useNeckScroll({ geometry, viewWidth, watchSpot, focus, jumps: props.jumps });
   const brackets = bracketsOf(places, geometry, bracketsHeight, focus);
   const fullHeight = geometry.boardHeight + NUMBERS_HEIGHT + bracketsHeight;
   // Android draws the picture into a bitmap of its own size.

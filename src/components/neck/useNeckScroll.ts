@@ -9,18 +9,21 @@ import type { FretRange, Spot } from '@/lib/positions/position';
 
 import type { WatchSpot } from './Highlight';
 
+interface Options {
+  geometry: Geometry;
+  viewWidth: number;
+  watchSpot: WatchSpot;
+  focus?: FretRange;
+  jumps?: boolean;
+}
+
 const NUT = { fretMin: 0, fretMax: 0 };
 
 /**
  * Scrolls the neck to its focus, or the nut, and follows the playing note. Only the frets in view are drawn, and
  * those that a glide passes. A swipe draws half a screenful either side too, so that it seldom outruns the picture.
  */
-export function useNeckScroll(
-  geometry: Geometry,
-  viewWidth: number,
-  watchSpot: WatchSpot,
-  focus?: FretRange,
-) {
+export function useNeckScroll({ geometry, viewWidth, watchSpot, focus, jumps }: Options) {
   const ref = useRef<ScrollView>(null);
   const offset = useRef(0);
   const contentWidth = useRef(0);
@@ -54,7 +57,9 @@ export function useNeckScroll(
   }
 
   // A glide across a change of scale, or over frets that are not drawn, would show nothing useful.
-  const glide = useEffectEvent(() => scrollTo(home, smooth && area.margin > 0 && isDrawn(offset.current)));
+  const glide = useEffectEvent(() =>
+    scrollTo(home, smooth && !jumps && area.margin > 0 && isDrawn(offset.current)),
+  );
   useEffect(() => glide(), [home, geometry]);
 
   const follow = useEffectEvent((spot: Spot) => {

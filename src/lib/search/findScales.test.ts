@@ -78,6 +78,7 @@ describe('signs in names', () =>
 describe('a typo', () =>
   firstResults(`
     mixolidian → Mixolydian
+    ｄｏｒｉａｎ → Dorian
     phrigian → Phrygian
     frygian → Phrygian
     dorain → Dorian

@@ -9,7 +9,7 @@ const MOST_VOICES = 96;
 const remembered = new Map<string, Int16Array>();
 
 /** The same for two sounds exactly when their samples are. */
-export const voiceKey = (sound: Sound, noteVolume: number): string =>
+const voiceKey = (sound: Sound, noteVolume: number): string =>
   sound.kind === 'note' ? `${sound.midi} ${sound.duration} ${noteVolume}` : `${sound.sound} ${sound.accent}`;
 
 export const secondsOf = (sound: Sound): number => (sound.kind === 'note' ? sound.duration : CLICK_SECONDS);

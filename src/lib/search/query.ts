@@ -2,12 +2,11 @@
 import { simplify } from '@tonaljs/note';
 
 import { tidyNote } from '@/lib/theory/notes';
-import { plainText } from '@/lib/typedText';
 
 /** "Dorian ♭9", "dorian flat 2" and "dorian-b2" all become dorian, b2. */
 export function wordsOf(text: string): string[] {
   return (
-    plainText(text)
+    text
       .toLowerCase()
       .replace(/♭|flat/g, 'b')
       .replace(/♯|sharp/g, '#')

@@ -56,7 +56,7 @@ export function useNeckScroll({ geometry, viewWidth, watchSpot, focus, jumps }: 
     ref.current?.scrollTo({ x: offset.current, animated });
   }
 
-  // A glide across a change of scale, or over frets that are not drawn, would show nothing useful.
+  // A glide across a change of size, or over frets that are not drawn, would show nothing useful.
   const glide = useEffectEvent(() =>
     scrollTo(home, smooth && !jumps && area.margin > 0 && isDrawn(offset.current)),
   );

@@ -8,6 +8,7 @@ import type { Marker, MarkerAt } from './markers';
 const SMALLEST_LABEL = 13;
 /** Unless it is too long for its fret. */
 const SMALLEST_BRIGHT_LABEL = 15;
+const LARGE_DOT = 40;
 const SMALLEST_BADGE = 17;
 const SQUARE_CORNER = 4;
 /** A dim dot's size, against a bright one's. */
@@ -33,6 +34,13 @@ export function pointsAroundPen(width: number, height: number): string {
   return `m${-across / 2} ${-half}h${across}l${point} ${half}l${-point} ${half}h${-across}l${-point} ${-half}z`;
 }
 
+/** A label grows with its dot, and takes more of a very small or a very large one. */
+function labelSizeFor(height: number, emphasis: Marker['emphasis']): number {
+  if (height > LARGE_DOT) return 0.75 * height;
+  const least = emphasis === 'dim' ? 0 : Math.min(height - 2, SMALLEST_BRIGHT_LABEL);
+  return Math.max(4 + 0.58 * height, least);
+}
+
 export function dotFor({ label, shape, emphasis }: Marker, { dotSize, fretWidth }: Geometry) {
   const height =
     emphasis === 'dim'
@@ -41,10 +49,7 @@ export function dotFor({ label, shape, emphasis }: Marker, { dotSize, fretWidth 
   const widest = fretWidth - 2;
   const padding = shape === 'pointed' ? POINT * height + 2 : 0.2 * height;
   const ems = Array.from(label, emsOf).reduce((sum, width) => sum + width, 0);
-  const wanted =
-    height > 40
-      ? 0.75 * height
-      : Math.max(4 + 0.58 * height, Math.min(height - 2, emphasis === 'dim' ? 0 : SMALLEST_BRIGHT_LABEL));
+  const wanted = labelSizeFor(height, emphasis);
   const fontSize = Math.floor(Math.max(SMALLEST_LABEL, Math.min(wanted, (widest - padding) / ems)));
   const width = clamp(
     Math.ceil(ems * fontSize + padding),

@@ -43,6 +43,8 @@ const ENLARGED = { narrowestFret: 32, tallestRow: 76, bracketRows: 1.5, tallestB
 /** A finger's size. Frets, rows and brackets go under it only to keep what matters in view. */
 const FINGER = 44;
 const LOWEST = { row: 16, brackets: 36 };
+/** It holds a 20-point label. */
+const READABLE_DOT = 28;
 /** A fret is no wider than this many rows, so that a shape keeps its look. */
 const WIDEST_FRET = 2.6;
 
@@ -77,6 +79,12 @@ export function fitNeck(
   };
 }
 
+/** A dot leaves some air in its cell, unless the rows are so low that its label needs the room. */
+function dotSizeFor({ rowHeight, fretWidth }: NeckSize): number {
+  const needed = Math.min(rowHeight - 1, READABLE_DOT);
+  return Math.floor(Math.min(Math.max(0.86 * rowHeight, needed), 0.78 * fretWidth));
+}
+
 export function neckGeometry(size: NeckSize): Geometry {
   const { opens, frets, fretWidth, rowHeight, mirrored } = size;
   const width = (frets + 1) * fretWidth;
@@ -90,7 +98,7 @@ export function neckGeometry(size: NeckSize): Geometry {
     ...size,
     width,
     boardHeight: opens.length * rowHeight,
-    dotSize: Math.floor(Math.min(Math.max(0.86 * rowHeight, Math.min(rowHeight - 1, 28)), 0.78 * fretWidth)),
+    dotSize: dotSizeFor(size),
     x,
     y: (string) => (string - 0.5) * rowHeight,
     across,

@@ -1,11 +1,10 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { columnStyles, SCROLLING } from './Scroller';
 
 interface Props<Item> extends FlashListProps<Item> {
-  ref?: Ref<FlashListRef<Item>>;
   /** The list opens with this row in view. */
   chosenIndex?: number;
   /** When this changes, the chosen row is brought into view again. */
@@ -15,9 +14,8 @@ interface Props<Item> extends FlashListProps<Item> {
 const TOP_STAYS_PUT = { disabled: true };
 
 /** A list that renders only the rows in view. */
-export function LongList<Item>({ ref, chosenIndex = -1, revealKey, ...rest }: Props<Item>) {
+export function LongList<Item>({ chosenIndex = -1, revealKey, ...rest }: Props<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
-  useImperativeHandle(ref, () => list.current!);
   const [isLaidOut, setLaidOut] = useState(false);
   const reveal = useEffectEvent(() => {
     const row = list.current?.getLayout(chosenIndex);

@@ -4,7 +4,7 @@
  */
 import { range } from 'es-toolkit/math/range';
 
-import type { FretRange } from '@/lib/positions/position';
+import { HAND_FRETS, type FretRange } from '@/lib/positions/position';
 
 import { COST, handCost } from './costs';
 import { FINGERS, handFor, type Frets, type Hand } from './hand';
@@ -32,7 +32,6 @@ interface Progress {
 
 const FEWEST_STRINGS = 3;
 const GUITAR_STRINGS = 6;
-const MOST_FRETS = 4;
 const [ROOT, FIFTH] = [0b1, 0b100];
 const START = {
   strings: 0,
@@ -95,7 +94,7 @@ export function cheapestShape(pitchClasses: number[], opens: number[], area: Are
         placeCost +
         (midi < before.bassMidi && tone !== ROOT ? COST.otherBass : 0) +
         (midi === before.lastMidi ? COST.unison : 0);
-      if (high - low >= MOST_FRETS || aboveLow >= FINGERS || cost + leastThinness >= least) continue;
+      if (high - low >= HAND_FRETS || aboveLow >= FINGERS || cost + leastThinness >= least) continue;
       const progress = {
         cost,
         strings: before.strings + 1,

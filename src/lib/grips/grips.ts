@@ -1,9 +1,8 @@
 /** Chord shapes, found by search in any tuning. A shape is a `Grip`, since a position's is a `Shape`. */
 import { minBy } from 'es-toolkit/array/minBy';
 
-import { wrap } from '@/lib/numbers';
 import { spotAt, type Position, type Spot } from '@/lib/positions/position';
-import { foldOctaves } from '@/lib/positions/shape';
+import { dropOf, foldOctaves } from '@/lib/positions/shape';
 import type { Chord } from '@/lib/theory/chords';
 
 import { cheapestShape, type Area } from './cheapest';
@@ -26,7 +25,6 @@ export interface Grip {
   fretMax: number;
 }
 
-const FOURTH = 5;
 const NEAR_NUT = 6;
 /** Past this fret, shapes only repeat an octave higher. */
 const ANYWHERE = 15;
@@ -78,7 +76,7 @@ function undroppedFrets(chord: Chord, opens: number[], position: Position, drop:
  */
 export function gripIn(chord: Chord, opens: number[], position: Position): Grip | undefined {
   const { fretMin, fretMax, cells, letter } = position;
-  const drop = letter ? wrap(opens[1] - opens[0] - FOURTH, 12) : 0;
+  const drop = letter ? dropOf(foldOctaves(opens)) : 0;
   const usual = drop > 0 ? undroppedFrets(chord, opens, position, drop) : undefined;
   function costAt(row: number, fret: number): number {
     if (row > 0 && (usual?.[row] ?? fret) !== fret) return COST.outsideCagedShape;

@@ -4,6 +4,7 @@
  */
 import { assignLanes } from '@/lib/positions/lanes';
 import type { FretRange, Position } from '@/lib/positions/position';
+import { MIN_TOUCH } from '@/theme/sizes';
 
 import { NUMBERS_HEIGHT, type Box, type Geometry } from './geometry';
 
@@ -14,7 +15,7 @@ export interface Bracket {
   isCut: boolean;
 }
 
-const LANE_HEIGHT = { min: 18, max: 44 };
+const LANE_HEIGHT = { min: 18, max: MIN_TOUCH };
 
 interface Band extends FretRange {
   position: Position;

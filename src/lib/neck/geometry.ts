@@ -3,6 +3,7 @@ import { clamp } from 'es-toolkit/math/clamp';
 import { range } from 'es-toolkit/math/range';
 
 import { spotAt, type Spot } from '@/lib/positions/position';
+import { MIN_TOUCH } from '@/theme/sizes';
 
 export interface Box {
   left: number;
@@ -40,8 +41,7 @@ export const NUMBERS_HEIGHT = 18;
 /** Sizes for the whole neck, and for a position that is enlarged to be read from a stand. */
 const WHOLE = { narrowestFret: 40, tallestRow: 56, bracketRows: 2.2, tallestBrackets: 132 };
 const ENLARGED = { narrowestFret: 32, tallestRow: 76, bracketRows: 1.5, tallestBrackets: 88 };
-/** A finger's size. Frets, rows and brackets go under it only to keep what matters in view. */
-const FINGER = 44;
+/** Frets, rows and brackets go under a finger's size only to keep what matters in view. */
 const LOWEST = { row: 16, brackets: 36 };
 /** It holds a 20-point label. */
 const READABLE_DOT = 28;
@@ -63,13 +63,13 @@ export function fitNeck(
 ) {
   const { narrowestFret, tallestRow, bracketRows, tallestBrackets } = span ? ENLARGED : WHOLE;
   const usable = view.height - NUMBERS_HEIGHT;
-  const wantedBrackets = clamp((usable * bracketRows) / (strings + bracketRows), FINGER, tallestBrackets);
+  const wantedBrackets = clamp((usable * bracketRows) / (strings + bracketRows), MIN_TOUCH, tallestBrackets);
   const rowHeight = Math.floor(
     clamp((usable - (withBrackets ? wantedBrackets : 0)) / strings, LOWEST.row, tallestRow),
   );
   const fitting = view.width / (span ?? frets + 1);
   const roomy = span ? Math.min(view.width / (span + 1), WIDEST_FRET * rowHeight) : fitting;
-  const narrowest = fitting < narrowestFret ? FINGER : Math.min(FINGER, fitting);
+  const narrowest = fitting < narrowestFret ? MIN_TOUCH : Math.min(MIN_TOUCH, fitting);
   return {
     fretWidth: Math.floor(Math.max(narrowest, roomy, view.width / (frets + 1))),
     rowHeight,

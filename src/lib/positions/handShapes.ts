@@ -6,7 +6,7 @@ import { gapsOf, wrap } from '@/lib/numbers';
 import { easiestShape, type PlayableShape } from './easiestShape';
 import { HAND_FRETS, type Layout } from './position';
 import { cheapestRing, type Candidate } from './ring';
-import { scaleFrets, type Shape } from './shape';
+import { dropOf, FOURTH, scaleFrets, type Shape } from './shape';
 
 const _ = undefined;
 /** In frets from the root on string 5: the middle of each shape, and its chord's roots on strings 6 to 1. */
@@ -25,15 +25,13 @@ const BOX_MIDDLES = [1, 3.4, 5.8, 8.2, 10.6];
 const COST = { fifthFret: 50, chordStray: 3, straySquared: 12 };
 
 const STRETCHED_HAND = HAND_FRETS + 1;
-const FOURTH = 5;
 
 const rootFretOn = ({ root, opens }: Layout, row: number) => wrap(root - opens[row], 12);
 
 /** A drop tuning plays the pitches that it would play undropped; only the lowest string's frets move. */
 function allowingDrop(shapesOf: (layout: Layout) => Shape[]) {
   return (layout: Layout): Shape[] => {
-    const [lowestGap, ...upperGaps] = gapsOf(layout.opens);
-    const drop = Math.max(...upperGaps) > FOURTH ? 0 : Math.max(0, lowestGap - FOURTH);
+    const drop = dropOf(layout.opens);
     const opens = layout.opens.map((open, row) => (row === 0 ? open + drop : open));
     return shapesOf({ ...layout, opens }).map(([lowest, ...upper]) => [
       lowest.map((fret) => fret + drop),

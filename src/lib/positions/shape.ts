@@ -13,6 +13,14 @@ export function foldOctaves(opens: number[]): number[] {
   return folded;
 }
 
+export const FOURTH = 5;
+
+/** How many frets the lowest string is dropped by, in a tuning whose other strings are at most a fourth apart. */
+export function dropOf(opens: number[]): number {
+  const [lowestGap, ...upperGaps] = gapsOf(opens);
+  return Math.max(...upperGaps) > FOURTH ? 0 : Math.max(0, lowestGap - FOURTH);
+}
+
 /** The frets from `low` to `high` at which a string sounds a note of the scale. */
 export function scaleFrets({ root, scale, opens }: Layout, row: number, low: number, high: number): number[] {
   const frets = [];

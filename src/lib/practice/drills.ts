@@ -5,7 +5,7 @@ import { range } from 'es-toolkit/math/range';
 import { LIMITS } from '@/constants/limits';
 import type { NeckScale } from '@/lib/neckScale';
 import { fingersOf, type FingeredCell } from '@/lib/positions/fingers';
-import { spotAt, type Position, type PositionSystem } from '@/lib/positions/position';
+import { HAND_FRETS, spotAt, type Position, type PositionSystem } from '@/lib/positions/position';
 
 export type DrillNote = Omit<FingeredCell, 'degree'>;
 
@@ -35,13 +35,11 @@ interface Drill {
   figure: number[];
 }
 
-const FINGERS = 4;
-
 /** One finger a fret, so never on an open string. */
 function warmUpCells({ fretMin }: Position, { opens }: NeckScale): DrillNote[] {
-  const first = clamp(fretMin, 1, LIMITS.frets.max + 1 - FINGERS);
+  const first = clamp(fretMin, 1, LIMITS.frets.max + 1 - HAND_FRETS);
   return opens.flatMap((_, row) =>
-    range(FINGERS).map((i) => ({ ...spotAt(opens, row, first + i), finger: i + 1, slide: false })),
+    range(HAND_FRETS).map((i) => ({ ...spotAt(opens, row, first + i), finger: i + 1, slide: false })),
   );
 }
 

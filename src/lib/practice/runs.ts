@@ -39,8 +39,7 @@ export function dronePitch(root: number, positions: Position[]): number {
 }
 
 /** One octave of the chord from its root on the lowest string, each tone as near to that fret as it can be. */
-function closeVoicing({ root, scale, opens }: NeckScale, chord: Chord): Spot[] {
-  const pitchClasses = chord.toneDegrees.map((degree) => root + scale.intervals[degree - 1]);
+function closeVoicing({ opens }: NeckScale, { pitchClasses }: Chord): Spot[] {
   const rootFret = wrap(pitchClasses[0] - opens[0], 12);
   return [...pitchClasses.map((pitch) => wrap(pitch - pitchClasses[0], 12)), 12].map((above) => {
     const midi = opens[0] + rootFret + above;
@@ -52,6 +51,6 @@ function closeVoicing({ root, scale, opens }: NeckScale, chord: Chord): Spot[] {
 /** From its lowest root: the chord's tones in a position, or else those of a shape, or else one octave. */
 export function arpeggio(neckScale: NeckScale, chord: Chord, position?: Position, shape?: Spot[]): Run {
   const tones = position?.cells.filter(({ degree }) => chord.toneDegrees.includes(degree)) ?? [];
-  const root = (neckScale.root + neckScale.scale.intervals[chord.degree - 1]) % 12;
+  const [root] = chord.pitchClasses;
   return { spots: upAndDown(tones.length > 0 ? tones : (shape ?? closeVoicing(neckScale, chord)), root) };
 }

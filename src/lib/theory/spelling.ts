@@ -71,6 +71,10 @@ const COMMON_WORD =
 export const scaleTitle = (key: string, scale: Scale): string =>
   `${formatNote(key)} ${scale.name.replace(COMMON_WORD, (word) => word.toLowerCase())}`;
 
+/** In the key as the fretboard writes it: D♯ major is E♭ major. */
+export const writtenTitle = (key: string, scale: Scale): string =>
+  scaleTitle(writtenTonic(key, scale), scale);
+
 /** Says so when the key is written as its twin. */
 export const twinNotice = ({ key, tonic, scale }: SpelledScale): string | undefined =>
   key === tonic ? undefined : `${scaleTitle(key, scale)} is written as ${scaleTitle(tonic, scale)}`;

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function/memoize';
 import { Fragment, memo, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
@@ -41,18 +42,18 @@ export function ChordsScreen() {
   const [position, setPosition] = useState(atHome);
   const { triads, sevenths } = useMemo(() => harmonise(neckScale), [neckScale]);
   const [chosen, setChosen] = useState<Chord>();
-  const grip = useMemo(
-    () =>
-      chosen && (position ? gripIn(chosen, neckScale.opens, position) : gripNearNut(chosen, neckScale.opens)),
-    [chosen, neckScale, position],
-  );
+  const gripOf = useMemo(() => {
+    const { opens } = neckScale;
+    return memoize((chord: Chord) => (position ? gripIn(chord, opens, position) : gripNearNut(chord, opens)));
+  }, [neckScale, position]);
+  const grip = chosen && gripOf(chosen);
 
   const choose = useCallback(
     (chord: Chord) => {
-      playChord(chord, position, position ? undefined : gripNearNut(chord, neckScale.opens)?.spots);
+      playChord(chord, position, position ? undefined : gripOf(chord)?.spots);
       setChosen(chord);
     },
-    [neckScale, position],
+    [gripOf, position],
   );
   function move(place?: Position): void {
     stopNotes();

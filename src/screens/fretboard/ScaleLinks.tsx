@@ -5,7 +5,7 @@ import { HStack } from '@/components/ui/HStack';
 import { GroupName } from '@/components/ui/Panel';
 import { Tappable } from '@/components/ui/Tappable';
 import type { RelatedScale } from '@/lib/theory/relatedScales';
-import { scaleTitle, spellScale } from '@/lib/theory/spelling';
+import { writtenTitle } from '@/lib/theory/spelling';
 import { changeScale } from '@/stores/setupStore';
 import { guardLastTouch } from '@/stores/tapGuardStore';
 import { themedStyles } from '@/theme/appTheme';
@@ -27,7 +27,7 @@ export function ScaleLinks({ title, scales, style, onPicked }: Props) {
       <GroupName>{title}</GroupName>
       <HStack wraps style={styles.links}>
         {scales.map(({ keyName, scale, change }, i) => {
-          const name = scaleTitle(spellScale(keyName, scale).tonic, scale) + (change ? ` (${change})` : '');
+          const name = writtenTitle(keyName, scale) + (change ? ` (${change})` : '');
           const go = () => {
             // Another scale's name comes up under the finger.
             guardLastTouch();

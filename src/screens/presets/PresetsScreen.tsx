@@ -16,7 +16,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecords } from '@/hooks/useRecords';
 import { unusedName } from '@/lib/forms/name';
 import { LABEL_MODE_NAMES } from '@/lib/theory/labels';
-import { scaleTitle, spellScale } from '@/lib/theory/spelling';
+import { writtenTitle } from '@/lib/theory/spelling';
 import { resolveTuning } from '@/lib/tunings';
 import {
   applyPreset,
@@ -35,11 +35,8 @@ import { NameSheet } from './NameSheet';
 
 type Dialog = { kind: 'save'; suggestion: string } | { kind: 'rename' | 'delete'; preset: Preset };
 
-/** In the key as the fretboard writes it: D♯ major is E♭ major. */
-function titleOf({ keyName, scaleId }: Pick<Preset, 'keyName' | 'scaleId'>): string {
-  const { tonic, scale } = spellScale(keyName, scaleById(scaleId));
-  return scaleTitle(tonic, scale);
-}
+const titleOf = ({ keyName, scaleId }: Pick<Preset, 'keyName' | 'scaleId'>) =>
+  writtenTitle(keyName, scaleById(scaleId));
 
 function describe(preset: Preset, custom: { items: Tuning[]; status: ReadStatus }): string {
   const tuning = resolveTuning(preset, custom.items);

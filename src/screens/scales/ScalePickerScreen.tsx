@@ -8,6 +8,7 @@ import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Field } from '@/components/ui/Field';
 import { LongList } from '@/components/ui/LongList';
 import { GroupName } from '@/components/ui/Panel';
+import { columnStyles } from '@/components/ui/Scroller';
 import { SCALES } from '@/data/scales';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { findScales, type ScaleMatch } from '@/lib/search/findScales';
@@ -15,7 +16,7 @@ import { writeFormula } from '@/lib/theory/notes';
 import { scaleTitle } from '@/lib/theory/spelling';
 import { useSettings } from '@/stores/settingsStore';
 import { changeScale } from '@/stores/setupStore';
-import { MAX_WIDTH, SPACE } from '@/theme/sizes';
+import { SPACE } from '@/theme/sizes';
 
 /** A scale, or the name of the family that follows. */
 type Row = ScaleMatch | string;
@@ -47,7 +48,7 @@ export function ScalePickerScreen() {
         autoCapitalize="none"
         value={query}
         onChangeText={setQuery}
-        style={styles.search}
+        style={[columnStyles.width, styles.search]}
       />
       <LongList
         data={rows}
@@ -83,9 +84,6 @@ const describe = ({ scale, keyName, otherName }: ScaleMatch) => ({
 
 const styles = StyleSheet.create({
   search: {
-    width: '100%',
-    maxWidth: MAX_WIDTH,
-    alignSelf: 'center',
     paddingHorizontal: SPACE.md,
     paddingBottom: SPACE.xs,
   },

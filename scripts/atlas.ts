@@ -6,7 +6,7 @@ import { INSTRUMENTS } from '@/data/instruments';
 import { KEYS } from '@/data/keys';
 import { SCALES, type Scale } from '@/data/scales';
 import { BUILT_IN_TUNINGS } from '@/data/tunings';
-import { gripIn } from '@/lib/grips/grips';
+import { shapeIn } from '@/lib/shapes/shapes';
 import { neckScaleOf } from '@/lib/neckScale';
 import { fingersOf } from '@/lib/positions/fingers';
 import { placesOf } from '@/lib/positions/places';
@@ -64,7 +64,7 @@ function positionEntry(position: Position) {
 function chordEntry(chord: Chord, opens: number[], gripsIn?: Position[]) {
   const { degree, numeral, name, tones, formula, inversionOf } = chord;
   const grips = gripsIn?.flatMap((position) => {
-    const grip = gripIn(chord, opens, position);
+    const grip = shapeIn(chord, opens, position);
     return grip
       ? [{ system: position.system, index: position.index, frets: grip.frets, fingers: grip.fingers }]
       : [];

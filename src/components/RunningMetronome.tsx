@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { Tappable } from '@/components/ui/Tappable';
 import { AppText } from '@/components/ui/AppText';
-import { useShownTempo } from '@/stores/metronomeStore';
+import { useShownTempo } from '@/stores/metronome';
 import { stopSound, usePlayer } from '@/stores/playerStore';
 import { themedStyles } from '@/theme/appTheme';
 import { CORNER, SPACE } from '@/theme/sizes';

@@ -10,7 +10,7 @@ import { useSettings } from '@/stores/settingsStore';
 import { useSetup } from '@/stores/setupStore';
 import { guardLastTouch } from '@/stores/tapGuardStore';
 
-interface Props extends Pick<MarkerOptions, 'chord' | 'grip' | 'litNote'> {
+interface Props extends Pick<MarkerOptions, 'chord' | 'shape' | 'litNote'> {
   width: number;
   height: number;
   /** Undefined for the whole neck. */
@@ -31,7 +31,7 @@ const watchSpot: WatchSpot = (listener) => {
 };
 
 /** The neck with the current scale, the current tuning and the playing note on it. */
-export function ScaleNeck({ width, height, position, focus, chord, grip, litNote, onPressBracket }: Props) {
+export function ScaleNeck({ width, height, position, focus, chord, shape, litNote, onPressBracket }: Props) {
   const { tuning, neckScale, places } = useSetup();
   const labelMode = useSettings((settings) => settings.labelMode);
   const solfegeMode = useSettings((settings) => settings.solfegeMode);
@@ -44,11 +44,11 @@ export function ScaleNeck({ width, height, position, focus, chord, grip, litNote
       strings={tuning.strings}
       fretCount={useSettings((settings) => settings.fretCount)}
       mirrored={useSettings((settings) => settings.leftHanded)}
-      markerAt={markScale(spelled, { labelMode, solfegeMode, cells, chord, grip, litNote })}
+      markerAt={markScale(spelled, { labelMode, solfegeMode, cells, chord, shape, litNote })}
       noteNames={pitchClassNames(spelled)}
       places={onPressBracket ? places : []}
-      focus={focus ?? position ?? grip}
-      grip={chord && grip}
+      focus={focus ?? position ?? shape}
+      shape={chord && shape}
       // A position that is about to sound has to be in view by its first note.
       jumps={usePlayer(({ cue }) => playingPosition(cue) !== undefined)}
       watchSpot={watchSpot}

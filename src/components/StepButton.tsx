@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { AppIcon } from '@/components/ui/AppIcon';
 import { Tappable } from '@/components/ui/Tappable';
-import type { Direction } from '@/lib/neck/steps';
+import type { Direction } from '@/lib/neck/walk';
 import { useSettings } from '@/stores/settingsStore';
 import { themedStyles } from '@/theme/appTheme';
 import { CORNER } from '@/theme/sizes';

@@ -4,7 +4,7 @@ import { pick } from 'es-toolkit/object/pick';
 import { presetsFormat, type Preset } from '@/repositories/presetsFormat';
 import { changeWhere, removeById } from '@/repositories/records';
 
-import { switchingTo } from './instrumentStore';
+import { switchingTo } from './instrument';
 import { createRecordStore } from './recordStore';
 import { editSettings, useSettings, type Settings } from './settingsStore';
 

@@ -4,7 +4,7 @@ import { shallow } from 'zustand/shallow';
 
 import { scaleById } from '@/data/scales';
 import type { Tuning } from '@/data/tunings';
-import { placesAhead, type Direction } from '@/lib/neck/steps';
+import { placesAhead, type Direction } from '@/lib/neck/walk';
 import { neckScaleOf, type NeckScale } from '@/lib/neckScale';
 import { nearestPlace, placesOf } from '@/lib/positions/places';
 import type { Position, PositionSystem } from '@/lib/positions/position';

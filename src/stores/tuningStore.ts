@@ -4,7 +4,7 @@ import type { Tuning } from '@/data/tunings';
 import { changeWhere, removeById } from '@/repositories/records';
 import { tuningsFormat } from '@/repositories/tuningsFormat';
 
-import { chooseTuning } from './instrumentStore';
+import { chooseTuning } from './instrument';
 import { presetRecords } from './presetStore';
 import { createRecordStore } from './recordStore';
 import { editSettings } from './settingsStore';

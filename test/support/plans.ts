@@ -1,6 +1,6 @@
 import type { MetronomePlan } from '@/lib/rhythm/metronome';
 import { renderClip, type Clip } from '@/lib/sound/clip';
-import { allAtOnce } from '@/lib/sound/steps';
+import { allAtOnce } from '@/lib/sound/slices';
 
 /** A bar written as letters: A accent, n normal, - silent. */
 export const bar = (letters: string) =>

@@ -1,10 +1,10 @@
 import { Path } from 'react-native-svg';
 
-import type { Grip } from '@/lib/grips/grips';
+import type { Shape } from '@/lib/shapes/shapes';
 import type { Geometry } from '@/lib/neck/geometry';
 import { useColors } from '@/theme/appTheme';
 
-type Props = NonNullable<Grip['barre']> & { geometry: Geometry };
+type Props = NonNullable<Shape['barre']> & { geometry: Geometry };
 
 /** The first finger lying across strings, behind the dots. */
 export function Barre({ geometry: { x, y, dotSize }, fret, fromString, toString }: Props) {

@@ -46,7 +46,7 @@ export function Dots({ geometry, drawn, markerAt }: Props) {
   const dots = dotsOf(geometry, drawn, markerAt);
   const groups = groupBy(
     dots,
-    ({ marker, fontSize }): string => `${marker.emphasis} ${marker.shape} ${fontSize}`,
+    ({ marker, fontSize }): string => `${marker.emphasis} ${marker.form} ${fontSize}`,
   );
   const outlined = pathOf(dots.filter(({ marker }) => marker.outlined));
   const badges = dots.filter(({ marker }) => marker.badge).map((dot) => badgeFor(dot, geometry));
@@ -61,13 +61,13 @@ export function Dots({ geometry, drawn, markerAt }: Props) {
       {Object.keys(groups)
         .sort()
         .map((look) => {
-          const { emphasis, shape } = groups[look][0].marker;
+          const { emphasis, form } = groups[look][0].marker;
           return (
             <Group
               key={look}
               testID={emphasis}
               shapes={groups[look]}
-              fill={colors[FILLS[emphasis === 'bright' ? shape : emphasis]]}
+              fill={colors[FILLS[emphasis === 'bright' ? form : emphasis]]}
               color={emphasis === 'dim' ? colors.dimText : colors.onFill}
             />
           );

@@ -80,8 +80,7 @@ export function Frets({ geometry, noteNames, onPress }: Props) {
             numberOfLines={1}
             allowFontScaling={false}
             style={{
-              fontSize: dotFor({ label: tapped.pitch, shape: 'round', emphasis: 'bright' }, geometry)
-                .fontSize,
+              fontSize: dotFor({ label: tapped.pitch, form: 'round', emphasis: 'bright' }, geometry).fontSize,
             }}
           >
             {tapped.pitch}

@@ -4,7 +4,7 @@ import { Platform, ScrollView, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 
 import type { StringPitch } from '@/data/tunings';
-import type { Grip } from '@/lib/grips/grips';
+import type { Shape } from '@/lib/shapes/shapes';
 import { bracketsOf, type Bracket } from '@/lib/neck/brackets';
 import { fitNeck, neckGeometry, NUMBERS_HEIGHT } from '@/lib/neck/geometry';
 import type { MarkerAt } from '@/lib/neck/markers';
@@ -37,7 +37,7 @@ interface Props {
   /** The frets to enlarge and bring into view. If it is one of `places`, its bracket is the chosen one. */
   focus?: FretRange;
   /** A chord's shape, for its barre and the strings that it leaves out. */
-  grip?: Grip;
+  shape?: Shape;
   /** It goes to a new focus at once, rather than gliding. */
   jumps?: boolean;
   watchSpot: WatchSpot;
@@ -49,8 +49,8 @@ interface Props {
 const FONT = Platform.select({ web: '-apple-system, "Segoe UI", Roboto, Arial, sans-serif' });
 
 export function Neck(props: Props) {
-  const { width, height, strings, fretCount, mirrored, places, focus, grip, watchSpot } = props;
-  const viewWidth = width - openStringsWidth(grip?.frets);
+  const { width, height, strings, fretCount, mirrored, places, focus, shape, watchSpot } = props;
+  const viewWidth = width - openStringsWidth(shape?.frets);
   // Sized for the widest position, so that the neck keeps its scale from one to the next.
   const span = focus && Math.max(...[focus, ...places].map(({ fretMin, fretMax }) => fretMax - fretMin + 1));
   const { fretWidth, rowHeight, bracketsHeight } = fitNeck(
@@ -73,7 +73,7 @@ export function Neck(props: Props) {
 
   return (
     <Flip mirrored={mirrored}>
-      <OpenStrings strings={strings} held={grip?.frets} rowHeight={rowHeight} />
+      <OpenStrings strings={strings} held={shape?.frets} rowHeight={rowHeight} />
       <ScrollView horizontal showsHorizontalScrollIndicator={false} style={{ flexGrow: 0 }} {...scrolling}>
         <View testID="board" style={{ width: geometry.width, height: fullHeight }}>
           <View aria-hidden style={{ position: 'absolute', pointerEvents: 'none', left: picture.left }}>
@@ -84,7 +84,7 @@ export function Neck(props: Props) {
             >
               <G fontFamily={FONT} fontWeight="700" textAnchor="middle">
                 <Board geometry={geometry} drawn={drawn} />
-                {grip?.barre && <Barre geometry={geometry} {...grip.barre} />}
+                {shape?.barre && <Barre geometry={geometry} {...shape.barre} />}
                 <Dots geometry={geometry} drawn={drawn} markerAt={props.markerAt} />
                 <Bands brackets={brackets.filter(isInPicture)} chosen={focus} />
               </G>

@@ -41,25 +41,25 @@ function labelSizeFor(height: number, emphasis: Marker['emphasis']): number {
   return Math.max(4 + 0.58 * height, least);
 }
 
-export function dotFor({ label, shape, emphasis }: Marker, { dotSize, fretWidth }: Geometry) {
+export function dotFor({ label, form, emphasis }: Marker, { dotSize, fretWidth }: Geometry) {
   const height =
     emphasis === 'dim'
       ? Math.min(dotSize, Math.max(SMALLEST_LABEL + 5, Math.round(DIM_SIZE * dotSize)))
       : dotSize;
   const widest = fretWidth - 2;
-  const padding = shape === 'pointed' ? POINT * height + 2 : 0.2 * height;
+  const padding = form === 'pointed' ? POINT * height + 2 : 0.2 * height;
   const ems = Array.from(label, emsOf).reduce((sum, width) => sum + width, 0);
   const wanted = labelSizeFor(height, emphasis);
   const fontSize = Math.floor(Math.max(SMALLEST_LABEL, Math.min(wanted, (widest - padding) / ems)));
   const width = clamp(
     Math.ceil(ems * fontSize + padding),
-    shape === 'pointed' ? Math.round(1.2 * height) : height,
+    form === 'pointed' ? Math.round(1.2 * height) : height,
     widest,
   );
   const outline =
-    shape === 'pointed'
+    form === 'pointed'
       ? pointsAroundPen(width, height)
-      : boxAroundPen(width, height, shape === 'square' ? SQUARE_CORNER : height / 2);
+      : boxAroundPen(width, height, form === 'square' ? SQUARE_CORNER : height / 2);
   return { fontSize, width, outline };
 }
 
@@ -73,7 +73,7 @@ export interface Dot extends ReturnType<typeof dotFor> {
 /** A dot for each of these frets' markers. */
 export function dotsOf(geometry: Geometry, frets: number[], markerAt: MarkerAt): Dot[] {
   const sizeOf = memoize((marker: Marker) => dotFor(marker, geometry), {
-    getCacheKey: ({ label, shape, emphasis }) => label + shape + emphasis,
+    getCacheKey: ({ label, form, emphasis }) => label + form + emphasis,
   });
   return geometry.spots.flatMap((spot) => {
     const marker = frets.includes(spot.fret) && markerAt(spot);

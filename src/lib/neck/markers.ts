@@ -1,5 +1,5 @@
-/** Decides what is drawn on each fret: its label, its shape, and how much it stands out. */
-import type { Grip } from '@/lib/grips/grips';
+/** Decides what is drawn on each fret: its label, its form, and how much it stands out. */
+import type { Shape } from '@/lib/shapes/shapes';
 import type { FretRange, Spot } from '@/lib/positions/position';
 import type { Chord } from '@/lib/theory/chords';
 import { intervalLabel, labelScale, type LabelMode, type SolfegeMode } from '@/lib/theory/labels';
@@ -9,7 +9,7 @@ import type { SpelledScale } from '@/lib/theory/spelling';
 export interface Marker {
   label: string;
   /** A root is square, and a color note pointed. */
-  shape: 'round' | 'square' | 'pointed';
+  form: 'round' | 'square' | 'pointed';
   emphasis: 'bright' | 'dim' | 'lit';
   /** Part of a chord's shape. */
   outlined?: boolean;
@@ -36,7 +36,7 @@ export interface MarkerOptions {
   /** Only its tones are bright, and they are labelled from its root, which is the square one. */
   chord?: Chord;
   /** Outlined, and with a chord also fingered. */
-  grip?: Grip;
+  shape?: Shape;
   /** The index of a scale note that is lit all over the neck. */
   litNote?: number;
 }
@@ -67,7 +67,7 @@ function markNotes(
     const label = chord ? chordLabel(chord, tone, labelMode, name) : name;
     markers[(spelled.root + spelled.scale.intervals[i]) % 12] = {
       label: labelMode === 'hidden' ? '' : label,
-      shape: tone === 0 ? 'square' : colored.includes(i) ? 'pointed' : 'round',
+      form: tone === 0 ? 'square' : colored.includes(i) ? 'pointed' : 'round',
       emphasis: i === litNote ? 'lit' : tone < 0 ? 'dim' : 'bright',
     };
   });
@@ -75,17 +75,17 @@ function markNotes(
 }
 
 export function markScale(spelled: SpelledScale, options: MarkerOptions): MarkerAt {
-  const { labelMode, cells, chord, grip } = options;
+  const { labelMode, cells, chord, shape } = options;
   const notes = markNotes(spelled, options);
   return (spot) => {
     const note = notes[spot.midi % 12];
     if (!note) return undefined;
-    const [cell, held] = [find(cells, spot), find(grip?.spots, spot)];
+    const [cell, held] = [find(cells, spot), find(shape?.spots, spot)];
     const recedes = note.emphasis === 'bright' && cells && !cell && !(chord && held);
     const showsFingers = labelMode === 'finger';
     return {
       label: showsFingers ? fingerLabel(chord ? held : cell) : note.label,
-      shape: note.shape,
+      form: note.form,
       emphasis: recedes ? 'dim' : note.emphasis,
       outlined: held !== undefined,
       badge: chord && held?.finger && !showsFingers ? fingerLabel(held) : undefined,

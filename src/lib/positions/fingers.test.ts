@@ -30,7 +30,7 @@ test.each([
   expect(fingering(written(tab))).toBe(fingers);
 });
 
-test('the upper place of a shape with open strings has its own fingers', () => {
+test('the upper place of a pattern with open strings has its own fingers', () => {
   const places = placesOf(positionsOf('penta', 'E', 'minor-pentatonic').slice(0, 1), 24);
   expect(places.map(fingering)).toEqual(['03/02/02/02/03/03', '14/13/13/13/14/14']);
 });

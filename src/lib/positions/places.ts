@@ -26,6 +26,10 @@ export const placesOf = (positions: Position[], fretCount: number): Position[] =
     (a, b) => a.fretMin - b.fretMin || a.fretMax - b.fretMax,
   );
 
+/** A position's place in the wanted octave, or its lowest if it has no other. */
+export const placeIn = (lowest: Position, upper: boolean, fretCount: number): Position =>
+  (upper && upperPlace(lowest, fretCount)) || lowest;
+
 /** The place to which the hand has least far to move. */
 export const nearestPlace = (places: Position[], hand: FretRange): Position | undefined =>
   minBy(
@@ -37,7 +41,7 @@ export const nearestPlace = (places: Position[], hand: FretRange): Position | un
 export function climb(positions: Position[], fretCount: number): Position[] {
   let reached = 0;
   return positions.map((lowest) => {
-    const place = lowest.fretMin < reached ? (upperPlace(lowest, fretCount) ?? lowest) : lowest;
+    const place = placeIn(lowest, lowest.fretMin < reached, fretCount);
     reached = place.fretMin;
     return place;
   });

@@ -63,19 +63,19 @@ describe('what is offered', () => {
   });
 });
 
-describe('shapes ignore octaves', () => {
-  test('Nashville tuning has the standard shapes and letters, at its own pitches', () => {
+describe('patterns ignore octaves', () => {
+  test('Nashville tuning has the standard patterns and letters, at its own pitches', () => {
     for (const scale of SCALES) {
       expect(tabsOf(neckScaleOf('E', scale, REAL_TUNINGS.Nashville))).toEqual(
         tabsOf(neckScale('E', scale.id)),
       );
     }
-    const [eShape] = positionsFor(
+    const [ePattern] = positionsFor(
       neckScaleOf('A', scaleById('minor-pentatonic'), REAL_TUNINGS.Nashville).offers,
       'caged',
     ).slice(3);
-    expect(eShape.name).toBe('CAGED 4 (E)');
-    expect(eShape.cells.map(({ midi }) => midi)).toEqual([57, 60, 62, 64, 67, 69, 72, 74, 64, 67, 69, 72]);
+    expect(ePattern.name).toBe('CAGED 4 (E)');
+    expect(ePattern.cells.map(({ midi }) => midi)).toEqual([57, 60, 62, 64, 67, 69, 72, 74, 64, 67, 69, 72]);
   });
 
   test('moving any string by an octave changes no fret', () => {
@@ -94,7 +94,7 @@ test.each([
   ['bass-drop-d', 'bass-standard', 'box'],
   ['seven-string-drop-a', 'seven-string-standard', 'box'],
   ['eight-string-drop-e', 'eight-string-standard', 'box'],
-])('in %s the upper strings keep the shapes of %s', (dropped, standard, system) => {
+])('in %s the upper strings keep the patterns of %s', (dropped, standard, system) => {
   const lowest = opensOf(standard).length;
   const upper = ({ cells }) =>
     cells.filter(({ string }) => string < lowest).map(({ string, fret }) => `${string}:${fret % 12}`);

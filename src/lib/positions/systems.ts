@@ -3,10 +3,10 @@ import { once } from 'es-toolkit/function/once';
 
 import { LIMITS } from '@/constants/limits';
 
-import { pentatonicShapes, threeNoteShapes } from './countedShapes';
-import { boxShapes, cagedShapes, hasChordShapes, openShapes, positionShapes } from './handShapes';
+import { pentatonicPatterns, threeNotePatterns } from './countedPatterns';
+import { boxPatterns, cagedPatterns, hasChordShapes, openPatterns, positionPatterns } from './handPatterns';
 import type { Layout, Position, PositionSystem } from './position';
-import { foldOctaves, placeShape, type Shape } from './shape';
+import { foldOctaves, layPattern, type Pattern } from './pattern';
 
 /** Reading `positions` or `reason` is what works the system out, once. */
 export interface SystemOffer {
@@ -21,7 +21,7 @@ export interface SystemOffer {
 interface Recipe {
   system: PositionSystem;
   name: string;
-  shapes(layout: Layout): Shape[];
+  patterns(layout: Layout): Pattern[];
   title(index: number): Pick<Position, 'name' | 'letter'>;
   /** Why the scale rules it out, if it does. */
   unsuited?(layout: Layout): string | undefined;
@@ -32,7 +32,7 @@ const numbered = (word: string) => (index: number) => ({ name: `${word} ${index}
 const PENTATONIC: Recipe = {
   system: 'penta',
   name: 'Pentatonic boxes',
-  shapes: pentatonicShapes,
+  patterns: pentatonicPatterns,
   title: numbered('Box'),
   unsuited: ({ scale }) =>
     scale.pentatonicBoxes ? undefined : 'Needs a pentatonic, minor blues or major blues scale',
@@ -40,7 +40,7 @@ const PENTATONIC: Recipe = {
 const CAGED: Recipe = {
   system: 'caged',
   name: 'CAGED',
-  shapes: cagedShapes,
+  patterns: cagedPatterns,
   title(index) {
     const letter = 'CAGED'[index - 1];
     return { name: `CAGED ${index} (${letter})`, letter };
@@ -49,21 +49,21 @@ const CAGED: Recipe = {
 const POSITIONS: Recipe = {
   system: 'caged',
   name: 'Positions',
-  shapes: positionShapes,
+  patterns: positionPatterns,
   title: numbered('Position'),
 };
 const THREE_NOTES: Recipe = {
   system: '3nps',
   name: '3NPS',
-  shapes: threeNoteShapes,
+  patterns: threeNotePatterns,
   title: numbered('3NPS'),
   unsuited: ({ scale }) => (scale.intervals.length === 7 ? undefined : 'Needs a 7-note scale'),
 };
-const BOXES: Recipe = { system: 'box', name: 'Boxes', shapes: boxShapes, title: numbered('Box') };
+const BOXES: Recipe = { system: 'box', name: 'Boxes', patterns: boxPatterns, title: numbered('Box') };
 const OPEN: Recipe = {
   system: 'open',
   name: 'Open',
-  shapes: openShapes,
+  patterns: openPatterns,
   title: () => ({ name: 'Open position' }),
 };
 
@@ -73,15 +73,15 @@ export const NO_FIT = `Does not fit this tuning within ${LIMITS.frets.max} frets
 export function offerSystems(layout: Layout): SystemOffer[] {
   const folded = { ...layout, opens: foldOctaves(layout.opens) };
 
-  function offer({ system, name, shapes, title, unsuited }: Recipe): SystemOffer {
+  function offer({ system, name, patterns, title, unsuited }: Recipe): SystemOffer {
     const ruledOut = unsuited?.(layout);
     const positions = once(() => {
-      const all = (ruledOut ? [] : shapes(folded)).map((shape, i): Position => ({
+      const all = (ruledOut ? [] : patterns(folded)).map((pattern, i): Position => ({
         system,
         index: i + 1,
         ...title(i + 1),
         upper: false,
-        ...placeShape(layout, shape),
+        ...layPattern(layout, pattern),
       }));
       return all.every(({ fretMax }) => fretMax <= LIMITS.frets.max) ? all : [];
     });
@@ -105,10 +105,14 @@ export function offerSystems(layout: Layout): SystemOffer[] {
   return [penta, ...[...others, OPEN].map(offer)];
 }
 
-/** The positions of the wanted system, or else of the first that has any. The open one is never the default. */
-export function positionsFor(offers: SystemOffer[], wanted: PositionSystem | null): Position[] {
+/** The positions of the wanted system, or else of the first that suits. The open one is never the default. */
+export function positionsFor(
+  offers: SystemOffer[],
+  wanted?: PositionSystem | null,
+  suits = (offer: SystemOffer) => !offer.reason,
+): Position[] {
   const chosen =
-    offers.find((offer) => offer.system === wanted && !offer.reason) ??
-    offers.find((offer) => offer.system !== 'open' && !offer.reason);
+    offers.find((offer) => offer.system === wanted && suits(offer)) ??
+    offers.find((offer) => offer.system !== 'open' && suits(offer));
   return chosen?.positions ?? [];
 }

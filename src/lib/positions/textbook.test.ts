@@ -62,7 +62,7 @@ test.each([
   expect(tab(positionsOf(system, key, scaleId, tuningId)[index - 1])).toBe(frets);
 });
 
-test('open G has no C shape, and so no letter', () => {
+test('open G has no C pattern, and so no letter', () => {
   expect(positionsOf('caged', 'G', 'major', 'guitar-open-g')[0].name).toBe('Position 1');
   expect(positionsOf('caged', 'G', 'major', 'guitar-drop-d')[0].name).toBe('CAGED 1 (C)');
 });

@@ -1,4 +1,4 @@
-/** The seven drills, and the notes of each. They follow the shape of a position, not its pitches. */
+/** The seven drills, and the notes of each. They follow the pattern of a position, not its pitches. */
 import { clamp } from 'es-toolkit/math/clamp';
 import { range } from 'es-toolkit/math/range';
 
@@ -22,7 +22,7 @@ export type DrillType = (typeof DRILL_TYPES)[number];
 
 interface Drill {
   name: string;
-  pattern: string;
+  summary: string;
   /** As many as put each of its groups on a beat. */
   notesPerBeat: number;
   /** The only system that it can be played in. */
@@ -44,23 +44,23 @@ function warmUpCells({ fretMin }: Position, { opens }: NeckScale): DrillNote[] {
 }
 
 export const DRILLS: Record<DrillType, Drill> = {
-  sequence3: { name: 'Sequence of 3', pattern: '123 234 345 …', notesPerBeat: 3, figure: [0, 1, 2] },
-  sequence4: { name: 'Sequence of 4', pattern: '1234 2345 …', notesPerBeat: 4, figure: [0, 1, 2, 3] },
-  thirds: { name: 'Thirds', pattern: '13 24 35 …', notesPerBeat: 2, skips: true, figure: [0, 2] },
-  triads: { name: 'Triads', pattern: '135 246 …', notesPerBeat: 3, skips: true, figure: [0, 2, 4] },
+  sequence3: { name: 'Sequence of 3', summary: '123 234 345 …', notesPerBeat: 3, figure: [0, 1, 2] },
+  sequence4: { name: 'Sequence of 4', summary: '1234 2345 …', notesPerBeat: 4, figure: [0, 1, 2, 3] },
+  thirds: { name: 'Thirds', summary: '13 24 35 …', notesPerBeat: 2, skips: true, figure: [0, 2] },
+  triads: { name: 'Triads', summary: '135 246 …', notesPerBeat: 3, skips: true, figure: [0, 2, 4] },
   penta2nps: {
     name: 'Pentatonic run',
-    pattern: 'Two notes a string',
+    summary: 'Two notes a string',
     notesPerBeat: 2,
     system: 'penta',
     cells: (position, { scale }) =>
       fingersOf({ ...position, cells: position.cells.filter(({ degree }) => degree - 1 !== scale.blueNote) }),
     figure: [0],
   },
-  nps3: { name: '3NPS run', pattern: 'Three notes a string', notesPerBeat: 3, system: '3nps', figure: [0] },
+  nps3: { name: '3NPS run', summary: 'Three notes a string', notesPerBeat: 3, system: '3nps', figure: [0] },
   chromatic: {
     name: 'Chromatic warm-up',
-    pattern: 'Four frets a string',
+    summary: 'Four frets a string',
     notesPerBeat: 4,
     cells: warmUpCells,
     figure: [0],

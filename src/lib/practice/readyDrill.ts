@@ -4,7 +4,7 @@ import type { Focus } from '@/lib/neck/markers';
 import type { NeckScale } from '@/lib/neckScale';
 import { nearestPlace, placesOf } from '@/lib/positions/places';
 import type { Position, PositionSystem, Spot } from '@/lib/positions/position';
-import { NO_FIT, type SystemOffer } from '@/lib/positions/systems';
+import { NO_FIT, positionsFor, type SystemOffer } from '@/lib/positions/systems';
 import { spellScale } from '@/lib/theory/spelling';
 
 import { DRILL_TYPES, drillNotes, DRILLS, type DrillType } from './drills';
@@ -27,12 +27,9 @@ export function offerDrill(
 ): { positions: Position[]; reason?: string } {
   const { system, skips } = DRILLS[type];
   if (skips && notes.length === 12) return { positions: [], reason: 'Not for the chromatic scale' };
-  const found =
-    offers.find((offer) => offer.system === wanted && suits(type, offer)) ??
-    offers.find((offer) => offer.system !== 'open' && suits(type, offer));
-  return (
-    found ?? { positions: [], reason: offers.find((offer) => offer.system === system)?.reason ?? NO_FIT }
-  );
+  const positions = positionsFor(offers, wanted, (offer) => suits(type, offer));
+  if (positions.length > 0) return { positions };
+  return { positions, reason: offers.find((offer) => offer.system === system)?.reason ?? NO_FIT };
 }
 
 export interface DrillPlace {

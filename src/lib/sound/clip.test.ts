@@ -2,7 +2,7 @@ import { samplesOf } from '@test/plans';
 
 import { soundsBetween } from './clip';
 import { FULL_SCALE } from './sound';
-import { allAtOnce } from './steps';
+import { allAtOnce } from './slices';
 import { voiceOf } from './voices';
 import { wavDataUri } from './wav';
 

@@ -2,7 +2,7 @@
 import { range } from 'es-toolkit/math/range';
 
 import { FULL_SCALE, toSamples, type Sound } from './sound';
-import type { Steps } from './steps';
+import type { Slices } from './slices';
 import { secondsOf, voiceOf } from './voices';
 
 /** A clip loops, plays once, or is a link in a queue that grows while it plays. */
@@ -50,7 +50,7 @@ function mixInto(samples: Int16Array, voice: Int16Array, at: number): void {
   }
 }
 
-export function* renderClip({ seconds, sounds, noteVolume }: Clip): Steps<Int16Array> {
+export function* renderClip({ seconds, sounds, noteVolume }: Clip): Slices<Int16Array> {
   const samples = new Int16Array(toSamples(seconds));
   // Copying is about a hundred times faster than mixing without a JIT, so only overlaps are mixed.
   let filled = 0;

@@ -1,7 +1,7 @@
 /** A clip as a mono 16-bit WAV file in a data URI. */
 import { renderClip, type Clip } from './clip';
 import { SAMPLE_RATE } from './sound';
-import type { Steps } from './steps';
+import type { Slices } from './slices';
 
 const HEADER_BYTES = 44;
 /** A multiple of three, so that pieces of base64 join without padding. */
@@ -24,7 +24,7 @@ function wavFile(samples: Int16Array): Uint8Array {
   return file;
 }
 
-export function* wavDataUri(clip: Clip): Steps<string> {
+export function* wavDataUri(clip: Clip): Slices<string> {
   const file = wavFile(yield* renderClip(clip));
   const pieces = ['data:audio/wav;base64,'];
   for (let at = 0; at < file.length; at += PIECE_BYTES) {

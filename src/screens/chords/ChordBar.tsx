@@ -6,35 +6,35 @@ import { AppIconButton } from '@/components/ui/AppIconButton';
 import { AppButton } from '@/components/ui/AppButton';
 import { AppText } from '@/components/ui/AppText';
 import { FILL, HStack } from '@/components/ui/HStack';
-import { gripIn, type Grip } from '@/lib/grips/grips';
-import { placesAhead, waysToGo, type Direction } from '@/lib/neck/steps';
+import { shapeIn, type Shape } from '@/lib/shapes/shapes';
+import { placesAhead, waysToGo, type Direction } from '@/lib/neck/walk';
 import type { Position } from '@/lib/positions/position';
 import type { Chord } from '@/lib/theory/chords';
-import { strumChord } from '@/stores/playbackStore';
+import { strumChord } from '@/stores/runs';
 import { useSetup } from '@/stores/setupStore';
 import { SPACE, TOOLBAR_HEIGHT } from '@/theme/sizes';
 
 /** As a chord book writes it: x32010, or x x 10 12 13 12. */
-const tabOf = ({ frets, fretMax }: Grip) => frets.map((fret) => fret ?? 'x').join(fretMax > 9 ? ' ' : '');
+const tabOf = ({ frets, fretMax }: Shape) => frets.map((fret) => fret ?? 'x').join(fretMax > 9 ? ' ' : '');
 
 interface Props {
   chord?: Chord;
-  grip?: Grip;
+  shape?: Shape;
   position?: Position;
   onMove(place: Position): void;
   onClear(): void;
 }
 
-export function ChordBar({ chord, grip, position, onMove, onClear }: Props) {
+export function ChordBar({ chord, shape, position, onMove, onClear }: Props) {
   const { neckScale, places } = useSetup();
-  const hand = position ?? grip;
+  const hand = position ?? shape;
 
   /** Neighbouring positions often share a shape, so this goes on to the next that has another. */
   function step(direction: Direction): void {
     const ahead = placesAhead(places, hand, direction);
     const hasAnother = (place: Position) => {
-      const other = chord && gripIn(chord, neckScale.opens, place);
-      return other && other.frets.join() !== grip?.frets.join();
+      const other = chord && shapeIn(chord, neckScale.opens, place);
+      return other && other.frets.join() !== shape?.frets.join();
     };
     onMove(ahead.find(hasAnother) ?? ahead[0]);
   }
@@ -47,18 +47,18 @@ export function ChordBar({ chord, grip, position, onMove, onClear }: Props) {
       {arrow('left')}
       {arrow('right')}
       <View aria-live="polite" style={[FILL, styles.text]}>
-        {grip ? (
+        {shape ? (
           <>
             <AppText variant="heading" singleLine>
-              {grip.name}
+              {shape.name}
             </AppText>
             <AppText
-              variant={grip.frets.length > 6 ? 'tiny' : 'small'}
+              variant={shape.frets.length > 6 ? 'tiny' : 'small'}
               color="muted"
               singleLine
               numberOfLines={2}
             >
-              {tabOf(grip)}
+              {tabOf(shape)}
             </AppText>
           </>
         ) : (
@@ -69,7 +69,7 @@ export function ChordBar({ chord, grip, position, onMove, onClear }: Props) {
           </AppText>
         )}
       </View>
-      {grip && <AppButton label="Strum" onPress={() => strumChord(grip.spots)} />}
+      {shape && <AppButton label="Strum" onPress={() => strumChord(shape.spots)} />}
       {chord && <AppIconButton icon="clear" label="Clear the chord" onPress={onClear} />}
     </HStack>
   );

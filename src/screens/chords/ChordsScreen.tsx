@@ -6,10 +6,10 @@ import { NeckPage } from '@/components/NeckPage';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { GroupName } from '@/components/ui/Panel';
 import { useAwakeInView } from '@/hooks/useAwakeInView';
-import { gripIn, gripNearNut } from '@/lib/grips/grips';
+import { shapeIn, shapeNearNut } from '@/lib/shapes/shapes';
 import type { Position } from '@/lib/positions/position';
 import { harmonise, type Chord } from '@/lib/theory/chords';
-import { playChord } from '@/stores/playbackStore';
+import { playChord } from '@/stores/runs';
 import { stopNotes } from '@/stores/playerStore';
 import { useSetup } from '@/stores/setupStore';
 
@@ -42,18 +42,20 @@ export function ChordsScreen() {
   const [position, setPosition] = useState(atHome);
   const { triads, sevenths } = useMemo(() => harmonise(neckScale), [neckScale]);
   const [chosen, setChosen] = useState<Chord>();
-  const gripOf = useMemo(() => {
+  const shapeOf = useMemo(() => {
     const { opens } = neckScale;
-    return memoize((chord: Chord) => (position ? gripIn(chord, opens, position) : gripNearNut(chord, opens)));
+    return memoize((chord: Chord) =>
+      position ? shapeIn(chord, opens, position) : shapeNearNut(chord, opens),
+    );
   }, [neckScale, position]);
-  const grip = chosen && gripOf(chosen);
+  const shape = chosen && shapeOf(chosen);
 
   const choose = useCallback(
     (chord: Chord) => {
-      playChord(chord, position, position ? undefined : gripOf(chord)?.spots);
+      playChord(chord, position, position ? undefined : shapeOf(chord)?.spots);
       setChosen(chord);
     },
-    [gripOf, position],
+    [shapeOf, position],
   );
   function move(place?: Position): void {
     stopNotes();
@@ -74,11 +76,11 @@ export function ChordsScreen() {
       neck={{
         position,
         chord: chosen,
-        grip,
+        shape,
         onPressBracket: (place) => move(place === position ? undefined : place),
       }}
       listWidth={LIST_WIDTH}
-      bar={<ChordBar chord={chosen} grip={grip} position={position} onMove={move} onClear={clear} />}
+      bar={<ChordBar chord={chosen} shape={shape} position={position} onMove={move} onClear={clear} />}
     >
       {groups.map(([name, chords]) => (
         <Fragment key={name}>

@@ -47,7 +47,7 @@ export function DrillOptions({ drill }: Props) {
   return (
     <Panel>
       <Choices
-        label={`Drill: ${DRILLS[drill.type].pattern}`}
+        label={`Drill: ${DRILLS[drill.type].summary}`}
         options={DRILL_TYPES}
         nameOf={(type) => DRILLS[type].name}
         isDisabled={(option) => unsuited.some(({ type }) => type === option)}

@@ -9,7 +9,7 @@ import { scaleById } from '@/data/scales';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { DRILLS } from '@/lib/practice/drills';
 import { scaleTitle } from '@/lib/theory/spelling';
-import { applyRoll, nextRoll } from '@/stores/diceStore';
+import { applyRoll, nextRoll } from '@/stores/dice';
 
 export function DiceSheet({ onClose }: { onClose: () => void }) {
   const navigation = useAppNavigation();

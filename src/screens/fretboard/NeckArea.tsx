@@ -9,8 +9,8 @@ import { AppText } from '@/components/ui/AppText';
 import { FILL, HStack } from '@/components/ui/HStack';
 import { Tappable } from '@/components/ui/Tappable';
 import { useSetting } from '@/hooks/useSetting';
-import { gripIn, type Grip } from '@/lib/grips/grips';
-import { waysToGo } from '@/lib/neck/steps';
+import { shapeIn, type Shape } from '@/lib/shapes/shapes';
+import { waysToGo } from '@/lib/neck/walk';
 import { tonicChord } from '@/lib/theory/chords';
 import { stepPosition, togglePosition, useSetup, useShownPosition } from '@/stores/setupStore';
 import { themedStyles } from '@/theme/appTheme';
@@ -24,24 +24,24 @@ const ARROW = MIN_TOUCH + SPACE.md;
 
 /** Outlined like the shape that it names. A shape belongs to a position, so the whole neck has none. */
 const ChordSwitch = memo(function ChordSwitch({
-  grip,
+  shape,
   disabled,
   style,
 }: {
-  grip?: Grip;
+  shape?: Shape;
   disabled: boolean;
   style: StyleProp<ViewStyle>;
 }) {
   const styles = useStyles();
   const { value: on, onChange } = useSetting('showChord');
-  const text = !on ? 'Off' : disabled ? '–' : (grip?.name ?? 'No shape');
+  const text = !on ? 'Off' : disabled ? '–' : (shape?.name ?? 'No shape');
   return (
     <Tappable
       role="switch"
       aria-label={`Chord shape: ${text}`}
       aria-checked={on}
       disabled={disabled}
-      style={[styles.small, grip && styles.outlined, style]}
+      style={[styles.small, shape && styles.outlined, style]}
       onPress={() => onChange(!on)}
     >
       <AppText variant="tiny" color="muted" singleLine>
@@ -73,9 +73,9 @@ export function NeckArea({ width, height, wide, withNotesButton }: Props) {
   const { neckScale, places } = useSetup();
   const position = useShownPosition();
   const showChord = useSetting('showChord').value;
-  const grip = useMemo(() => {
+  const shape = useMemo(() => {
     const chord = position && showChord ? tonicChord(neckScale) : undefined;
-    return chord && gripIn(chord, neckScale.opens, position!);
+    return chord && shapeIn(chord, neckScale.opens, position!);
   }, [neckScale, position, showChord]);
 
   const arrow = (side: 'left' | 'right') => (
@@ -87,13 +87,13 @@ export function NeckArea({ width, height, wide, withNotesButton }: Props) {
       onStep={stepPosition}
     />
   );
-  const chordSwitch = <ChordSwitch grip={grip} disabled={!position} style={!wide && styles.underNeck} />;
+  const chordSwitch = <ChordSwitch shape={shape} disabled={!position} style={!wide && styles.underNeck} />;
   const neck = (
     <ScaleNeck
       width={wide ? width - 2 * (ARROW + SPACE.sm) : width}
       height={wide ? height : height - ARROW - SPACE.sm}
       position={position}
-      grip={grip}
+      shape={shape}
       onPressBracket={togglePosition}
       litNote={useLitNote()}
     />

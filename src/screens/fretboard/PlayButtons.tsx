@@ -1,5 +1,5 @@
 import { AppButton } from '@/components/ui/AppButton';
-import { playAll, playPosition } from '@/stores/playbackStore';
+import { playAll, playPosition } from '@/stores/runs';
 import { useSetup } from '@/stores/setupStore';
 import { stopSound, usePlayer } from '@/stores/playerStore';
 

@@ -16,7 +16,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecords } from '@/hooks/useRecords';
 import { pitchName } from '@/lib/theory/notes';
 import { tuningsFor } from '@/lib/tunings';
-import { chooseInstrument, chooseTuning } from '@/stores/instrumentStore';
+import { chooseInstrument, chooseTuning } from '@/stores/instrument';
 import { useSetup } from '@/stores/setupStore';
 import { tuningRecords, useCustomTunings } from '@/stores/tuningStore';
 import { SPACE } from '@/theme/sizes';

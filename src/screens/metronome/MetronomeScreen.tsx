@@ -9,7 +9,7 @@ import { Panel } from '@/components/ui/Panel';
 import { columnStyles, Scroller } from '@/components/ui/Scroller';
 import { useHotkey } from '@/hooks/useHotkey';
 import { useSafeSize } from '@/hooks/useSafeSize';
-import { toggleMetronome } from '@/stores/metronomeStore';
+import { toggleMetronome } from '@/stores/metronome';
 import { MIN_TOUCH, SPACE } from '@/theme/sizes';
 
 import { BarOptions, DelayOptions, SilenceOptions, TrainerOptions } from './options';

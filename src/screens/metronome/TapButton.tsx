@@ -2,7 +2,7 @@ import { AppIcon } from '@/components/ui/AppIcon';
 import { Tappable } from '@/components/ui/Tappable';
 import { AppText } from '@/components/ui/AppText';
 import { useLanding } from '@/hooks/useLanding';
-import { tapTempo } from '@/stores/metronomeStore';
+import { tapTempo } from '@/stores/metronome';
 import { themedStyles } from '@/theme/appTheme';
 import { CORNER, SPACE } from '@/theme/sizes';
 

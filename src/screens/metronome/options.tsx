@@ -13,8 +13,8 @@ import { useSetting } from '@/hooks/useSetting';
 import { levelsOf } from '@/lib/rhythm/beatLevels';
 import { canSwing, STRAIGHT } from '@/lib/rhythm/score';
 import { CLICK_SOUNDS } from '@/lib/sound/sound';
-import { setBeatLevel } from '@/stores/beatLevelStore';
-import { changeTrainer, chooseClickSound } from '@/stores/metronomeStore';
+import { setBeatLevel } from '@/stores/beatLevels';
+import { changeTrainer, chooseClickSound } from '@/stores/metronome';
 import { useSettings } from '@/stores/settingsStore';
 
 const SOUND_NAMES = { click: 'Click', wood: 'Wood', beep: 'Beep' };

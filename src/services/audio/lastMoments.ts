@@ -4,7 +4,7 @@
  * and swapped for a copy of its last moments, which has been running muted alongside it and ends by itself.
  */
 import type { Clip } from '@/lib/sound/clip';
-import { allAtOnce } from '@/lib/sound/steps';
+import { allAtOnce } from '@/lib/sound/slices';
 import { wavDataUri } from '@/lib/sound/wav';
 
 import type { OpenPlayer, Player } from './players';

@@ -5,7 +5,7 @@
 import { median } from 'es-toolkit/math/median';
 
 import type { Clip } from '@/lib/sound/clip';
-import { allAtOnce } from '@/lib/sound/steps';
+import { allAtOnce } from '@/lib/sound/slices';
 import { wavDataUri } from '@/lib/sound/wav';
 
 import type { OpenPlayer, Player } from './players';

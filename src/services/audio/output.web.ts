@@ -4,7 +4,7 @@ import { delay } from 'es-toolkit/promise/delay';
 
 import { clipKey, renderClip, soften, type Clip } from '@/lib/sound/clip';
 import { FULL_SCALE, SAMPLE_RATE, toSamples } from '@/lib/sound/sound';
-import { allAtOnce } from '@/lib/sound/steps';
+import { allAtOnce } from '@/lib/sound/slices';
 
 import { inSlices, PATIENCE } from './time';
 import type { ClipPlayer, Output } from './types';

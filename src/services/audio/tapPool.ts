@@ -2,7 +2,7 @@
 import { delay } from 'es-toolkit/promise/delay';
 
 import { clipKey, type Clip } from '@/lib/sound/clip';
-import { allAtOnce } from '@/lib/sound/steps';
+import { allAtOnce } from '@/lib/sound/slices';
 import { wavDataUri } from '@/lib/sound/wav';
 
 import type { OpenPlayer, Player } from './players';

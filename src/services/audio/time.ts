@@ -1,7 +1,7 @@
 /** Wall time, and two ways to live with timers that fire only on display frames. */
 import { delay } from 'es-toolkit/promise/delay';
 
-import type { Steps } from '@/lib/sound/steps';
+import type { Slices } from '@/lib/sound/slices';
 
 /** Seconds for which an output may stand still before it is given up on. AirPlay takes about two to start. */
 export const PATIENCE = 3;
@@ -25,7 +25,7 @@ export function whenDue(remaining: () => number, isWanted: () => boolean, act: (
 }
 
 /** Does long work in slices of half a frame. Rejects once it is no longer wanted. */
-export async function inSlices<Result>(steps: Steps<Result>, isWanted = () => true): Promise<Result> {
+export async function inSlices<Result>(steps: Slices<Result>, isWanted = () => true): Promise<Result> {
   for (let sliceEnd = wallTime() + SLICE; ;) {
     const step = steps.next();
     if (step.done) return step.value;

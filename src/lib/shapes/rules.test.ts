@@ -10,7 +10,7 @@ import { harmonise, tonicChord } from '@/lib/theory/chords';
 import { spellScale } from '@/lib/theory/spelling';
 import { anyNeckScale, opensOf, pitchClassOf } from '@test/music';
 
-import { gripIn, gripNearNut } from './grips';
+import { shapeIn, shapeNearNut } from './shapes';
 
 // Jest reaches globals slowly, and these are used millions of times.
 const { Boolean, Math, Object } = globalThis;
@@ -39,13 +39,13 @@ function fretFaults(frets, { pitchClasses }, opens, { fretMin, fretMax }) {
   });
 }
 
-function faults(grip, chord, opens, position) {
-  const { frets, fingers, barre } = grip;
+function faults(shape, chord, opens, position) {
+  const { frets, fingers, barre } = shape;
   const notes = notesOf(frets, opens).map((note) => ({ ...note, finger: fingers[note.row] }));
   const stopped = notes.filter(({ fret }) => fret > 0);
   const first = stopped.filter(({ finger }) => finger === 1);
   const everyPair = (holds) => stopped.every((a) => stopped.every((b) => holds(a, b)));
-  const [root, slash = root] = grip.name.replace(/ .*?(?=\/|$)/, '').split('/');
+  const [root, slash = root] = shape.name.replace(/ .*?(?=\/|$)/, '').split('/');
   const noteIn = (name) => pitchClassOf(name.match(/^[A-G][♭♯]*/)[0]);
   return [
     ...fretFaults(frets, chord, opens, position),
@@ -68,15 +68,15 @@ function faults(grip, chord, opens, position) {
       'named by its bass':
         noteIn(slash) === bassOf(notes) && (slash === root || noteIn(slash) !== noteIn(root)),
       'spots match the frets':
-        grip.spots.map(({ string, fret, midi, finger }) => [string, fret, midi, finger]).join() ===
+        shape.spots.map(({ string, fret, midi, finger }) => [string, fret, midi, finger]).join() ===
         notes.map(({ row, fret, midi, finger }) => [opens.length - row, fret, midi, finger]).join(),
     }),
   ];
 }
 
 function check(chord, opens, position) {
-  const grip = gripIn(chord, opens, position);
-  return { grip, faults: grip ? faults(grip, chord, opens, position) : [] };
+  const shape = shapeIn(chord, opens, position);
+  return { shape, faults: shape ? faults(shape, chord, opens, position) : [] };
 }
 
 const chordsOf = (spelled) => [...Object.values(harmonise(spelled)).flat(), tonicChord(spelled) ?? []].flat();
@@ -104,7 +104,7 @@ test.each(BUILT_IN_TUNINGS.map(({ id }) => id))(
         for (const place of places) {
           const result = (inFrets[25 * place.fretMin + place.fretMax] ??= check(chord, opens, place));
           const isPromised = id === 'guitar-standard' && place.system !== 'open' && chord.symbol;
-          for (const fault of result.grip || !isPromised ? result.faults : ['has a shape']) {
+          for (const fault of result.shape || !isPromised ? result.faults : ['has a shape']) {
             problems.push(`${key} ${scale.id}, ${place.name}, ${chord.name}: ${fault}`);
           }
         }
@@ -112,7 +112,7 @@ test.each(BUILT_IN_TUNINGS.map(({ id }) => id))(
     }
     expect(problems.slice(0, 10)).toEqual([]);
     const results = Object.values(tried).flat();
-    expect(results.filter(({ grip }) => grip).length).toBeGreaterThan(results.length / 2);
+    expect(results.filter(({ shape }) => shape).length).toBeGreaterThan(results.length / 2);
   },
 );
 
@@ -120,8 +120,8 @@ test('in any tuning, every stack near the nut keeps the rules', () => {
   fc.assert(
     fc.property(anyNeckScale, (neckScale) => {
       for (const chord of chordsOf(neckScale)) {
-        const grip = gripNearNut(chord, neckScale.opens);
-        if (grip) expect(faults(grip, chord, neckScale.opens, { fretMin: 0, fretMax: 15 })).toEqual([]);
+        const shape = shapeNearNut(chord, neckScale.opens);
+        if (shape) expect(faults(shape, chord, neckScale.opens, { fretMin: 0, fretMax: 15 })).toEqual([]);
       }
     }),
     { seed: 11, numRuns: 200 },
@@ -156,9 +156,9 @@ test('no shape is missed, and the root is in the bass whenever four fingers can 
         )
         .filter((frets) => fitsWithoutBarre(frets) && fretFaults(frets, chord, opens, position).length === 0);
       const onRoot = (frets) => bassOf(notesOf(frets, opens)) === chord.pitchClasses[0];
-      const grip = gripIn(chord, opens, position);
-      if (holdable.length > 0) expect(grip).toBeDefined();
-      if (holdable.some(onRoot)) expect(onRoot(grip.frets)).toBe(true);
+      const shape = shapeIn(chord, opens, position);
+      if (holdable.length > 0) expect(shape).toBeDefined();
+      if (holdable.some(onRoot)) expect(onRoot(shape.frets)).toBe(true);
     }),
     { seed: 11, numRuns: 2000 },
   );

@@ -1,14 +1,19 @@
-/** Shapes with a fixed number of notes on each string: three-notes-per-string and the pentatonic boxes. */
+/** Patterns with a fixed number of notes on each string: three-notes-per-string and the pentatonic boxes. */
 import { minBy } from 'es-toolkit/array/minBy';
 import { range } from 'es-toolkit/math/range';
 
 import { wrap } from '@/lib/numbers';
 
 import type { Layout } from './position';
-import { fretRange, scaleFrets, type Shape } from './shape';
+import { fretRange, scaleFrets, type Pattern } from './pattern';
 
-/** A shape for each note of `intervals`, which starts the string `firstRow`. */
-function dealEvenly({ root, opens }: Layout, intervals: number[], perString: number, firstRow = 0): Shape[] {
+/** A pattern for each note of `intervals`, which starts the string `firstRow`. */
+function dealEvenly(
+  { root, opens }: Layout,
+  intervals: number[],
+  perString: number,
+  firstRow = 0,
+): Pattern[] {
   const pitchOf = (step: number) =>
     root + 12 * Math.floor(step / intervals.length) + intervals[wrap(step, intervals.length)];
   const notes = range(perString);
@@ -19,15 +24,15 @@ function dealEvenly({ root, opens }: Layout, intervals: number[], perString: num
   );
 }
 
-export const threeNoteShapes = (layout: Layout): Shape[] => dealEvenly(layout, layout.scale.intervals, 3);
+export const threeNotePatterns = (layout: Layout): Pattern[] => dealEvenly(layout, layout.scale.intervals, 3);
 
-function width(shape: Shape): number {
-  const { fretMin, fretMax } = fretRange(shape);
+function width(pattern: Pattern): number {
+  const { fretMin, fretMax } = fretRange(pattern);
   return fretMax - fretMin;
 }
 
 /** A blue note lies a fret from both its neighbours, so it is the only scale note next to a box's string. */
-function addBlueNotes(layout: Layout, box: Shape): Shape {
+function addBlueNotes(layout: Layout, box: Pattern): Pattern {
   const top = box.length - 1;
   const before = box.map(([first], row) => scaleFrets(layout, row, first - 1, first - 1));
   const after = box.map(([, last], row) => scaleFrets(layout, row, last + 1, last + 1));
@@ -36,9 +41,9 @@ function addBlueNotes(layout: Layout, box: Shape): Shape {
   let options = [box.map(([first, last], row) => scaleFrets(layout, row, first, last))];
   for (let row = 0; row < top; row++) {
     if (after[row].length === 0) continue;
-    options = options.flatMap((shape) => [
-      shape.map((frets, i) => (i === row ? [...frets, ...after[i]] : frets)),
-      shape.map((frets, i) => (i === row + 1 ? [...before[i], ...frets] : frets)),
+    options = options.flatMap((pattern) => [
+      pattern.map((frets, i) => (i === row ? [...frets, ...after[i]] : frets)),
+      pattern.map((frets, i) => (i === row + 1 ? [...before[i], ...frets] : frets)),
     ]);
   }
   const narrowest = minBy(options, width)!;
@@ -50,7 +55,7 @@ function addBlueNotes(layout: Layout, box: Shape): Shape {
 }
 
 /** Numbered from string 6, so that extra low strings leave a guitarist's boxes their numbers. */
-export function pentatonicShapes(layout: Layout): Shape[] {
+export function pentatonicPatterns(layout: Layout): Pattern[] {
   const { intervals, blueNote } = layout.scale;
   const pentatonic = intervals.filter((_, index) => index !== blueNote);
   const boxes = dealEvenly(layout, pentatonic, 2, Math.max(0, layout.opens.length - 6));

@@ -2,7 +2,7 @@ import { KEYS } from '@/data/keys';
 import { harmonise, tonicChord } from '@/lib/theory/chords';
 import { neckScale, opensOf, positionsOf } from '@test/music';
 
-import { gripIn, gripNearNut } from './grips';
+import { shapeIn, shapeNearNut } from './shapes';
 
 const STANDARD = opensOf('guitar-standard');
 const write = (values, gap = '') => values.map((value) => value ?? 'x').join(gap);
@@ -23,15 +23,15 @@ describe.each([
     const spelled = neckScale(key, scaleId);
     const shift = spelled.root - neckScale(home, scaleId).root;
     positionsOf('caged', key, scaleId).forEach((position, i) => {
-      const { frets } = gripIn(tonicChord(spelled), STANDARD, position);
+      const { frets } = shapeIn(tonicChord(spelled), STANDARD, position);
       expect(inOctave(shapes[i], shift).split('|')).toContain(inOctave(write(frets, ' '), 0));
     });
   });
 });
 
 test('a barre chord says where its barre and fingers lie', () => {
-  const grip = gripIn(chordIn('C', 'C'), STANDARD, positionsOf('caged', 'C', 'major')[1]);
-  expect(grip).toEqual({
+  const shape = shapeIn(chordIn('C', 'C'), STANDARD, positionsOf('caged', 'C', 'major')[1]);
+  expect(shape).toEqual({
     name: 'C',
     frets: [null, 3, 5, 5, 5, 3],
     fingers: [null, 1, 2, 3, 4, 1],
@@ -73,7 +73,7 @@ test.each(
   }),
 )('the open position of %s major gives the chords and fingers of a chord book', (key, book) => {
   const [open] = positionsOf('open', key, 'major');
-  expect(chordsOf(key).map((chord) => diagram(gripIn(chord, STANDARD, open)))).toEqual(book.split(/,\s+/));
+  expect(chordsOf(key).map((chord) => diagram(shapeIn(chord, STANDARD, open)))).toEqual(book.split(/,\s+/));
 });
 
 test.each([
@@ -93,12 +93,12 @@ test.each([
   ['eight-string-standard', 'E', 'E xx022100 xx023100'],
 ])('near the nut on %s, in %s: %s', (tuningId, key, expected) => {
   const chord = chordIn(key, expected.split(' ')[0]);
-  expect(diagram(gripNearNut(chord, opensOf(tuningId)))).toBe(expected);
+  expect(diagram(shapeNearNut(chord, opensOf(tuningId)))).toBe(expected);
 });
 
 test('a shape is named by its bass, whether or not its stack has a name', () => {
   const inFrets = (chord, fretMin, fretMax) =>
-    diagram(gripIn(chord, STANDARD, { fretMin, fretMax, cells: [] }));
+    diagram(shapeIn(chord, STANDARD, { fretMin, fretMax, cells: [] }));
   const [inverted, unnamed] = chordsOf('C', 'major-pentatonic');
   expect(inFrets(chordIn('C', 'C'), 5, 5)).toBe('C/G xx555x xx111x');
   expect(inFrets(inverted, 0, 3)).toBe('Am/C x32210 x42310');
@@ -108,18 +108,18 @@ test('a shape is named by its bass, whether or not its stack has a name', () => 
 
 test('Nashville tuning has the standard shapes, named by the note that is really lowest', () => {
   const nashville = [52, 57, 62, 67, 59, 64];
-  expect(diagram(gripNearNut(chordIn('C', 'G'), nashville))).toBe('G 320003 210003');
-  expect(diagram(gripNearNut(chordIn('C', 'Dm7'), nashville))).toBe('Dm7/C xx0211 xx0211');
+  expect(diagram(shapeNearNut(chordIn('C', 'G'), nashville))).toBe('G 320003 210003');
+  expect(diagram(shapeNearNut(chordIn('C', 'Dm7'), nashville))).toBe('Dm7/C xx0211 xx0211');
 });
 
 test('a shape is looked for up the neck when the nut has none, and some tunings have none at all', () => {
-  expect(gripNearNut(chordIn('C', 'C'), [45, 57, 64, 69]).frets).toEqual([7, 10, 8, 7]);
-  expect(gripNearNut(chordIn('C', 'C'), [40, 40, 40, 40])).toBeUndefined();
+  expect(shapeNearNut(chordIn('C', 'C'), [45, 57, 64, 69]).frets).toEqual([7, 10, 8, 7]);
+  expect(shapeNearNut(chordIn('C', 'C'), [40, 40, 40, 40])).toBeUndefined();
 });
 
 test('in drop D, each CAGED position keeps its own shape on the upper strings', () => {
   const shapes = positionsOf('caged', 'C', 'major', 'guitar-drop-d').map((position) =>
-    write(gripIn(chordIn('C', 'C'), opensOf('guitar-drop-d'), position).frets, ' '),
+    write(shapeIn(chordIn('C', 'C'), opensOf('guitar-drop-d'), position).frets, ' '),
   );
   expect(shapes).toEqual([
     'x 3 2 0 1 0',

@@ -1,12 +1,12 @@
-/** A shape is a position before it is put on the neck: only frets, which may be negative or far too high. */
+/** A pattern is a position before it is put on the neck: only frets, which may be negative or far too high. */
 import { gapsOf, wrap } from '@/lib/numbers';
 
 import type { Cell, FretRange, Layout } from './position';
 
 /** The rising frets of each string, lowest string first. */
-export type Shape = number[][];
+export type Pattern = number[][];
 
-/** Shapes ignore octaves: each string counts as lying within an octave above the one before it. */
+/** Patterns ignore octaves: each string counts as lying within an octave above the one before it. */
 export function foldOctaves(opens: number[]): number[] {
   const folded = [opens[0]];
   gapsOf(opens).forEach((gap, row) => folded.push(folded[row] + wrap(gap - 1, 12) + 1));
@@ -31,17 +31,17 @@ export function scaleFrets({ root, scale, opens }: Layout, row: number, low: num
   return frets;
 }
 
-export function fretRange(shape: Shape): FretRange {
-  const frets = shape.flat();
+export function fretRange(pattern: Pattern): FretRange {
+  const frets = pattern.flat();
   return { fretMin: Math.min(...frets), fretMax: Math.max(...frets) };
 }
 
-/** Moves a shape by octaves to the lowest place where no fret is negative. */
-export function placeShape({ root, scale, opens }: Layout, shape: Shape): FretRange & { cells: Cell[] } {
-  const { fretMin, fretMax } = fretRange(shape);
+/** Moves a pattern by octaves to the lowest place where no fret is negative. */
+export function layPattern({ root, scale, opens }: Layout, pattern: Pattern): FretRange & { cells: Cell[] } {
+  const { fretMin, fretMax } = fretRange(pattern);
   const shift = wrap(fretMin, 12) - fretMin;
   const cells: Cell[] = [];
-  shape.forEach((frets, row) =>
+  pattern.forEach((frets, row) =>
     frets.forEach((fret) => {
       const midi = opens[row] + fret + shift;
       const degree = scale.intervals.indexOf(wrap(midi - root, 12)) + 1;

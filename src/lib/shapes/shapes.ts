@@ -1,15 +1,15 @@
-/** Chord shapes, found by search in any tuning. A shape is a `Grip`, since a position's is a `Shape`. */
+/** Chord shapes, found by search in any tuning. */
 import { minBy } from 'es-toolkit/array/minBy';
 
 import { spotAt, type Position, type Spot } from '@/lib/positions/position';
-import { dropOf, foldOctaves } from '@/lib/positions/shape';
+import { dropOf, foldOctaves } from '@/lib/positions/pattern';
 import type { Chord } from '@/lib/theory/chords';
 
 import { cheapestShape, type Area } from './cheapest';
 import { COST } from './costs';
 import type { Frets, Hand } from './hand';
 
-export interface Grip {
+export interface Shape {
   /** With a slash when the bass is not the root. */
   name: string;
   /** Lowest string first, null for an unplayed string. */
@@ -29,7 +29,7 @@ const NEAR_NUT = 6;
 /** Past this fret, shapes only repeat an octave higher. */
 const ANYWHERE = 15;
 
-function gripOf(chord: Chord, opens: number[], frets: Frets, { presses, barreTo }: Hand): Grip {
+function shapeOf(chord: Chord, opens: number[], frets: Frets, { presses, barreTo }: Hand): Shape {
   // A fretted string with no finger of its own is under the barre.
   const fingers = frets.map((fret, row) => fret && (presses.find((press) => press.row === row)?.finger ?? 1));
   const spots = frets.flatMap((fret, row) =>
@@ -55,9 +55,9 @@ function gripOf(chord: Chord, opens: number[], frets: Frets, { presses, barreTo 
   };
 }
 
-function bestGrip(chord: Chord, opens: number[], area: Area): Grip | undefined {
+function bestShape(chord: Chord, opens: number[], area: Area): Shape | undefined {
   const best = cheapestShape(chord.pitchClasses, foldOctaves(opens), area);
-  return best && gripOf(chord, opens, best.frets, best.hand);
+  return best && shapeOf(chord, opens, best.frets, best.hand);
 }
 
 /** What a CAGED position would hold if its lowest string were not dropped by `drop` frets. */
@@ -67,14 +67,14 @@ function undroppedFrets(chord: Chord, opens: number[], position: Position, drop:
   );
   const frets = cells.map(({ fret }) => Math.max(0, fret));
   const standard = { ...position, cells, fretMin: Math.min(...frets), fretMax: Math.max(...frets) };
-  return gripIn(chord, [opens[0] + drop, ...opens.slice(1)], standard)?.frets;
+  return shapeIn(chord, [opens[0] + drop, ...opens.slice(1)], standard)?.frets;
 }
 
 /**
  * The best shape within a position's frets. Between equals, the one on the position's own notes. In a drop tuning's
  * CAGED position, the upper strings keep the frets that they have in standard tuning.
  */
-export function gripIn(chord: Chord, opens: number[], position: Position): Grip | undefined {
+export function shapeIn(chord: Chord, opens: number[], position: Position): Shape | undefined {
   const { fretMin, fretMax, cells, letter } = position;
   const drop = letter ? dropOf(foldOctaves(opens)) : 0;
   const usual = drop > 0 ? undroppedFrets(chord, opens, position, drop) : undefined;
@@ -83,12 +83,12 @@ export function gripIn(chord: Chord, opens: number[], position: Position): Grip 
     const isOwn = cells.some((cell) => cell.fret === fret && cell.string === opens.length - row);
     return isOwn ? 0 : COST.outsidePosition;
   }
-  return bestGrip(chord, opens, { fretMin, fretMax, costAt });
+  return bestShape(chord, opens, { fretMin, fretMax, costAt });
 }
 
 /** The easiest shape near the nut, or further up if the tuning has none there. */
-export function gripNearNut(chord: Chord, opens: number[]): Grip | undefined {
+export function shapeNearNut(chord: Chord, opens: number[]): Shape | undefined {
   const upTo = (fretMax: number) =>
-    bestGrip(chord, opens, { fretMin: 0, fretMax, costAt: (_, fret) => fret * COST.fretFromNut });
+    bestShape(chord, opens, { fretMin: 0, fretMax, costAt: (_, fret) => fret * COST.fretFromNut });
   return upTo(NEAR_NUT) ?? upTo(ANYWHERE);
 }

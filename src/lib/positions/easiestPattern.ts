@@ -3,10 +3,10 @@
  * note there is a choice, so this is a shortest path over "which note does the next string start on".
  */
 import { HAND_FRETS, type FretRange, type Layout } from './position';
-import { fretRange, scaleFrets, type Shape } from './shape';
+import { fretRange, scaleFrets, type Pattern } from './pattern';
 
-export interface PlayableShape extends FretRange {
-  shape: Shape;
+export interface PlayablePattern extends FretRange {
+  pattern: Pattern;
   effort: number;
 }
 
@@ -25,12 +25,12 @@ interface Path {
 }
 
 /** `pins` gives, by string, a fret that the string has to play. */
-export function easiestShape(
+export function easiestPattern(
   layout: Layout,
   low: number,
   high: number,
   pins: (number | undefined)[] = [],
-): PlayableShape | undefined {
+): PlayablePattern | undefined {
   const { opens } = layout;
   /** The easiest path over the strings so far, by the pitch that it leaves for the next string. */
   let paths = new Map<number, Path>();
@@ -65,10 +65,10 @@ export function easiestShape(
   }
 
   const [best] = paths.values();
-  const shape: Shape = [];
+  const pattern: Pattern = [];
   for (let path: Path | undefined = best; path; path = path.below) {
-    shape.unshift(path.frets.slice(path.first, path.last + 1));
+    pattern.unshift(path.frets.slice(path.first, path.last + 1));
   }
-  const { fretMin, fretMax } = fretRange(shape);
-  return { shape, effort: best.effort, fretMin, fretMax };
+  const { fretMin, fretMax } = fretRange(pattern);
+  return { pattern, effort: best.effort, fretMin, fretMax };
 }

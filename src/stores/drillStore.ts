@@ -6,7 +6,8 @@ import type { Position, PositionSystem } from '@/lib/positions/position';
 import { DRILLS, type DrillType } from '@/lib/practice/drills';
 import { readyDrill, type DrillPlace, type ReadyDrill } from '@/lib/practice/readyDrill';
 import { levelsOf } from '@/lib/rhythm/beatLevels';
-import { drillScore, tempoInPass, type DrillPlan } from '@/lib/rhythm/drillScore';
+import { drillScore, type DrillPlan } from '@/lib/rhythm/drillScore';
+import { tempoAt } from '@/lib/rhythm/ramp';
 
 import { restartRamp, startSound, stopNotes, usePlayer, type PlayerState } from './playerStore';
 import { changeSettings, useSettings, type Settings } from './settingsStore';
@@ -63,7 +64,7 @@ function tempoOf(settings: Settings, { activity, rampStart }: PlayerState) {
   const bpm = start?.bpm ?? settings.drillBpm;
   // From above its target a drill holds, where the metronome would slow down.
   const target = Math.max(bpm, settings.drillTarget);
-  return { bpm, speedUp: { step: settings.drillStep, target, fromPass: start?.from } };
+  return { bpm, ramp: { step: settings.drillStep, target, from: start?.from } };
 }
 
 function readPlan(drill: ReadyDrill): DrillPlan {
@@ -93,7 +94,7 @@ export function startDrill(drill: ReadyDrill): void {
 }
 
 const shownTempo = (settings = useSettings.getState(), player = usePlayer.getState()) =>
-  tempoInPass(tempoOf(settings, player), drillCue(player)?.pass ?? 0);
+  tempoAt(tempoOf(settings, player), drillCue(player)?.pass ?? 0);
 
 /** The tempo that a drill has sped up to, otherwise the one that is set. */
 export function useDrillTempo(): number {

@@ -1,6 +1,7 @@
 /** The metronome's plan, and the changes to it that need more than a setting. */
 import { levelsOf } from '@/lib/rhythm/beatLevels';
-import { metronomeScore, tempoInBar, type MetronomePlan } from '@/lib/rhythm/metronome';
+import { metronomeScore, type MetronomePlan } from '@/lib/rhythm/metronome';
+import { tempoAt } from '@/lib/rhythm/ramp';
 import { canSwing } from '@/lib/rhythm/score';
 import { addTap, tappedTempo } from '@/lib/rhythm/tapTempo';
 import type { ClickSound } from '@/lib/sound/sound';
@@ -14,10 +15,10 @@ let taps: number[] = [];
 const isRunning = () => usePlayer.getState().activity === 'metronome';
 
 function tempoOf(settings: Settings, { activity, rampStart }: PlayerState) {
-  const { metronomeBpm, trainerStep: step, trainerBars: bars, trainerTarget: target } = settings;
+  const { metronomeBpm, trainerStep: step, trainerBars: every, trainerTarget: target } = settings;
   if (!settings.trainerOn) return { bpm: metronomeBpm };
   const start = activity === 'metronome' ? rampStart : undefined;
-  return { bpm: start?.bpm ?? metronomeBpm, trainer: { step, bars, target, fromBar: start?.from } };
+  return { bpm: start?.bpm ?? metronomeBpm, ramp: { step, every, target, from: start?.from } };
 }
 
 function readPlan(): MetronomePlan {
@@ -40,7 +41,7 @@ export const toggleMetronome = () =>
 
 /** The trainer's tempo while it runs, otherwise the one that is set. */
 const shownTempo = (settings = useSettings.getState(), player = usePlayer.getState()) =>
-  tempoInBar(tempoOf(settings, player), player.cue?.kind === 'metronome' ? player.cue.bar : 0);
+  tempoAt(tempoOf(settings, player), player.cue?.kind === 'metronome' ? player.cue.bar : 0);
 
 export function useShownTempo(): number {
   useSettings((settings) => shownTempo(settings));

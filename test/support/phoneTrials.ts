@@ -89,13 +89,13 @@ export const UNTOUCHED: [name: string, score: () => Score, seconds: number, hand
   ],
   [
     'Speed trainer, 80 to 120 BPM',
-    () => metronome({ bpm: 80, trainer: { step: 10, bars: 4, target: 120 } }),
+    () => metronome({ bpm: 80, ramp: { step: 10, every: 4, target: 120 } }),
     60,
     1,
   ],
   [
     'Speed trainer, too long for one clip',
-    () => metronome({ bpm: 80, trainer: { step: 2, bars: 4, target: 120 } }),
+    () => metronome({ bpm: 80, ramp: { step: 2, every: 4, target: 120 } }),
     210,
     1,
   ],
@@ -103,7 +103,7 @@ export const UNTOUCHED: [name: string, score: () => Score, seconds: number, hand
   ['Drill, too long for one loop', () => drill({ bpm: 40, notesPerBeat: 1 }), 60, 0],
   [
     'Drill, speeding up from 160 to 220 BPM',
-    () => drill({ bpm: 160, speedUp: { step: 20, target: 220 } }),
+    () => drill({ bpm: 160, ramp: { step: 20, target: 220 } }),
     90,
     1,
   ],

@@ -49,7 +49,7 @@ test('resumed, it counts 1 2 3 4 and the note keeps its place in the next beat',
 });
 
 test('it speeds up from each count-in, and holds at the target', () => {
-  const score = drill({ speedUp: { step: 8, target: 80 } });
+  const score = drill({ ramp: { step: 8, target: 80 } });
   const tempos = beats(score, 30).map(({ bpm }) => bpm);
   expect(tempos).toEqual([60, 68, 76, 80, 80].flatMap((bpm) => Array(6).fill(bpm)));
   expect(score.repeat).toEqual({ from: 18, beats: 6 });
@@ -67,7 +67,10 @@ test('what it says repeats does, from the top of a count-in and at one tempo', (
       upTo(75, 60),
       (notesPerBeat, length, step, pass, fromPass, target) => {
         const levels = bar('Annnn'.slice(0, length));
-        const score = drill({ notesPerBeat, levels, speedUp: { step: 5, target, fromPass } }, { step, pass });
+        const score = drill(
+          { notesPerBeat, levels, ramp: { step: 5, target, from: fromPass } },
+          { step, pass },
+        );
         const { from, beats: lap } = score.repeat;
         const steady = beats(score, from + 2 * lap).slice(from);
         expect(steady.slice(lap)).toEqual(steady.slice(0, lap));

@@ -4,36 +4,30 @@ import type { ClickSound, Sound } from '@/lib/sound/sound';
 
 import { countInLevels, type BeatLevel } from './beatLevels';
 import { notesOnBeat, type Pace } from './notes';
-import { stepsToTarget, tempoAfter, type Ramp } from './ramp';
+import { steadyFrom, tempoAt, type Tempo } from './ramp';
 import type { PlannedScore } from './score';
 
-export interface DrillPlan extends Pace {
+export interface DrillPlan extends Pace, Tempo {
   spots: Spot[];
   /** One for each beat of the bar. */
   levels: BeatLevel[];
   sound: ClickSound;
   playNotes: boolean;
-  /** It takes a step each pass, counted from `fromPass`. */
-  speedUp?: Ramp & { fromPass?: number };
 }
-
-export const tempoInPass = ({ bpm, speedUp }: Pick<DrillPlan, 'bpm' | 'speedUp'>, pass: number) =>
-  tempoAfter(pass - (speedUp?.fromPass ?? 0), bpm, speedUp);
 
 /** Started at a later step, it counts in a whole bar, and that note keeps its place in the beat that follows. */
 export function drillScore(plan: DrillPlan, start = { step: 0, pass: 0 }): PlannedScore<DrillPlan> {
-  const { spots, notesPerBeat, levels, sound, speedUp } = plan;
+  const { spots, notesPerBeat, levels, sound } = plan;
   const bar = levels.length;
   const countIn = countInLevels(levels);
   const beatsOfPass = (skipped: number) =>
     (1 + Math.ceil((spots.length - skipped) / notesPerBeat / bar)) * bar;
   const skipped = start.step - (start.step % notesPerBeat);
   const [firstPass, wholePass] = [beatsOfPass(skipped), beatsOfPass(0)];
-  const steadyPass = speedUp ? (speedUp.fromPass ?? 0) + stepsToTarget(plan.bpm, speedUp) : 0;
-  const unsteadyPasses = Math.max(steadyPass - start.pass, start.step > 0 ? 1 : 0);
+  const unsteadyPasses = Math.max(steadyFrom(plan) - start.pass, start.step > 0 ? 1 : 0);
 
   /** `step` is the one on the beat. In a count-in it is less than `firstStep`, where the pass begins. */
-  function placeOf(beat: number) {
+  function momentAt(beat: number) {
     const later = beat - firstPass;
     if (later < 0)
       return {
@@ -60,8 +54,8 @@ export function drillScore(plan: DrillPlan, start = { step: 0, pass: 0 }): Plann
     repeat: { from: unsteadyPasses && firstPass + (unsteadyPasses - 1) * wholePass, beats: wholePass },
     readyCue: waitingAt(start.step, start.pass),
     beatAt(beat) {
-      const { pass, firstStep, into, step } = placeOf(beat);
-      const bpm = tempoInPass(plan, pass);
+      const { pass, firstStep, into, step } = momentAt(beat);
+      const bpm = tempoAt(plan, pass);
       const level = into < bar ? countIn[into] : levels[into % bar];
       const clicks: Sound[] =
         level === 'silent' ? [] : [{ kind: 'click', sound, accent: level === 'accent', when: 0 }];
@@ -70,7 +64,7 @@ export function drillScore(plan: DrillPlan, start = { step: 0, pass: 0 }): Plann
       return { bpm, parts: notesPerBeat, sounds: [...clicks, ...notesOnBeat({ bpm, notesPerBeat }, spotOn)] };
     },
     cueAt(time) {
-      const { pass, firstStep, into, step: stepOnBeat } = placeOf(Math.floor(time));
+      const { pass, firstStep, into, step: stepOnBeat } = momentAt(Math.floor(time));
       const step = stepOnBeat + Math.floor((time % 1) * notesPerBeat);
       const beat = { beatInBar: into % bar, onBeat: time % 1 < 0.5, waiting: into < bar };
       if (step < firstStep) return { ...waitingAt(firstStep, pass), ...beat };

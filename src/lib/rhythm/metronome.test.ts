@@ -32,9 +32,9 @@ test.each([
   expect(sounds.map(({ when }) => Math.round(1000 * when))).toEqual(times);
 });
 
-test('the speed trainer steps every M bars, up or down, and holds at its target', () => {
+test('a ramp steps every M bars, up or down, and holds at its target', () => {
   const training = (bpm, target) =>
-    metronomeScore(plan({ bpm, levels: bar('A'), trainer: { step: 8, bars: 2, target } }));
+    metronomeScore(plan({ bpm, levels: bar('A'), ramp: { step: 8, every: 2, target } }));
   expect(tempos(training(80, 100), 0, 9)).toBe('80 80 88 88 96 96 100 100 100');
   expect(tempos(training(100, 90), 0, 6)).toBe('100 100 92 92 90 90');
   expect(training(80, 100).repeat.from).toBe(6);
@@ -46,12 +46,12 @@ test('a change keeps the place in the bar, and a bar that has become too short e
   expect(score.changedAt(7, plan({ levels: bar('Ann') })).cueAt(7)).toMatchObject({ bar: 2, beatInBar: 0 });
 });
 
-test('the trainer carries on through a change of sound, and counts from the bar that it is given', () => {
-  const trainer = { step: 5, bars: 2, target: 120 };
-  const training = plan({ bpm: 80, levels: bar('A'), trainer });
+test('a ramp carries on through a change of sound, and counts from the bar that it is given', () => {
+  const ramp = { step: 5, every: 2, target: 120 };
+  const training = plan({ bpm: 80, levels: bar('A'), ramp });
   const score = metronomeScore(training);
   expect(tempos(score.changedAt(5, { ...training, sound: 'wood' }), 5, 3)).toBe('90 95 95');
-  const restarted = score.changedAt(5, { ...training, trainer: { ...trainer, fromBar: 5 } });
+  const restarted = score.changedAt(5, { ...training, ramp: { ...ramp, from: 5 } });
   expect([tempos(restarted, 5, 3), restarted.repeat.from]).toEqual(['80 80 85', 21]);
 });
 

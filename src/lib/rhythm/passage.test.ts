@@ -71,7 +71,7 @@ test('the longest pattern is a queue of short links that meet exactly', () => {
 });
 
 test('a ramp is one clip that ends where its loop begins', () => {
-  const ramp = opening({ bpm: 60, trainer: { step: 20, bars: 3, target: 120 } });
+  const ramp = opening({ bpm: 60, ramp: { step: 20, every: 3, target: 120 } });
   expect(ramp).toMatchObject({ kind: 'once', seconds: 12 + 9 + 7.2 });
   expect(passageAfter(ramp)).toMatchObject({ kind: 'loop', start: 28.2, skip: 0, firstBeat: 36 });
 });

@@ -58,7 +58,7 @@ test('the sound that is heard changes, within a second', async () => {
 
 test.each([
   ['loop', (bpm) => drill({ bpm, playNotes: false, notesPerBeat: 1 })],
-  ['queue', (bpm) => metronome({ bpm, trainer: { step: 1, bars: 32, target: 300 } })],
+  ['queue', (bpm) => metronome({ bpm, ramp: { step: 1, every: 32, target: 300 } })],
 ])('a %s that is slow to build and load still takes over on a beat', async (_, scoreAt) => {
   const { play, events } = switchOn({ inFlight: 0.15, loading: 0.3 });
   thread.workDone = () => 0.5;
@@ -112,7 +112,7 @@ test.each([0.05, 0.45, 1.3, 2.4])(
 
 test('over AirPlay, with two seconds in flight, a queue plays every note and a change lands on a beat', async () => {
   const { play, events } = switchOn({ inFlight: 2 });
-  const { revise } = play(metronome({ bpm: 240, trainer: { step: 1, bars: 32, target: 300 } }));
+  const { revise } = play(metronome({ bpm: 240, ramp: { step: 1, every: 32, target: 300 } }));
   await run(5);
   await run(12, () => revise(() => metronome({ bpm: 150 })));
   const gaps = gapsOf(phone.heard()).map((gap) => Math.round(gap / 0.05) * 50);

@@ -71,7 +71,7 @@ test('through any changes the bar keeps its count, and no click is doubled or mi
 });
 
 test('the speed trainer plays each step exactly, then settles into a loop', () => {
-  const { engine } = start({ bpm: 80, trainer: { step: 10, bars: 4, target: 120 } });
+  const { engine } = start({ bpm: 80, ramp: { step: 10, every: 4, target: 120 } });
   engine.advance(90);
   const tempos = gapsOf(engine.heard().map(({ when }) => when)).map((gap) => Math.round(6000 / gap) / 100);
   expect(tempos).toEqual(tempos.map((_, beat) => Math.min(120, 80 + 10 * Math.floor(beat / 16))));

@@ -23,7 +23,7 @@ describe('files', () => {
   test.each([
     ['the metronome', () => metronome(), 10],
     ['silent bars', () => metronome({ bpm: 60, silence: { play: 8, rest: 8 } }), 130],
-    ['the speed trainer', () => metronome({ trainer: { step: 20, bars: 4, target: 160 } }), 20],
+    ['the speed trainer', () => metronome({ ramp: { step: 20, every: 4, target: 160 } }), 20],
     ['a drill of two minutes a pass', () => drill({ bpm: 31 }), 260],
   ])('%s loads nothing more as it repeats, nor after Stop and Start', async (_, score, seconds) => {
     const { play } = switchOn();
@@ -96,7 +96,7 @@ test('random starts, stops and changes never double a click, leak a player or le
   const anyPlan = () => ({
     bpm: between(30, 200),
     clicksPerBeat: between(1, 4),
-    trainer: noise() > 0.7 ? { step: 20, bars: 1, target: 200 } : undefined,
+    ramp: noise() > 0.7 ? { step: 20, every: 1, target: 200 } : undefined,
     silence: noise() > 0.7 ? { play: 1, rest: between(1, 2) } : undefined,
   });
   for (let round = 0; round < 40; round++) {
@@ -120,7 +120,7 @@ describe('interruptions', () => {
     const upTo = (most) => ((noise() + 1) / 2) * most;
     const scores = [
       (bpm) => metronome({ bpm }),
-      (bpm) => metronome({ bpm, levels: ['accent'], trainer: { step: 50, bars: 1, target: 300 } }),
+      (bpm) => metronome({ bpm, levels: ['accent'], ramp: { step: 50, every: 1, target: 300 } }),
       (bpm) => drill({ bpm }),
       (bpm) => playAll({ bpm }),
     ];

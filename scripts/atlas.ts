@@ -14,8 +14,9 @@ import type { Position } from '@/lib/positions/position';
 import { findScales } from '@/lib/search/findScales';
 import { harmonise, type Chord } from '@/lib/theory/chords';
 import { formatNote, pitchMidi, tidyNote } from '@/lib/theory/notes';
+import { playedOver } from '@/lib/theory/playedOver';
 import { modeOf } from '@/lib/theory/relatedScales';
-import { chordToPlayOver } from '@/lib/theory/scaleFacts';
+import { colorNotes } from '@/lib/theory/scaleFacts';
 
 const USAGE =
   'Usage: npm run -s atlas -- [--key F#] [--scale natural-minor] [--tuning 38,45,50,55,59,64] [--grips]';
@@ -77,20 +78,23 @@ function entry(key: string, scale: Scale, opens: number[], withGrips?: boolean) 
   const { triads, sevenths } = harmonise(neckScale);
   const positions = neckScale.offers.flatMap((offer) => offer.positions);
   const mode = modeOf(neckScale);
+  const notes = neckScale.notes.map(formatNote);
+  const over = playedOver(neckScale);
+  const entryOf = (chord: Chord) => chordEntry(chord, opens, withGrips ? positions : undefined);
   return {
     key,
     scaleId: scale.id,
     tonic: formatNote(neckScale.tonic),
-    notes: neckScale.notes.map(formatNote),
+    notes,
+    colorNotes: colorNotes(scale).map((index) => notes[index]),
     modeOf: mode && { ...mode, tonic: formatNote(mode.tonic) },
-    over: chordToPlayOver(neckScale),
+    over: over[0]?.symbol,
     positions: positions.map(positionEntry),
     upperPositions: positions
       .flatMap((position) => placesOf([position], LIMITS.frets.max).slice(1))
       .map(positionEntry),
-    chords: [...triads, ...sevenths].map((chord) =>
-      chordEntry(chord, opens, withGrips ? positions : undefined),
-    ),
+    chords: [...triads, ...sevenths].map(entryOf),
+    playedOver: over.map((chord) => ({ symbol: chord.symbol, ...entryOf(chord) })),
   };
 }
 

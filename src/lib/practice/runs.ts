@@ -1,19 +1,19 @@
 /** The order in which a position or a chord is played. */
-import { minBy } from 'es-toolkit/array/minBy';
 import { clamp } from 'es-toolkit/math/clamp';
 
-import { LIMITS } from '@/constants/limits';
 import { wrap } from '@/lib/numbers';
-import { spotAt, type Position, type Spot } from '@/lib/positions/position';
+import type { Position, Spot } from '@/lib/positions/position';
 import type { Run } from '@/lib/rhythm/runScore';
 import type { NeckScale } from '@/lib/neckScale';
 import type { Chord } from '@/lib/theory/chords';
+
+import { arpeggioIn, closeVoicing } from './arpeggio';
 
 /**
  * By pitch: up, then down without repeating the top note. Given a pitch class, it starts on the lowest such
  * note, takes in everything above and below, and ends where it began.
  */
-function upAndDown(spots: Spot[], from?: number): Spot[] {
+export function upAndDown(spots: Spot[], from?: number): Spot[] {
   const up = [...spots].sort((a, b) => a.midi - b.midi);
   const first = Math.max(
     0,
@@ -38,19 +38,8 @@ export function dronePitch(root: number, positions: Position[]): number {
   return highest - wrap(highest - root, 12);
 }
 
-/** One octave of the chord from its root on the lowest string, each tone as near to that fret as it can be. */
-function closeVoicing({ opens }: NeckScale, { pitchClasses }: Chord): Spot[] {
-  const rootFret = wrap(pitchClasses[0] - opens[0], 12);
-  return [...pitchClasses.map((pitch) => wrap(pitch - pitchClasses[0], 12)), 12].map((above) => {
-    const midi = opens[0] + rootFret + above;
-    const spots = opens.map((open, row) => spotAt(opens, row, midi - open)).filter(({ fret }) => fret >= 0);
-    return minBy(spots, ({ fret }) => Math.abs(fret - rootFret) + (fret > LIMITS.frets.min ? 100 : 0))!;
-  });
-}
-
 /** From its lowest root: the chord's tones in a position, or else those of a shape, or else one octave. */
-export function arpeggio(neckScale: NeckScale, chord: Chord, position?: Position, shape?: Spot[]): Run {
-  const tones = position?.cells.filter(({ degree }) => chord.toneDegrees.includes(degree)) ?? [];
-  const [root] = chord.pitchClasses;
-  return { spots: upAndDown(tones.length > 0 ? tones : (shape ?? closeVoicing(neckScale, chord)), root) };
+export function arpeggio({ opens }: NeckScale, chord: Chord, position?: Position, shape?: Spot[]): Run {
+  const tones = position ? arpeggioIn(chord, opens, position) : (shape ?? closeVoicing(chord, opens));
+  return { spots: upAndDown(tones, chord.pitchClasses[0]) };
 }

@@ -54,7 +54,7 @@ const thinness = (strings: number) =>
  */
 export function cheapestShape(pitchClasses: number[], opens: number[], area: Area) {
   const all = 2 ** pitchClasses.length - 1;
-  const optional = pitchClasses.length === 4 && pitchClasses[2] === (pitchClasses[0] + 7) % 12 ? FIFTH : 0;
+  const optional = pitchClasses.length >= 4 && pitchClasses[2] === (pitchClasses[0] + 7) % 12 ? FIFTH : 0;
   const choices = opens.map((open, row) =>
     range(area.fretMin, area.fretMax + 1)
       .filter((fret) => pitchClasses.includes((open + fret) % 12))

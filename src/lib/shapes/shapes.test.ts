@@ -1,5 +1,6 @@
 import { KEYS } from '@/data/keys';
-import { harmonise, tonicChord } from '@/lib/theory/chords';
+import { harmonise } from '@/lib/theory/chords';
+import { ownChord } from '@/lib/theory/playedOver';
 import { neckScale, opensOf, positionsOf } from '@test/music';
 
 import { shapeIn, shapeNearNut } from './shapes';
@@ -23,7 +24,7 @@ describe.each([
     const spelled = neckScale(key, scaleId);
     const shift = spelled.root - neckScale(home, scaleId).root;
     positionsOf('caged', key, scaleId).forEach((position, i) => {
-      const { frets } = shapeIn(tonicChord(spelled), STANDARD, position);
+      const { frets } = shapeIn(ownChord(spelled), STANDARD, position);
       expect(inOctave(shapes[i], shift).split('|')).toContain(inOctave(write(frets, ' '), 0));
     });
   });

@@ -55,7 +55,13 @@ function shapeOf(chord: Chord, opens: number[], frets: Frets, { presses, barreTo
   };
 }
 
+const E3 = 52;
+
+/** A bass has none: its chords are too low to strum, so they are only arpeggios. */
+export const hasShapes = (opens: number[]): boolean => Math.max(...opens) >= E3;
+
 function bestShape(chord: Chord, opens: number[], area: Area): Shape | undefined {
+  if (!hasShapes(opens)) return undefined;
   const best = cheapestShape(chord.pitchClasses, foldOctaves(opens), area);
   return best && shapeOf(chord, opens, best.frets, best.hand);
 }

@@ -2,14 +2,17 @@
 import { enharmonic, get as readNote } from '@tonaljs/note';
 import { range } from 'es-toolkit/math/range';
 
+import { QUALITIES, qualityById, type Quality } from '@/data/chords';
 import { MAJOR_STEPS } from '@/data/scales';
 import { wrap } from '@/lib/numbers';
 
-import { INVERTIBLE, qualityOf, TRIADS, type Quality } from './chordQualities';
 import { formatNote, noteOnDegree, signsFor, writeFormula } from './notes';
 import type { SpelledScale } from './spelling';
 
 export interface Chord {
+  /** As the scale table writes it, so the same in every key: 1, b3:m, 5:7. A stack with no name is 2:triad or 2:seventh. */
+  id: string;
+  /** Which note of the scale a stack is on, from 1. For a chord that the scale is played over, its numeral's number. */
   degree: number;
   numeral: string;
   name: string;
@@ -20,7 +23,7 @@ export interface Chord {
   formula: string;
   /** The root first. Each list below has one entry for each tone. */
   tones: string[];
-  /** The scale degree of each tone, from 1. */
+  /** The scale degree of each tone, from 1, or 0 outside the scale. */
   toneDegrees: number[];
   pitchClasses: number[];
   /** Counted from the chord's root: 1, b3, 5. */
@@ -30,6 +33,17 @@ export interface Chord {
 }
 
 const NUMERALS = 'I II III IV V VI VII'.split(' ');
+
+const STACKS = new Map(
+  QUALITIES.filter(({ namesStack }) => namesStack).map((known) => [known.intervals.join(), known]),
+);
+
+/** The triads whose inversions are named with a slash. */
+const INVERTIBLE = ['', 'm', 'dim'].map(qualityById);
+
+/** The quality of a stack, given root first. */
+const qualityOf = (pitchClasses: number[]) =>
+  STACKS.get(pitchClasses.map((pitch) => wrap(pitch - pitchClasses[0], 12)).join());
 
 /** The degree that a tone is above a root, by its letter and its pitch. */
 function degreeAbove(root: string, tone: string): string {
@@ -66,60 +80,69 @@ function inversionNames(tones: string[], pitchClasses: number[]): string[] | und
   return undefined;
 }
 
-/** With seven notes, numerals count the degrees. Otherwise they follow the formula, so b5 is ♭V. */
-function numeralOn({ scale }: SpelledScale, index: number, isMinor: boolean): string {
-  const degree = scale.degreeNames.length === 7 ? `${index + 1}` : scale.degreeNames[index];
+/** A degree as a numeral, in lower case over a minor third: b3 is ♭III or ♭iii. */
+function numeralOf(degree: string, [root, second]: number[]): string {
   const numeral = NUMERALS[Number(degree.slice(-1)) - 1];
-  return formatNote(degree.slice(0, -1)) + (isMinor ? numeral.toLowerCase() : numeral);
+  return formatNote(degree.slice(0, -1)) + (wrap(second - root, 12) === 3 ? numeral.toLowerCase() : numeral);
 }
 
-/** `members` are indexes into the scale's notes, the root first. */
-function chordOf(spelled: SpelledScale, members: number[]): Chord {
-  const { root, scale, notes } = spelled;
-  const pitchClasses = members.map((member) => (root + scale.intervals[member]) % 12);
-  const quality = qualityOf(pitchClasses);
-  const tones =
-    quality && notes.length !== 7
-      ? spellChord(notes[members[0]], quality, hasNoDoubles)
-      : members.map((member) => notes[member]);
-  const degreeNames = tones.map((tone) => degreeAbove(tones[0], tone));
+export const chordId = (degree: string, { id }: { id: string }) => (id ? `${degree}:${id}` : degree);
+
+interface Parts extends Pick<Chord, 'id' | 'degree' | 'tones' | 'degreeNames'> {
+  /** The degree that the numeral writes. */
+  on: string;
+  quality?: Quality;
+}
+
+/** `tones` are written as tonal writes them. */
+export function chordOf(
+  { root, scale }: SpelledScale,
+  { id, degree, on, tones, degreeNames, quality }: Parts,
+): Chord {
+  const pitchClasses = tones.map((tone) => readNote(tone).chroma);
   const formula = writeFormula(degreeNames);
   const name = formatNote(tones[0]) + (quality?.name ?? ` ${formula}`);
   const symbol = quality && formatNote(tones[0]) + quality.symbol;
   const inversions = quality ? undefined : inversionNames(tones, pitchClasses);
-  const isMinor = wrap(pitchClasses[1] - pitchClasses[0], 12) === 3;
   return {
-    degree: members[0] + 1,
-    numeral: numeralOn(spelled, members[0], isMinor) + (quality?.sign ?? ''),
+    id,
+    degree,
+    numeral: numeralOf(on, pitchClasses) + (quality?.sign ?? ''),
     name,
     symbol,
     inversionOf: inversions?.[0],
     formula,
     tones: tones.map(formatNote),
-    toneDegrees: members.map((member) => member + 1),
+    toneDegrees: pitchClasses.map((pitch) => scale.intervals.indexOf(wrap(pitch - root, 12)) + 1),
     pitchClasses,
     degreeNames,
     namesByBass: inversions ?? withEachBass(symbol ?? name, tones),
   };
 }
 
-const stackOn = (spelled: SpelledScale, index: number, size: number) =>
-  chordOf(
-    spelled,
-    range(size).map((place) => (index + 2 * place) % spelled.notes.length),
-  );
+function stackOn(spelled: SpelledScale, index: number, size: number): Chord {
+  const { tonic, scale, notes } = spelled;
+  const members = range(size).map((step) => (index + 2 * step) % notes.length);
+  const quality = qualityOf(members.map((member) => scale.intervals[member]));
+  const hasSeven = notes.length === 7;
+  const tones =
+    quality && !hasSeven
+      ? spellChord(notes[index], quality, hasNoDoubles)
+      : members.map((member) => notes[member]);
+  return chordOf(spelled, {
+    id: chordId(scale.degreeNames[index], quality ?? { id: size === 3 ? 'triad' : 'seventh' }),
+    degree: index + 1,
+    // With seven notes, numerals count the degrees. Otherwise they follow the root as it is shown.
+    on: hasSeven ? `${index + 1}` : degreeAbove(tonic, tones[0]),
+    tones,
+    degreeNames: tones.map((tone) => degreeAbove(tones[0], tone)),
+    quality,
+  });
+}
 
 export function harmonise(spelled: SpelledScale): { triads: Chord[]; sevenths: Chord[] } {
   const stacks = (size: number) => spelled.notes.map((_, index) => stackOn(spelled, index, size));
   return { triads: stacks(3), sevenths: spelled.notes.length === 7 ? stacks(4) : [] };
 }
 
-/** The first triad of a seven-note scale. In other scales, the first common triad that it holds on its root. */
-export function tonicChord(spelled: SpelledScale): Chord | undefined {
-  const { intervals } = spelled.scale;
-  if (intervals.length === 7) return stackOn(spelled, 0, 3);
-  const members = TRIADS.map((quality) => quality.intervals.map((step) => intervals.indexOf(step))).find(
-    (indexes) => !indexes.includes(-1),
-  );
-  return members && chordOf(spelled, members);
-}
+export { ownChord as tonicChord } from './playedOver';

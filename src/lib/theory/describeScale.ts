@@ -2,18 +2,21 @@
 import { scaleById, type Scale } from '@/data/scales';
 
 import { writeFormula } from './notes';
+import { namesPlayedOver } from './playedOver';
 import { modeOf } from './relatedScales';
-import { chordToPlayOver, colorNotes } from './scaleFacts';
+import { colorNotes } from './scaleFacts';
 import { scaleTitle, type SpelledScale } from './spelling';
 
 const ordinal = (degree: number) => `${degree}${['nd', 'rd'][degree - 2] ?? 'th'}`;
 
-/** "2nd mode of C major · Play it over Dm7", with whichever parts apply. */
+const anyOf = (names: string[]) => names.join(', ').replace(/, (?=[^,]*$)/, ' or ');
+
+/** "2nd mode of C major · Play it over Dm7 or Dm6", with whichever parts apply. */
 export function describeScale(spelled: SpelledScale): string | undefined {
-  const [mode, chord] = [modeOf(spelled), chordToPlayOver(spelled)];
+  const [mode, chords] = [modeOf(spelled), namesPlayedOver(spelled)];
   const facts = [
     mode && `${ordinal(mode.degree)} mode of ${scaleTitle(mode.tonic, scaleById(mode.scaleId))}`,
-    chord && `Play it over ${chord}`,
+    chords.length > 0 && `Play it over ${anyOf(chords)}`,
   ];
   return facts.filter(Boolean).join(' · ') || undefined;
 }

@@ -23,7 +23,7 @@ export const signsFor = (shift: number): string => (shift < 0 ? 'b' : '#').repea
 /** The interval from the root to a degree: b3 is a minor third, #4 an augmented fourth. */
 export function intervalOf(degree: string): { number: number; quality: string } {
   const { number, shift } = readDegree(degree);
-  const qualities = [1, 4, 5].includes(number) ? ['dd', 'd', 'P', 'A', 'AA'] : ['d', 'm', 'M', 'A', 'AA'];
+  const qualities = [1, 4, 5].includes(number % 7) ? ['dd', 'd', 'P', 'A', 'AA'] : ['d', 'm', 'M', 'A', 'AA'];
   return { number, quality: qualities[shift + 2] };
 }
 

@@ -1,10 +1,10 @@
-/** How a scale is related to the others in the library. Scales are compared as sets of pitches, one bit a semitone. */
+/** How a scale is related to the others in the library. */
 import { simplify } from '@tonaljs/note';
 
 import { SCALES, type Scale } from '@/data/scales';
-import { wrap } from '@/lib/numbers';
 
 import { formatNote } from './notes';
+import { pitchSet } from './pitchSet';
 import type { SpelledScale } from './spelling';
 
 export interface Mode {
@@ -35,13 +35,10 @@ const PARENTS = [
   'major-pentatonic',
 ];
 
-const bitsOf = (intervals: number[], from = 0) =>
-  intervals.reduce((bits, step) => bits | (1 << wrap(step - from, 12)), 0);
-
-const BY_BITS = new Map(SCALES.map((scale) => [bitsOf(scale.intervals), scale]));
+const BY_BITS = new Map(SCALES.map((scale) => [pitchSet(scale.intervals), scale]));
 
 /** For each of the scale's notes, the library scale that starts there, if there is one. */
-const rotationsOf = ({ intervals }: Scale) => intervals.map((step) => BY_BITS.get(bitsOf(intervals, step)));
+const rotationsOf = ({ intervals }: Scale) => intervals.map((step) => BY_BITS.get(pitchSet(intervals, step)));
 
 const isParent = (scale?: Scale) => scale !== undefined && PARENTS.includes(scale.id);
 
@@ -71,7 +68,7 @@ const degreeAt = ({ intervals, degreeNames }: Scale, bit: number) =>
 
 /** The library's scales on the same root that move, add or drop one note. */
 export function oneNoteAway({ key, scale }: SpelledScale): NearScale[] {
-  const own = bitsOf(scale.intervals);
+  const own = pitchSet(scale.intervals);
   const found: NearScale[] = [];
   BY_BITS.forEach((other, bits) => {
     const gained = bits & ~own;

@@ -32,7 +32,8 @@ function accidentalsNeeded(tonic: string, scale: Scale): number {
   return accidentalsNeeded(isMinor ? noteOnDegree(tonic, 'b3') : tonic, MAJOR);
 }
 
-function writtenTonic(key: string, scale: Scale): string {
+/** The key, or its twin if the scale needs too many accidentals and the twin fewer. */
+export function writtenTonic(key: string, scale: Scale): string {
   const needed = accidentalsNeeded(key, scale);
   if (needed <= MOST_ACCIDENTALS) return key;
   const twin = enharmonic(key);

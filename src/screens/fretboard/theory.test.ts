@@ -31,7 +31,7 @@ test('the card says what the scale is, and a tap goes to its neighbours with the
     settings: { keyName: 'D', scaleId: 'dorian', positionSystem: '3nps', positionIndex: 1 },
   });
   const chosen = () => app.getByRole('button', { selected: true }).props.accessibilityLabel;
-  expect(app.getByText('2nd mode of C major · Play it over Dm7')).toBeTruthy();
+  expect(app.getByText('2nd mode of C major · Play it over Dm7 or Dm6')).toBeTruthy();
   expect(app.getByText('1–2–b3–4–5–6–b7 · Colour note B · Also called Kafi')).toBeTruthy();
   await app.press('C major');
   expect([app.getByLabelText('Key: C') && chosen()]).toEqual(['3NPS 2, frets 10 to 15']);

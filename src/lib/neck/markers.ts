@@ -63,7 +63,7 @@ function markNotes(
   const colored = chord ? [] : colorNotes(spelled.scale);
   const markers: Marker[] = [];
   labelScale(spelled, labelMode, solfegeMode).forEach((name, i) => {
-    const tone = chord?.toneDegrees.indexOf(i + 1) ?? i;
+    const tone = chord?.pitchClasses.indexOf((spelled.root + spelled.scale.intervals[i]) % 12) ?? i;
     const label = chord ? chordLabel(chord, tone, labelMode, name) : name;
     markers[(spelled.root + spelled.scale.intervals[i]) % 12] = {
       label: labelMode === 'hidden' ? '' : label,

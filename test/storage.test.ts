@@ -16,8 +16,8 @@ async function open(storage, ...failures) {
     'tuningStore',
     'setupStore',
     'toastStore',
-    'beatLevelStore',
-    'instrumentStore',
+    'beatLevels',
+    'instrument',
     'lifecycle',
   ];
   const stores = Object.assign({}, ...modules.map((name) => jest.requireActual(`@/stores/${name}`)));

@@ -4,58 +4,15 @@ import { KEYS } from '@/data/keys';
 import { SCALES } from '@/data/scales';
 import { BUILT_IN_TUNINGS } from '@/data/tunings';
 import { neckScaleOf } from '@/lib/neckScale';
-import { anyNeckScale, neckScale, opensOf, pitchClassOf, REAL_TUNINGS, tab } from '@test/music';
-import { fingerFaults, foldedTuning, laneFaults, neighbourFaults, positionFaults } from '@test/positionRules';
+import { anyNeckScale, neckScale, pitchClassOf, REAL_TUNINGS, tab } from '@test/music';
+import { builtInFaults, faultsOf, isHand, TWELVE_KEYS } from '@test/setupFaults';
 
-import { fingersOf } from './fingers';
-import { placesOf } from './places';
-import { NO_FIT } from './systems';
-
-/** One name for each pitch. A test below shows that a key's twin has the same positions. */
-const TWELVE_KEYS = KEYS.filter((key) => !key.endsWith('#'));
-
-/** Fingers go by the frets alone, and modes and tunings share most of their tabs. */
-const fingeredTabs = new Set();
-function newFingerFaults(place) {
-  const frets = tab(place);
-  if (fingeredTabs.has(frets)) return [];
-  fingeredTabs.add(frets);
-  return fingerFaults(place, fingersOf(place)).map((rule) => `${frets}: ${rule}`);
-}
-
-function faultsOf(setup, moreRules = (_offer) => []) {
-  const tuning = foldedTuning(setup.opens);
-  return setup.offers.flatMap((offer) => {
-    const { system, positions, reason } = offer;
-    const places = placesOf(positions, 24);
-    const full = { penta: 5, '3nps': 7, open: 1 }[system] ?? positions.length;
-    return [
-      ...(positions.length === (reason ? 0 : full) ? [] : ['wrong number of positions']),
-      ...(positions.every(({ index }, i) => index === i + 1) ? [] : ['misnumbered']),
-      ...(new Set(positions.map(tab)).size === positions.length ? [] : ['a position twice']),
-      ...positions.flatMap((position) => positionFaults(setup, tuning, position)),
-      ...places.flatMap(newFingerFaults),
-      ...laneFaults(places),
-      ...moreRules(offer),
-    ].map((fault) => `${setup.key} ${setup.scale.id} ${system} ${fault}`);
-  });
-}
-
-const isHand = (system) => system === 'caged' || system === 'box';
-
-/** What a tuning that people play must have, beyond whole positions. */
-const fiveDifferent = ({ system, positions }) =>
-  !isHand(system) ? [] : positions.length === 5 ? neighbourFaults(positions) : ['not five positions'];
-
-test.each(BUILT_IN_TUNINGS.map(({ id }) => id))(
-  'every rule holds in every key and scale in %s',
-  (tuningId) => {
-    const opens = opensOf(tuningId);
-    const complete = (offer) => (offer.reason === NO_FIT ? [NO_FIT] : fiveDifferent(offer));
-    const faults = TWELVE_KEYS.flatMap((key) =>
-      SCALES.flatMap((scale) => faultsOf(neckScaleOf(key, scale, opens), complete)),
-    );
-    expect(faults.slice(0, 10)).toEqual([]);
+// rules.sweep.ts has all twelve keys.
+test.each(BUILT_IN_TUNINGS.map(({ id }, seed) => [id, seed]))(
+  'every rule holds for every scale in %s, each in a key drawn by lot',
+  (tuningId, seed) => {
+    const keys = fc.sample(fc.constantFrom(...TWELVE_KEYS), { seed, numRuns: SCALES.length, unbiased: true });
+    expect(SCALES.flatMap((scale, i) => builtInFaults(keys[i], scale, tuningId)).slice(0, 10)).toEqual([]);
   },
 );
 

@@ -1,6 +1,6 @@
 /**
- * Guards against double taps. When something opens or closes, the spot that was last touched is dead for a
- * moment, so that a second tap cannot hit what has just appeared there. The rest of the screen stays live.
+ * Guards against double taps. When something opens, closes or changes its meaning, the point that was last
+ * touched is dead for a moment, so that a second tap cannot hit what has just appeared there. The rest stays live.
  */
 import debounce from 'es-toolkit/compat/debounce';
 import { create } from 'zustand';

@@ -2,6 +2,7 @@ import { Keyboard, StyleSheet, type StyleProp, type ViewStyle } from 'react-nati
 import { Button } from 'react-native-paper';
 
 import type { IconName } from '@/constants/icons';
+import { guardLastTouch } from '@/stores/tapGuardStore';
 import { useColors } from '@/theme/appTheme';
 import { CORNER, TEXT_STYLES, SPACE, SINGLE_LINE_SCALE, MIN_TOUCH } from '@/theme/sizes';
 
@@ -13,14 +14,16 @@ interface Props {
   icon?: IconName;
   tone?: keyof typeof FILLS;
   disabled?: boolean;
+  /** For one that is meant to be pressed again at once, and does the same each time. */
+  quick?: boolean;
   style?: StyleProp<ViewStyle>;
   onPress?: () => void;
 }
 
 const FILLS = { main: 'action', quiet: 'raised', warning: 'red' } as const;
 
-/** A button with words on it. */
-export function AppButton({ label, icon, tone = 'main', style, onPress, ...rest }: Props) {
+/** A button with words on it. Most change their meaning or go away when pressed, so a double tap counts once. */
+export function AppButton({ label, icon, tone = 'main', quick, style, onPress, ...rest }: Props) {
   const colors = useColors();
   const color = tone === 'quiet' ? 'text' : 'onFill';
   return (
@@ -36,6 +39,7 @@ export function AppButton({ label, icon, tone = 'main', style, onPress, ...rest 
       contentStyle={styles.content}
       labelStyle={[styles.label, icon && styles.besideIcon]}
       onPress={() => {
+        if (!quick) guardLastTouch();
         finishTyping();
         Keyboard.dismiss();
         onPress?.();

@@ -11,7 +11,10 @@ interface Props {
   onClose: () => void;
 }
 
-/** Asks before something that cannot be undone. */
+/**
+ * Asks before something that cannot be undone. Every bin is at the right end of its row, so the button that
+ * destroys is on the left, where it cannot open under one.
+ */
 export function ConfirmSheet({ title, message, confirmLabel, onConfirm, onClose }: Props) {
   const confirm = () => {
     onClose();
@@ -21,8 +24,8 @@ export function ConfirmSheet({ title, message, confirmLabel, onConfirm, onClose 
     <Sheet title={title} onClose={onClose}>
       <AppText color="muted">{message}</AppText>
       <HStack>
-        <AppButton label="Cancel" tone="quiet" style={FILL} onPress={onClose} />
         <AppButton label={confirmLabel} tone="warning" style={FILL} onPress={confirm} />
+        <AppButton label="Cancel" tone="quiet" style={FILL} onPress={onClose} />
       </HStack>
     </Sheet>
   );

@@ -17,6 +17,8 @@ async function start() {
 test.each([
   ['a screen opens', [], 'Settings'],
   ['a screen closes', ['Settings'], 'Back'],
+  ['Play becomes Stop', [], 'Play all'],
+  ['Stop becomes Start', ['Metronome', 'Start'], 'Stop'],
   ['a sheet opens', ['Presets'], 'Save current setup'],
   ['a sheet closes', ['Presets', 'Save current setup'], 'Cancel'],
 ])('when %s, only the spot that was tapped is dead, for 600 ms', async (_, before, tapped) => {

@@ -13,6 +13,7 @@ export const practiceFields = {
   playRepeat: flag(false),
   playFromRoot: flag(false),
   playDrone: flag(false),
+  playClick: flag(false),
   keepAwake: flag(true),
   keepAwakeOnNeck: flag(false),
   volume: z.catch(z.number().check(z.gte(0), z.lte(1)), 0.8),

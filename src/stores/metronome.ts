@@ -1,8 +1,9 @@
 /** The metronome's plan, and the changes to it that need more than a setting. */
 import { levelsOf } from '@/lib/rhythm/beatLevels';
 import { metronomeScore, type MetronomePlan } from '@/lib/rhythm/metronome';
+import type { Click } from '@/lib/rhythm/notes';
 import { tempoAt } from '@/lib/rhythm/ramp';
-import { canSwing } from '@/lib/rhythm/score';
+import { swingOf } from '@/lib/rhythm/score';
 import { addTap, tappedTempo } from '@/lib/rhythm/tapTempo';
 import type { ClickSound } from '@/lib/sound/sound';
 import { engine } from '@/services/audio/engine';
@@ -21,14 +22,22 @@ function tempoOf(settings: Settings, { activity, rampStart }: PlayerState) {
   return { bpm: start?.bpm ?? metronomeBpm, ramp: { step, every, target, from: start?.from } };
 }
 
+/** The bar and the sound, which runs and drills click with too. */
+export const metronomeClick = (settings: Settings): Click => ({
+  sound: settings.metronomeSound,
+  levels: levelsOf(settings, settings.beatsPerBar),
+});
+
+/** The percentage by which the metronome swings, and runs and drills with it. Undefined when it is straight. */
+export const metronomeSwing = ({ clicksPerBeat, swing }: Settings) => swingOf(clicksPerBeat, swing);
+
 function readPlan(): MetronomePlan {
   const settings = useSettings.getState();
   return {
     ...tempoOf(settings, usePlayer.getState()),
-    sound: settings.metronomeSound,
-    levels: levelsOf(settings, settings.beatsPerBar),
+    ...metronomeClick(settings),
     clicksPerBeat: settings.clicksPerBeat,
-    swing: canSwing(settings.clicksPerBeat) ? settings.swing : undefined,
+    swing: metronomeSwing(settings),
     silence: settings.silenceOn ? { play: settings.silencePlay, rest: settings.silenceRest } : undefined,
   };
 }

@@ -2,6 +2,7 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { create } from 'zustand';
 
+import { pausedCue } from '@/lib/rhythm/drillScore';
 import { NOTE_RING } from '@/lib/rhythm/notes';
 import type { PlannedScore } from '@/lib/rhythm/score';
 import { engine } from '@/services/audio/engine';
@@ -73,11 +74,12 @@ export function stopSound(): void {
   usePlayer.setState(IDLE);
 }
 
-/** Stops everything; a drill keeps its place, and its note stays lit. */
+/** Stops everything; a drill waits on its note, which stays lit. */
 export function pauseSound(): void {
-  if (usePlayer.getState().cue?.kind !== 'drill') return stopSound();
+  const { cue } = usePlayer.getState();
+  if (cue?.kind !== 'drill') return stopSound();
   silence();
-  usePlayer.setState({ activity: undefined, paused: true });
+  usePlayer.setState({ activity: undefined, paused: true, cue: pausedCue(cue) });
 }
 
 /** Stops every note, and leaves the metronome running. */

@@ -15,12 +15,7 @@ test('Play position follows a change of tempo from the next beat', async () => {
   await app.wait(0.2);
   await app.change({ playBpm: 60 });
   await app.wait(1.5);
-  expect(
-    app.engine
-      .heard()
-      .map(({ midi, when }) => `${midi}@${when.toFixed(2)}`)
-      .join(' '),
-  ).toBe('45@0.05 48@0.30 50@0.55 52@1.05 55@1.55');
+  expect(heard(app)).toBe('45@0.05 48@0.30 50@0.55 52@1.05 55@1.55');
 });
 
 test('a setting that it does not use leaves the sound alone', async () => {
@@ -31,6 +26,37 @@ test('a setting that it does not use leaves the sound alone', async () => {
   await app.change({ labelMode: 'degree', metronomeBpm: 200 });
   await app.wait(0.3);
   expect(app.engine.heard(99)).toEqual(scheduled);
+});
+
+const heard = (app) =>
+  app.engine
+    .heard()
+    .map(({ midi, sound, accent, when }) => `${midi ?? sound}${accent ? '>' : ''}@${when.toFixed(2)}`)
+    .join(' ');
+
+test('with Click on, it counts in and plays along in the metronome’s bar, sound and swing', async () => {
+  const app = await open({
+    playClick: true,
+    metronomeSound: 'wood',
+    beatsPerBar: 2,
+    clicksPerBeat: 2,
+    swing: 60,
+  });
+  await app.press('Play position');
+  await app.wait(1.7);
+  await app.change({ playClick: false });
+  await app.wait(0.7);
+  expect(heard(app)).toBe(
+    'wood>@0.05 wood@0.55 wood>@1.05 45@1.05 48@1.35 wood@1.55 50@1.55 52@1.85 55@2.05 57@2.35',
+  );
+});
+
+test('Play position plays other notes of the position when it is given them', async () => {
+  const app = await open();
+  const roots = ({ cells }) => ({ spots: cells.filter(({ degree }) => degree === 1) });
+  await app.run(() => jest.requireActual('./runs').playPosition(roots));
+  await app.wait(0.6);
+  expect([app.notesHeard(), shownPosition().name]).toEqual([[45, 57, 69], 'Box 1']);
 });
 
 const shownPosition = () => jest.requireActual('./playerStore').usePlayer.getState().cue?.position;

@@ -2,29 +2,43 @@
 import { climb } from '@/lib/positions/places';
 import type { Position, Spot } from '@/lib/positions/position';
 import { arpeggio, dronePitch, positionRun } from '@/lib/practice/runs';
-import { runScore, type RunPlan } from '@/lib/rhythm/runScore';
+import { runScore, type Run, type RunPlan } from '@/lib/rhythm/runScore';
 import { strumScore } from '@/lib/rhythm/strumScore';
 import type { Chord } from '@/lib/theory/chords';
 
+import { metronomeClick, metronomeSwing } from './metronome';
 import { startSound, type Activity } from './playerStore';
 import { useSettings } from './settingsStore';
 import { shownPosition, useSetup } from './setupStore';
 
 const readPace = () => ({ bpm: useSettings.getState().playBpm, notesPerBeat: 2 });
 
-function playPositions(activity: Activity, positions: Position[]): void {
+/** The notes to play in a position. It is given the tonic's pitch class if the run is to start and end on the root. */
+type RunOf = (position: Position, from: { root?: number }) => Run;
+
+function playPositions(activity: Activity, positions: Position[], runOf: RunOf = positionRun): void {
   const { root } = useSetup.getState().neckScale;
   const drone = dronePitch(root, positions);
   function readPlan(): RunPlan {
-    const { playRepeat: repeat, playFromRoot, playDrone } = useSettings.getState();
-    const runs = positions.map((position) => positionRun(position, playFromRoot ? { root } : {}));
-    return { ...readPace(), runs, repeat, drone: playDrone ? drone : undefined };
+    const settings = useSettings.getState();
+    return {
+      ...readPace(),
+      runs: positions.map((position) => ({
+        ...runOf(position, settings.playFromRoot ? { root } : {}),
+        position,
+      })),
+      repeat: settings.playRepeat,
+      drone: settings.playDrone ? drone : undefined,
+      click: settings.playClick ? metronomeClick(settings) : undefined,
+      swing: metronomeSwing(settings),
+    };
   }
   startSound({ activity }, readPlan, runScore);
 }
 
-export function playPosition(): void {
-  playPositions('position', [shownPosition() ?? useSetup.getState().positions[0]]);
+/** Plays the scale, or the notes that `runOf` gives. That is asked again after every change of the settings. */
+export function playPosition(runOf?: RunOf): void {
+  playPositions('position', [shownPosition() ?? useSetup.getState().positions[0]], runOf);
 }
 
 export const playAll = () =>

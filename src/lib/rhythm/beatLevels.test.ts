@@ -1,4 +1,4 @@
-import { countInLevels, levelsOf, withLevel } from './beatLevels';
+import { levelsOf, withLevel } from './beatLevels';
 
 test('the first beat’s accent is stored in one place', () => {
   expect(['accent', 'normal', 'silent'].map((level) => withLevel({}, 0, level))).toEqual([
@@ -23,13 +23,3 @@ test.each([
 ])('stored with accent %s and a first entry of %s, the first beat is %s', (accent, entry, level) =>
   expect(levelsOf({ accent, beatLevels: [entry] }, 2)).toEqual([level, 'normal']),
 );
-
-test('after clicks on 2 and 4, a count-in is still ONE two three four', () => {
-  expect(countInLevels(['silent', 'normal', 'silent', 'normal'])).toEqual([
-    'accent',
-    'normal',
-    'normal',
-    'normal',
-  ]);
-  expect(countInLevels(['normal', 'accent'])).toEqual(['normal', 'accent']);
-});

@@ -30,9 +30,5 @@ export function withLevel({ beatLevels }: { beatLevels?: unknown }, beat: number
   return { beatLevels: levels, ...(beat === 0 && { accent: level === 'accent' }) };
 }
 
-/** A count-in clicks every beat, and marks a first beat that the bar leaves silent. */
-export const countInLevels = (levels: BeatLevel[]): BeatLevel[] =>
-  levels.map((level, beat) => (level !== 'silent' ? level : beat === 0 ? 'accent' : 'normal'));
-
 export const levelAfter = (level: BeatLevel): BeatLevel =>
   BEAT_LEVELS[(BEAT_LEVELS.indexOf(level) + 1) % BEAT_LEVELS.length];

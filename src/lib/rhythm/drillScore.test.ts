@@ -1,17 +1,14 @@
 import * as fc from 'fast-check';
 
-import { bar } from '@test/plans';
+import { bar, writtenBeats } from '@test/plans';
 
-import { drillScore } from './drillScore';
+import { drillScore, pausedCue } from './drillScore';
 
 const spots = [1, 2, 3, 4, 5].map((midi) => ({ string: 6, fret: midi, midi }));
 const plan = { spots, bpm: 60, notesPerBeat: 2, levels: bar('An'), sound: 'wood', playNotes: true };
 const drill = (change, start) => drillScore({ ...plan, ...change }, start);
 const beats = (score, count) => Array.from({ length: count }, (_, beat) => score.beatAt(beat));
-const written = (...range) =>
-  beats(...range)
-    .map(({ sounds }) => sounds.map((sound) => sound.midi ?? (sound.accent ? 'A' : 'n')).join('') || '-')
-    .join(' ');
+const written = (score, count) => writtenBeats(score, 0, count);
 
 test('a drill counts in, plays, fills its last bar and goes round', () => {
   expect(written(drill(), 10)).toBe('A n A12 n34 A5 n A n A12 n34');
@@ -46,6 +43,15 @@ test('resumed, it counts 1 2 3 4 and the note keeps its place in the next beat',
     { step: 3, pass: 2 },
     { step: 0, pass: 3 },
   ]);
+});
+
+test('paused on its last note it stays there, and after it it waits on the first note of the next pass', () => {
+  const pausedAt = (beat) => pausedCue(pausedCue(drill().cueAt(beat)));
+  expect([4.4, 4.6, 5.9, 6].map(pausedAt)).toMatchObject([
+    { spot: { midi: 5 }, step: 4, pass: 0 },
+    ...Array(3).fill({ spot: { midi: 1 }, step: 0, pass: 1 }),
+  ]);
+  expect(drill().cueAt(5.9).pass).toBe(0);
 });
 
 test('it speeds up from each count-in, and holds at the target', () => {

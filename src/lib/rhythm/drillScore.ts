@@ -1,25 +1,23 @@
 /** A drill as a score. Each pass is a bar of clicks, then the notes, filled out to whole bars. */
 import type { Spot } from '@/lib/positions/position';
-import type { ClickSound, Sound } from '@/lib/sound/sound';
 
-import { countInLevels, type BeatLevel } from './beatLevels';
-import { notesOnBeat, type Pace } from './notes';
+import { beatOfNotes, clickOn, noteAt, type Click, type Pace } from './notes';
 import { steadyFrom, tempoAt, type Tempo } from './ramp';
-import type { PlannedScore } from './score';
+import type { Cue, PlannedScore } from './score';
 
-export interface DrillPlan extends Pace, Tempo {
+export interface DrillPlan extends Pace, Tempo, Click {
   spots: Spot[];
-  /** One for each beat of the bar. */
-  levels: BeatLevel[];
-  sound: ClickSound;
   playNotes: boolean;
 }
 
-/** Started at a later step, it counts in a whole bar, and that note keeps its place in the beat that follows. */
+/** What a pause waits on: the note that is lit, which after a pass's last belongs to the next pass. */
+export const pausedCue = <C extends Cue & { kind: 'drill' }>(cue: C): C =>
+  cue.finished ? { ...cue, pass: cue.pass + 1, finished: false } : cue;
+
+/** Started at a later step, it counts in a whole bar, and that note falls on the same part of the next beat. */
 export function drillScore(plan: DrillPlan, start = { step: 0, pass: 0 }): PlannedScore<DrillPlan> {
-  const { spots, notesPerBeat, levels, sound } = plan;
+  const { spots, notesPerBeat, levels } = plan;
   const bar = levels.length;
-  const countIn = countInLevels(levels);
   const beatsOfPass = (skipped: number) =>
     (1 + Math.ceil((spots.length - skipped) / notesPerBeat / bar)) * bar;
   const skipped = start.step - (start.step % notesPerBeat);
@@ -55,20 +53,21 @@ export function drillScore(plan: DrillPlan, start = { step: 0, pass: 0 }): Plann
     readyCue: waitingAt(start.step, start.pass),
     beatAt(beat) {
       const { pass, firstStep, into, step } = momentAt(beat);
-      const bpm = tempoAt(plan, pass);
-      const level = into < bar ? countIn[into] : levels[into % bar];
-      const clicks: Sound[] =
-        level === 'silent' ? [] : [{ kind: 'click', sound, accent: level === 'accent', when: 0 }];
       const spotOn = (part: number) =>
         plan.playNotes && step + part >= firstStep ? spots[step + part] : undefined;
-      return { bpm, parts: notesPerBeat, sounds: [...clicks, ...notesOnBeat({ bpm, notesPerBeat }, spotOn)] };
+      return beatOfNotes(
+        { ...plan, bpm: tempoAt(plan, pass) },
+        clickOn(plan, into % bar, into < bar),
+        spotOn,
+      );
     },
     cueAt(time) {
       const { pass, firstStep, into, step: stepOnBeat } = momentAt(Math.floor(time));
-      const step = stepOnBeat + Math.floor((time % 1) * notesPerBeat);
+      const step = stepOnBeat + noteAt(plan, time % 1);
       const beat = { beatInBar: into % bar, onBeat: time % 1 < 0.5, waiting: into < bar };
       if (step < firstStep) return { ...waitingAt(firstStep, pass), ...beat };
-      return { kind: 'drill', spot: spots.at(step), step: step < spots.length ? step : 0, pass, ...beat };
+      if (step >= spots.length) return { ...waitingAt(0, pass), ...beat, finished: true };
+      return { kind: 'drill', spot: spots[step], step, pass, ...beat };
     },
     changedAt: (_, next) => drillScore(next, start),
   };

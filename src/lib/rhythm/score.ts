@@ -17,13 +17,21 @@ export interface Beat {
 
 /** What the screen shows at one moment. Bars and beats count from 0; `waiting` is a count-in or a silent bar. */
 export type Cue =
-  | { kind: 'run'; spot?: Spot; position?: Position }
+  | {
+      kind: 'run';
+      spot?: Spot;
+      position?: Position;
+      /** The count, from 1, while the run waits for its bar. */
+      countIn?: number;
+    }
   | { kind: 'metronome'; bar: number; beatInBar: number; onBeat: boolean; waiting: boolean }
   | {
       kind: 'drill';
       spot?: Spot;
       step: number;
       pass: number;
+      /** The pass has played its last note. */
+      finished?: boolean;
       beatInBar?: number;
       onBeat?: boolean;
       waiting: boolean;
@@ -45,7 +53,7 @@ export interface Score {
 }
 
 export interface PlannedScore<Plan> extends Score {
-  /** The score that goes on from `beat` with another plan, keeping its place. */
+  /** The score that goes on from `beat` with another plan, as far on as this one is. */
   changedAt(beat: number, plan: Plan): PlannedScore<Plan>;
   /** What to show from the press until the first beat. */
   readyCue?: Cue;
@@ -55,10 +63,16 @@ export const secondsPerBeat = (bpm: number): number => 60 / bpm;
 
 export const STRAIGHT = 50;
 
-/** Seconds from the start of a beat to one of its parts. */
-export function partTime({ bpm, parts, swing = STRAIGHT }: Omit<Beat, 'sounds'>, part: number): number {
-  const late = canSwing(parts) && part % 2 === 1 ? swing / STRAIGHT - 1 : 0;
-  return ((part + late) * secondsPerBeat(bpm)) / parts;
-}
-
 export const canSwing = (parts: number) => parts % 2 === 0;
+
+/** The swing that is heard with this many parts a beat, or undefined if they are straight. */
+export const swingOf = (parts: number, swing = STRAIGHT) =>
+  canSwing(parts) && swing > STRAIGHT ? swing : undefined;
+
+/** How late swing makes a part, as a fraction of a straight one. */
+export const lateness = (part: number, parts: number, swing?: number): number =>
+  part % 2 === 1 ? (swingOf(parts, swing) ?? STRAIGHT) / STRAIGHT - 1 : 0;
+
+/** Seconds from the start of a beat to one of its parts. */
+export const partTime = ({ bpm, parts, swing }: Omit<Beat, 'sounds'>, part: number): number =>
+  ((part + lateness(part, parts, swing)) * secondsPerBeat(bpm)) / parts;

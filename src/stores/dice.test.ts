@@ -1,14 +1,23 @@
-import { freshDevice } from '@test/app';
+import { freshDevice, launch } from '@test/app';
 import { createMemoryStorage } from '@test/memoryStorage';
 
-test('the dice remember their last roll, so the same fall twice gives two results', () => {
+test('the dice keep their roll until they are closed, and then the same fall gives another', () => {
   freshDevice(createMemoryStorage({}));
-  const { nextRoll } = jest.requireActual('./dice');
+  const { openDice, closeDice } = jest.requireActual('./dice');
   const fall = jest.spyOn(Math, 'random').mockReturnValue(0);
-  const rolls = [nextRoll(), nextRoll()];
+  const rolls = [openDice(), openDice(), (closeDice(), openDice())];
   fall.mockRestore();
-  expect(rolls).toEqual([
-    { keyName: 'C', scaleId: 'major', drillType: 'sequence3' },
-    { keyName: 'C', scaleId: 'major', drillType: 'sequence4' },
-  ]);
+  expect(rolls.map(({ scaleId }) => scaleId)).toEqual(['major', 'major', 'harmonic-major']);
+});
+
+test('the sheet rolls afresh each time it opens, and Use gives the drill its own notes a beat', async () => {
+  const app = await launch({ settings: { drillNotesPerBeat: 1 } });
+  const fall = jest.spyOn(Math, 'random').mockReturnValue(0);
+  await app.press('Dice', 'Cancel', 'Dice', 'Use');
+  fall.mockRestore();
+  expect(app.storage.json('settings')).toMatchObject({
+    scaleId: 'harmonic-major',
+    drillType: 'sequence3',
+    drillNotesPerBeat: null,
+  });
 });

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { scaleById } from '@/data/scales';
 import { neckScaleOf } from '@/lib/neckScale';
 import { seededNoise } from '@/lib/sound/sound';
-import { anyNeckScale } from '@test/music';
+import { anyNeckScale, opensOf } from '@test/music';
 
 import { rollDice } from './dice';
 import { offerDrill } from './readyDrill';
@@ -30,4 +30,19 @@ test.each([
   const noise = seededNoise(9);
   const rolls = Array.from({ length: 30 }, () => rollDice(opens, undefined, () => Math.abs(noise())));
   expect(rolls).not.toContain(undefined);
+});
+
+test('every other roll is an everyday scale, and between them they reach every scale', () => {
+  const noise = seededNoise(4);
+  let roll;
+  const scales = Array.from(
+    { length: 600 },
+    () => (roll = rollDice(opensOf('guitar-standard'), roll, () => Math.abs(noise()))).scaleId,
+  );
+  const [even, odd] = [0, 1].map((turn) => [...new Set(scales.filter((_, i) => i % 2 === turn))].sort());
+  expect(even.join(' ')).toBe(
+    'dorian harmonic-minor locrian lydian major major-blues major-pentatonic melodic-minor ' +
+      'minor-blues minor-pentatonic mixolydian natural-minor phrygian',
+  );
+  expect([odd.length, odd.filter((id) => even.includes(id))]).toEqual([69 - 13, []]);
 });

@@ -1,4 +1,6 @@
 /** Picks a key, a scale and a drill that can be played together on the current tuning. */
+import { partition } from 'es-toolkit/array/partition';
+
 import { KEYS } from '@/data/keys';
 import { SCALES } from '@/data/scales';
 import { neckScaleOf } from '@/lib/neckScale';
@@ -13,16 +15,23 @@ export interface Roll {
   drillType: DrillType;
 }
 
+/** The scales that guitarists use most. */
+const EVERYDAY = `
+  major dorian phrygian lydian mixolydian natural-minor locrian harmonic-minor melodic-minor
+  major-pentatonic minor-pentatonic major-blues minor-blues`.split(/\s+/);
+
 /** Every item, starting from a random one. */
 function fromRandom<T>(items: readonly T[], random: () => number): T[] {
   const start = Math.floor(random() * items.length);
   return [...items.slice(start), ...items.slice(0, start)];
 }
 
-/** Never the previous roll. Undefined when the tuning allows no other drill at all. */
+/** Never the previous roll, and every other one is an everyday scale. Undefined when the tuning allows no other drill at all. */
 export function rollDice(opens: number[], previous?: Roll, random = Math.random): Roll | undefined {
+  const wantsEveryday = !previous || !EVERYDAY.includes(previous.scaleId);
+  const wantedFirst = partition(SCALES, ({ id }) => EVERYDAY.includes(id) === wantsEveryday);
   for (const key of fromRandom(KEYS, random)) {
-    for (const scale of fromRandom(SCALES, random)) {
+    for (const scale of wantedFirst.flatMap((scales) => fromRandom(scales, random))) {
       const neckScale = neckScaleOf(key, scale, opens);
       const repeated =
         previous?.keyName === neckScale.tonic && previous.scaleId === scale.id

@@ -106,7 +106,7 @@ test('a screen reader hears which segment is chosen, and whether a panel is open
   await expect(page.getByRole('button', { expanded: true })).toHaveAccessibleName('Silent bars: Off');
 });
 
-test('a trainer’s step does not spoil a tempo that is about to be typed', async ({ page, open }) => {
+test('a ramp’s step does not spoil a tempo that is about to be typed', async ({ page, open }) => {
   await open({ settings: { metronomeBpm: 200, trainerOn: true, trainerBars: 1, trainerTarget: 300 } });
   await press(page, 'Metronome', 'Start');
   await expect(field(page, 'Tempo')).not.toHaveValue('200');

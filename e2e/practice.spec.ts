@@ -25,7 +25,7 @@ test('the metronome’s lights, tempo, aids and Start fit at every size', async 
     settings: { beatsPerBar: 12, clicksPerBeat: 2, swing: 67, trainerOn: true, silenceOn: true },
   });
   await press(page, 'Metronome');
-  const aids = page.getByText('Trainer to 160 · Swing 67% · Silent bars');
+  const aids = page.getByText('Ramp to 160 · Swing 67% · Silent bars');
   for (const size of SIZES) {
     await page.setViewportSize(size);
     await expectInView(button(page, /^Beat 1,/), button(page, /^Beat 12,/), ...tempoControls(page));
@@ -40,13 +40,13 @@ test('a running drill shows every string, the beat, the tempo and its position a
   open,
 }) => {
   await open({ settings: { keyName: 'G', positionSystem: 'caged', positionIndex: 4 } });
-  await press(page, 'Drills', /^Speed up/);
+  await press(page, 'Drills', /^Tempo ramp/);
   for (const size of SIZES) {
     await page.setViewportSize(size);
     // Started with the options scrolled to their end.
     await page
-      .getByRole('switch', { name: 'Speed up each pass' })
-      .or(button(page, /^Speed up/))
+      .getByRole('switch', { name: 'Use the ramp' })
+      .or(button(page, /^Tempo ramp/))
       .last()
       .scrollIntoViewIfNeeded();
     await press(page, 'Start');

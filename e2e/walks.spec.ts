@@ -73,7 +73,7 @@ test('left-handed on an 8-string in drop E, play through F♯ Phrygian dominant 
   await press(page, 'Play position');
   await expect(button(page, 'Stop')).toBeVisible();
   await expect(button(page, 'Play position')).toBeVisible({ timeout: 20_000 });
-  expect(new Set((await visits()).map((place) => place[0])).size).toBe(8);
+  expect(new Set((await visits()).map((spot) => spot[0])).size).toBe(8);
   await press(page, 'Chords', /^II, G major/);
   expect(distinct(await dots(page, 'bright'))).toBe('B D G');
   await expect(choice(page, 'I7, F♯7, F♯ A♯ C♯ E · 1–3–5–b7')).toBeVisible();
@@ -95,7 +95,7 @@ test('on a 12-fret neck in DADGAD, play all of E♭ Dorian', async ({ page, open
   await expect(fret(page, 6, 13)).toHaveCount(0);
 });
 
-test('take a tempo by tapping, train from 80 to 120, and read the neck meanwhile', async ({ page, open }) => {
+test('take a tempo by tapping, ramp from 80 to 120, and read the neck meanwhile', async ({ page, open }) => {
   await open();
   await press(page, 'Metronome');
   await button(page, 'Tap tempo').evaluate(async (pad) => {
@@ -106,8 +106,8 @@ test('take a tempo by tapping, train from 80 to 120, and read the neck meanwhile
     }
   });
   await expect(field(page, 'Tempo')).toHaveValue(/^(79|80|81)$/);
-  await press(page, /^Speed trainer/);
-  await page.getByRole('switch', { name: 'Use the speed trainer' }).click();
+  await press(page, /^Tempo ramp/);
+  await page.getByRole('switch', { name: 'Use the ramp' }).click();
   for (const [name, value] of [
     ['Target', '120'],
     ['Step', '20'],

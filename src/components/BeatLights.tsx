@@ -65,7 +65,7 @@ export function BeatLights({ height, onPress }: { height: number; onPress?: OnPr
       {range(rows).map((row) => (
         <HStack key={row} style={styles.row}>
           {range(perRow)
-            .map((place) => row * perRow + place)
+            .map((column) => row * perRow + column)
             .map((beat) =>
               beat < beats ? (
                 <Light key={beat} beat={beat} level={levels[beat]} large={rows === 1} onPress={onPress} />

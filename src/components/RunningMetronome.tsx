@@ -3,20 +3,27 @@ import { View } from 'react-native';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { Tappable } from '@/components/ui/Tappable';
 import { AppText } from '@/components/ui/AppText';
-import { useShownTempo } from '@/stores/metronome';
+import { metronomeTempo } from '@/stores/metronome';
 import { stopSound, usePlayer } from '@/stores/playerStore';
+import { guardLastTouch } from '@/stores/tapGuardStore';
 import { themedStyles } from '@/theme/appTheme';
 import { CORNER, SPACE } from '@/theme/sizes';
 
 import { BeatGlow } from './BeatGlow';
 
+function stop(): void {
+  // Another button takes its room.
+  guardLastTouch();
+  stopSound();
+}
+
 /** While the metronome runs behind another screen: its beat, its tempo, and a way to stop it. */
 export function RunningMetronome() {
   const styles = useStyles();
-  const bpm = useShownTempo();
+  const bpm = metronomeTempo.useShown();
   if (!usePlayer(({ activity }) => activity === 'metronome')) return null;
   return (
-    <Tappable aria-label={`Stop metronome, ${bpm} BPM`} style={styles.control} onPress={stopSound}>
+    <Tappable aria-label={`Stop metronome, ${bpm} BPM`} style={styles.control} onPress={stop}>
       <View style={styles.light}>
         <BeatGlow style={styles.glow} />
       </View>

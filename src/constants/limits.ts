@@ -14,8 +14,8 @@ export const LIMITS = {
   nameLength: { min: 1, max: 40 },
   swing: { min: 50, max: 75 },
   lightDelayMs: { min: 0, max: 400 },
-  trainerStep: { min: 1, max: 20 },
-  trainerBars: { min: 1, max: 32 },
+  rampStep: { min: 1, max: 20 },
+  rampBars: { min: 1, max: 32 },
   silentBars: { min: 1, max: 8 },
 } satisfies Record<string, Range>;
 

@@ -26,8 +26,8 @@ export const practiceFields = {
   clicksPerBeat: whole(LIMITS.perBeat, 1),
   swing: whole(LIMITS.swing, LIMITS.swing.min),
   trainerOn: flag(false),
-  trainerStep: whole(LIMITS.trainerStep, 5),
-  trainerBars: whole(LIMITS.trainerBars, 4),
+  trainerStep: whole(LIMITS.rampStep, 5),
+  trainerBars: whole(LIMITS.rampBars, 4),
   trainerTarget: whole(LIMITS.bpm, 160),
   silenceOn: flag(false),
   silencePlay: whole(LIMITS.silentBars, 2),
@@ -40,6 +40,6 @@ export const practiceFields = {
   drillNotesPerBeat: z.catch(z.nullable(z.literal(PER_BEAT)), null),
   drillPlaysNotes: flag(true),
   drillSpeedsUp: flag(false),
-  drillStep: whole(LIMITS.trainerStep, 5),
+  drillStep: whole(LIMITS.rampStep, 5),
   drillTarget: whole(LIMITS.bpm, 120),
 };

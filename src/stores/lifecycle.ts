@@ -5,7 +5,7 @@ import { shallow } from 'zustand/shallow';
 import { engine } from '@/services/audio/engine';
 import { holdScreenAwake, suspendScreenAwake } from '@/services/keepAwake';
 
-import { forgetDrillPlace } from './drillStore';
+import { forgetDrillChoice } from './drillStore';
 import { followPlan, pauseSound, prepareTaps, stopNotes, usePlayer } from './playerStore';
 import { presetRecords } from './presetStore';
 import { storedSettings, useSettings, watchSettings } from './settingsStore';
@@ -36,7 +36,7 @@ export function makeSubscriptions(): () => void {
     useSetup.subscribe((now, before) => {
       if (shallow(now, before)) return;
       stopNotes();
-      forgetDrillPlace();
+      forgetDrillChoice();
       if (now.position !== before.position) prepareTaps(now.position?.cells.map(({ midi }) => midi) ?? []);
     }),
     watchSettings(['drillType', 'drillNotesPerBeat'], stopNotes),

@@ -67,13 +67,20 @@ export const DRILLS: Record<DrillType, Drill> = {
   },
 };
 
-/** The cells that a drill uses, and its notes in the order played, each a new object. */
+/** The cells that a drill uses, and the frets that they take. */
+export function drillCells(type: DrillType, position: Position, neckScale: NeckScale) {
+  const cells: DrillNote[] = (DRILLS[type].cells ?? fingersOf)(position, neckScale);
+  const frets = cells.map(({ fret }) => fret);
+  return { cells, fretMin: Math.min(...frets), fretMax: Math.max(...frets) };
+}
+
+/** A drill's cells, and its notes in the order played, each a new object. */
 export function drillNotes(type: DrillType, position: Position, neckScale: NeckScale) {
-  const { cells: cellsOf = fingersOf, figure } = DRILLS[type];
-  const cells: DrillNote[] = cellsOf(position, neckScale);
+  const { figure } = DRILLS[type];
+  const { cells, ...frets } = drillCells(type, position, neckScale);
   const along = (notes: DrillNote[]) =>
     notes.slice(Math.max(...figure)).flatMap((_, from) => figure.map((step) => ({ ...notes[from + step] })));
-  return { cells, spots: [...along(cells), ...along([...cells].reverse())] };
+  return { cells, ...frets, spots: [...along(cells), ...along([...cells].reverse())] };
 }
 
 /** What to tell the player where the drill's name is not true of the scale. */

@@ -32,7 +32,7 @@ export function offerDrill(
   return { positions, reason: offers.find((offer) => offer.system === system)?.reason ?? NO_FIT };
 }
 
-export interface DrillPlace {
+export interface DrillChoice {
   /** For the drills that can be played in any. */
   system?: PositionSystem;
   /** Where the hand is. It may be a position of another system. */
@@ -41,9 +41,11 @@ export interface DrillPlace {
 
 export interface ReadyDrill {
   type: DrillType;
-  /** Every place of its system's positions, in both octaves. */
-  places: Position[];
+  /** Its system's positions, at their lowest places. */
+  positions: Position[];
   position: Position;
+  /** The places of its position, from the lowest. */
+  octaves: Position[];
   /** Its notes, in the order played. */
   spots: Spot[];
   focus: Focus;
@@ -53,7 +55,7 @@ export interface ReadyDrill {
 export function readyDrill(
   wanted: DrillType,
   neckScale: NeckScale,
-  { system, hand }: DrillPlace,
+  { system, hand }: DrillChoice,
   fretCount: number,
 ): ReadyDrill | undefined {
   const type = [wanted, ...DRILL_TYPES].find((each) => !offerDrill(each, neckScale, system).reason);
@@ -61,9 +63,8 @@ export function readyDrill(
   const { positions } = offerDrill(type, neckScale, system);
   const places = placesOf(positions, fretCount);
   const position = !hand ? positions[0] : places.includes(hand) ? hand : nearestPlace(places, hand)!;
-  const { cells, spots } = drillNotes(type, position, neckScale);
-  const frets = cells.map(({ fret }) => fret);
+  const octaves = places.filter(({ index }) => index === position.index);
+  const { spots, ...used } = drillNotes(type, position, neckScale);
   const spelled = type === 'chromatic' ? spellScale(neckScale.tonic, scaleById('chromatic')) : undefined;
-  const focus = { cells, fretMin: Math.min(...frets), fretMax: Math.max(...frets), spelled };
-  return { type, places, position, spots, focus };
+  return { type, positions, position, octaves, spots, focus: { ...used, spelled } };
 }

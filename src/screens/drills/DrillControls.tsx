@@ -7,14 +7,16 @@ import { AppText } from '@/components/ui/AppText';
 import { FILL, HStack } from '@/components/ui/HStack';
 import { usePrepared } from '@/hooks/usePrepared';
 import type { ReadyDrill } from '@/lib/practice/readyDrill';
-import { nextDrillScore, startDrill, useDrillTempo } from '@/stores/drillStore';
+import { drillSwing, drillTempo, nextDrillScore, startDrill } from '@/stores/drillStore';
 import { pauseSound, stopSound, usePlayer } from '@/stores/playerStore';
+import { useSettings } from '@/stores/settingsStore';
 import { SPACE, TOOLBAR_HEIGHT } from '@/theme/sizes';
 
 export function DrillControls({ drill }: { drill: ReadyDrill }) {
   const running = usePlayer(({ activity }) => activity === 'drill');
   const paused = usePlayer((player) => player.paused);
-  const bpm = useDrillTempo();
+  const bpm = drillTempo.useShown();
+  const swing = useSettings((settings) => drillSwing(settings, drill));
   usePrepared(
     'drill',
     useCallback(() => nextDrillScore(drill), [drill]),
@@ -33,7 +35,7 @@ export function DrillControls({ drill }: { drill: ReadyDrill }) {
           {drill.position.name}
         </AppText>
         <AppText variant="small" color={paused ? 'mint' : 'muted'} singleLine>
-          {paused ? 'Paused' : `${bpm} BPM`}
+          {paused ? 'Paused' : `${bpm} BPM${swing ? ` · Swing ${swing}%` : ''}`}
         </AppText>
       </View>
     </HStack>

@@ -12,7 +12,7 @@ import { useSafeSize } from '@/hooks/useSafeSize';
 import { useSetting } from '@/hooks/useSetting';
 import { DRILLS } from '@/lib/practice/drills';
 import type { ReadyDrill } from '@/lib/practice/readyDrill';
-import { setDrillTempo, useDrillTempo } from '@/stores/drillStore';
+import { drillTempo } from '@/stores/drillStore';
 import { usePlayer } from '@/stores/playerStore';
 import { useSettings } from '@/stores/settingsStore';
 import { MIN_TOUCH, SPACE } from '@/theme/sizes';
@@ -34,7 +34,7 @@ function Count() {
 function Tempo() {
   const target = useSettings(({ drillSpeedsUp, drillTarget }) => (drillSpeedsUp ? drillTarget : 0));
   const pass = usePlayer(({ cue }) => (cue?.kind === 'drill' ? cue.pass : 0));
-  const bpm = useDrillTempo();
+  const bpm = drillTempo.useShown();
   return (
     <View>
       <Stepper
@@ -43,10 +43,10 @@ function Tempo() {
         label="Tempo"
         range={LIMITS.bpm}
         value={bpm}
-        onChange={setDrillTempo}
+        onChange={drillTempo.set}
       />
       <AppText variant="small" color="muted" singleLine style={styles.caption}>
-        {`BPM · Pass ${pass + 1}${bpm < target ? ` · Speeding up to ${target}` : ''}`}
+        {`BPM · Pass ${pass + 1}${bpm < target ? ` · Ramp to ${target}` : ''}`}
       </AppText>
     </View>
   );

@@ -1,5 +1,6 @@
 import { launch } from '@test/app';
 import { gapsOf } from '@test/hearing';
+import { createMemoryStorage } from '@test/memoryStorage';
 
 async function open(settings = {}) {
   const app = await launch({
@@ -85,7 +86,7 @@ test('a change of drill stops one that is running', async () => {
   expect(app.getByLabelText('Start')).toBeTruthy();
 });
 
-test('paused, it keeps its place when what is chosen is tapped, and starts over for anything else', async () => {
+test('paused, it keeps its note when what is chosen is tapped, and starts over for anything else', async () => {
   const app = await open({ drillType: 'thirds' });
   await app.press('Start', 'Pause', 'Thirds', 'Pentatonic boxes', 'Box 1', 'Frets 5–8', '2');
   expect(app.getByLabelText('Resume')).toBeTruthy();
@@ -147,8 +148,8 @@ test('while it runs, the beat and the tempo replace the options, and the first n
 test('it speeds up each pass; a nudge or a pause keeps what it has reached, and the saved tempo stays', async () => {
   const app = await open({ drillBpm: 240, drillStep: 20, drillTarget: 300 });
   const tempo = () => app.getByLabelText('Tempo').props.value;
-  await app.press('Speed up: Off');
-  await app.flip('Speed up each pass');
+  await app.press('Tempo ramp: Off');
+  await app.flip('Use the ramp');
   await app.press('Start');
   await app.wait(5);
   expect([tempo(), clickTempos(app)]).toEqual(['260', [240, 260]]);
@@ -188,13 +189,97 @@ test('the engine is given what Start or Resume will play ahead of the press, and
   expect(firstNote()).toEqual([61, 48]);
 });
 
-test('a drill that stands in for an unsuited one takes its own notes a beat', async () => {
-  const app = await launch({ settings: { keyName: 'A', scaleId: 'minor-pentatonic' } });
-  await app.press('Drills', 'Pentatonic run', 'Back', /^Scale: /);
-  await app.enter('Search scales', 'dorian');
-  await app.press(/^Dorian, /, 'Drills');
-  for (const label of ['Sequence of 3', '3'])
-    expect(app.getByLabelText(label).props.accessibilityState.checked).toBe(true);
+test('a drill that stands in for an unsuited one has its own notes a beat, and a tap chooses it', async () => {
+  const unsuited = { drillType: 'nps3', drillNotesPerBeat: 1 };
+  for (const [tapped, drillNotesPerBeat] of [
+    ['Sequence of 3', null],
+    ['1', 1],
+  ]) {
+    const app = await open(unsuited);
+    expect([isChosen(app, 'Sequence of 3'), isChosen(app, '3')]).toEqual([true, true]);
+    await app.press(tapped);
+    expect(app.storage.json('settings')).toMatchObject({ drillType: 'sequence3', drillNotesPerBeat });
+  }
+});
+
+test('the warm-up’s octaves are named by the frets that it plays, and the next position keeps the octave', async () => {
+  const app = await open({ drillType: 'chromatic' });
+  await app.press('Box 4');
+  expect(isChosen(app, 'Frets 1–4')).toBe(true);
+  await app.press('Frets 12–15', 'Box 1');
+  expect(isChosen(app, 'Frets 17–20')).toBe(true);
+});
+
+test('when a failed read recovers under it, it stops and follows the stored tuning and position', async () => {
+  const storage = createMemoryStorage({
+    settings: {
+      instrumentId: 'bass',
+      keyName: 'A',
+      scaleId: 'minor-pentatonic',
+      positionSystem: 'penta',
+      positionIndex: 2,
+    },
+  });
+  const recover = storage.keepFailing('read settings');
+  const app = await launch({}, storage);
+  await app.press('Drills', 'CAGED 4 (E)', 'Start');
+  recover();
+  await app.moveTo('active');
+  await app.press('Start');
+  await app.wait(3.4);
+  expect(app.notesHeard()).toEqual([36, 38]);
+});
+
+test('it swings with the metronome at two or four notes a beat, and says so', async () => {
+  const app = await open({ clicksPerBeat: 2, swing: 60 });
+  await app.press('3');
+  expect(app.queryByText(/Swing/)).toBeNull();
+  await app.press('2');
+  expect(app.getByText('120 BPM · Swing 60%')).toBeTruthy();
+  await app.press('Start');
+  await app.wait(2.4);
+  expect(app.engine.heard().at(-1).when).toBeCloseTo(2.35);
+});
+
+describe('with a ramp, paused', () => {
+  /** The first pass ends at 4 s. With five beats a bar it ends at 5 s, and its notes at 4.25 s. */
+  async function pausedAt(seconds, settings = {}) {
+    const app = await open({
+      drillBpm: 240,
+      drillSpeedsUp: true,
+      drillStep: 20,
+      drillTarget: 300,
+      ...settings,
+    });
+    await app.press('Start');
+    await app.wait(seconds);
+    await app.press('Pause');
+    return { ...app, tempo: () => app.getByLabelText('Tempo').props.value };
+  }
+
+  test('a typed tempo outlasts a change of position', async () => {
+    const app = await pausedAt(5);
+    await app.enter('Tempo', '100');
+    expect([app.tempo(), app.queryAllByLabelText('Resume').length]).toEqual(['100', 1]);
+    await app.press('Box 2');
+    expect(app.tempo()).toBe('100');
+  });
+
+  test('after a pass’s last note, it lights the first note and resumes with the next pass', async () => {
+    const app = await pausedAt(4.6, { beatsPerBar: 5 });
+    expect([app.isLit({ string: 6, fret: 5 }), app.tempo()]).toEqual([true, '260']);
+    await app.press('Resume');
+    await app.wait(1);
+    expect([clickTempos(app).at(-1), app.queryAllByText(/Pass 2/).length]).toEqual([260, 1]);
+  });
+
+  test('switching the ramp off keeps the tempo reached', async () => {
+    const app = await pausedAt(5);
+    await app.press(/^Tempo ramp/);
+    await app.flip('Use the ramp');
+    await app.press('Stop');
+    expect([app.tempo(), app.storage.json('settings').drillBpm]).toEqual(['260', 260]);
+  });
 });
 
 test('in the chromatic warm-up, a tap names a note as its dot does', async () => {

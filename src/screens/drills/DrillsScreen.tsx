@@ -1,12 +1,13 @@
 import { NeckPage } from '@/components/NeckPage';
+import { RampPanel } from '@/components/RampPanel';
 import { AppText } from '@/components/ui/AppText';
 import { NO_FIT } from '@/lib/positions/systems';
-import { useDrill } from '@/stores/drillStore';
+import { drillTempo, useDrill } from '@/stores/drillStore';
 import { usePlayer } from '@/stores/playerStore';
 
 import { DrillControls } from './DrillControls';
 import { DrillPulse } from './DrillPulse';
-import { DrillOptions, PaceOptions, PositionOptions, SpeedUpOptions } from './options';
+import { DrillOptions, PaceOptions, PositionOptions } from './options';
 
 /** Room for the tempo between its − and +. */
 const LIST_WIDTH = 284;
@@ -33,7 +34,7 @@ export function DrillsScreen() {
           <DrillOptions drill={drill} />
           <PositionOptions drill={drill} />
           <PaceOptions drill={drill} />
-          <SpeedUpOptions />
+          <RampPanel tempo={drillTempo} />
         </>
       )}
     </NeckPage>

@@ -2,26 +2,21 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 
-import { Accordion } from '@/components/ui/Accordion';
 import { AppText } from '@/components/ui/AppText';
 import { Choices } from '@/components/ui/Choices';
 import { Panel } from '@/components/ui/Panel';
 import { SlidingStepper } from '@/components/ui/SlidingStepper';
-import { Stepper } from '@/components/ui/Stepper';
-import { Toggle } from '@/components/ui/Toggle';
 import { LIMITS, PER_BEAT } from '@/constants/limits';
-import { useSetting } from '@/hooks/useSetting';
-import { DRILL_TYPES, drillCaveat, DRILLS } from '@/lib/practice/drills';
+import type { Position } from '@/lib/positions/position';
+import { DRILL_TYPES, drillCaveat, drillCells, DRILLS } from '@/lib/practice/drills';
 import { drillSystems, offerDrill, type ReadyDrill } from '@/lib/practice/readyDrill';
 import {
-  changeSpeedUp,
   chooseDrill,
   chooseDrillPosition,
   chooseDrillSystem,
   chooseNotesPerBeat,
+  drillTempo,
   notesPerBeatOf,
-  setDrillTempo,
-  useDrillTempo,
 } from '@/stores/drillStore';
 import { useSettings } from '@/stores/settingsStore';
 import { useSetup } from '@/stores/setupStore';
@@ -52,7 +47,7 @@ export function DrillOptions({ drill }: Props) {
         nameOf={(type) => DRILLS[type].name}
         isDisabled={(option) => unsuited.some(({ type }) => type === option)}
         value={drill.type}
-        onChange={(type) => chooseDrill(drill, type)}
+        onChange={chooseDrill}
       />
       <View>
         {caveat && <AppText variant="small">{caveat}</AppText>}
@@ -67,36 +62,30 @@ export function DrillOptions({ drill }: Props) {
 }
 
 export function PositionOptions({ drill }: Props) {
-  const { places, position } = drill;
-  const offers = drillSystems(
-    drill.type,
-    useSetup(({ neckScale }) => neckScale),
-  );
-  const lowest = places.filter(({ upper }) => !upper).sort((a, b) => a.index - b.index);
-  const octaves = places.filter(({ index }) => index === position.index);
-  /** It stays in the same octave where it can. */
-  const chooseIndex = (index: number) =>
-    chooseDrillPosition(
-      drill,
-      places.find((place) => place.index === index && place.upper === position.upper) ?? lowest[index - 1],
-    );
+  const { type, positions, position, octaves } = drill;
+  const neckScale = useSetup((setup) => setup.neckScale);
+  const offers = drillSystems(type, neckScale);
+  function fretsOf(place: Position) {
+    const { fretMin, fretMax } = drillCells(type, place, neckScale);
+    return `Frets ${fretMin}–${fretMax}`;
+  }
   return (
     <Panel>
       <Choices
         label={`Position: ${position.name}`}
-        options={lowest.map(({ index }) => index)}
-        spokenNameOf={(index) => lowest[index - 1].name}
+        options={positions.map(({ index }) => index)}
+        spokenNameOf={(index) => positions[index - 1].name}
         value={position.index}
-        onChange={chooseIndex}
+        onChange={(index) => chooseDrillPosition(drill, index)}
       />
       {octaves.length > 1 && (
         <Choices
           joined
           label="Octave"
           options={[0, 1]}
-          nameOf={(i) => `Frets ${octaves[i].fretMin}–${octaves[i].fretMax}`}
+          nameOf={(i) => fretsOf(octaves[i])}
           value={octaves.indexOf(position)}
-          onChange={(i) => chooseDrillPosition(drill, octaves[i])}
+          onChange={(i) => chooseDrillPosition(drill, position.index, octaves[i].upper)}
         />
       )}
       {offers.length > 1 && (
@@ -113,7 +102,7 @@ export function PositionOptions({ drill }: Props) {
 }
 
 export function PaceOptions({ drill }: Props) {
-  const tempo = { value: useDrillTempo(), onChange: setDrillTempo };
+  const tempo = { value: drillTempo.useShown(), onChange: drillTempo.set };
   const beats = useSettings(({ beatsPerBar }) => beatsPerBar);
   return (
     <Panel>
@@ -130,23 +119,5 @@ export function PaceOptions({ drill }: Props) {
         {`${beats} ${beats === 1 ? 'beat' : 'beats'} a bar, with the metronome’s accents and sound`}
       </AppText>
     </Panel>
-  );
-}
-
-export function SpeedUpOptions() {
-  const on = useSetting('drillSpeedsUp', changeSpeedUp);
-  const step = useSetting('drillStep', changeSpeedUp);
-  const target = useSetting('drillTarget', changeSpeedUp);
-  const from = useSettings(({ drillBpm }) => (on.value ? drillBpm : 0));
-  const summary =
-    from < target.value
-      ? `${from} to ${target.value} BPM, by ${step.value} each pass`
-      : `Stays at ${from} BPM until the target is higher`;
-  return (
-    <Accordion title="Speed up" summary={on.value ? summary : undefined}>
-      <Toggle label="Speed up each pass" {...on} />
-      <Stepper label="Target" unit="BPM" range={LIMITS.bpm} {...target} />
-      <Stepper label="Step" unit="BPM" range={LIMITS.trainerStep} {...step} />
-    </Accordion>
   );
 }

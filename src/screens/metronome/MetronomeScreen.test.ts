@@ -56,15 +56,15 @@ test('lights cycle, follow the beat, and everything is remembered', async () => 
   expect(again.isOn('Accent the first beat')).toBe(false);
 });
 
-test('the trainer shows the tempo it has reached, and leaves it there when switched off', async () => {
+test('the ramp shows the tempo it has reached, and leaves it there when switched off', async () => {
   const app = await open({ metronomeBpm: 80, trainerOn: true, trainerBars: 1, trainerStep: 10 });
-  await app.press('Start', /^Speed trainer: 80 to 160 BPM/);
+  await app.press('Start', /^Tempo ramp: 80 to 160 BPM/);
   await app.wait(6);
   expect(app.tempo()).toBe('100');
   await app.press('Decrease tempo');
   expect(app.tempo()).toBe('99');
   await app.wait(3);
-  await app.flip('Use the speed trainer');
+  await app.flip('Use the ramp');
   await app.wait(9);
   expect(app.tempo()).toBe('109');
 });
@@ -127,9 +127,9 @@ test('the lights trail the clicks by the light delay', async () => {
   expect(lit()).toEqual([false, true]);
 });
 
-test('a change to the trainer goes on from the tempo that it has reached', async () => {
+test('a change to the ramp goes on from the tempo that it has reached', async () => {
   const app = await open({ metronomeBpm: 80, trainerOn: true, trainerBars: 1, trainerStep: 10 });
-  await app.press('Start', /^Speed trainer/);
+  await app.press('Start', /^Tempo ramp/);
   await app.wait(6);
   await app.enter('Step', '1');
   await app.wait(3);
@@ -137,7 +137,7 @@ test('a change to the trainer goes on from the tempo that it has reached', async
   expect([app.tempo(), Math.round(60 / (last.when - before.when))]).toEqual(['101', 101]);
 });
 
-test('a nudge during training leaves the saved starting tempo alone', async () => {
+test('a nudge during a ramp leaves the saved starting tempo alone', async () => {
   const app = await open({ metronomeBpm: 80, trainerOn: true, trainerBars: 1, trainerStep: 10 });
   await app.press('Start');
   await app.wait(6);
@@ -156,9 +156,9 @@ test('swing changes while it plays, is stored, and shows beside the tempo with t
   await app.wait(1.6);
   expect(clickTimes(app)).toEqual([0.05, 0.55, 1.05, 1.72, 2.05]);
   expect(app.storage.json('settings').swing).toBe(67);
-  expect(app.getByText('Trainer to 160 · Swing 67% · Silent bars')).toBeTruthy();
+  expect(app.getByText('Ramp to 160 · Swing 67% · Silent bars')).toBeTruthy();
   await app.press('3');
-  expect(app.getByText('Trainer to 160 · Silent bars')).toBeTruthy();
+  expect(app.getByText('Ramp to 160 · Silent bars')).toBeTruthy();
 });
 
 test('tap tempo goes by when the finger landed, however late the app hears of it', async () => {

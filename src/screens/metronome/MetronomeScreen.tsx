@@ -3,16 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { LEAST_LIGHTS_HEIGHT } from '@/components/BeatLights';
 import { Page, PAGE_HEAD } from '@/components/Page';
+import { RampPanel } from '@/components/RampPanel';
 import { AppText } from '@/components/ui/AppText';
 import { FILL } from '@/components/ui/HStack';
 import { Panel } from '@/components/ui/Panel';
 import { columnStyles, Scroller } from '@/components/ui/Scroller';
 import { useHotkey } from '@/hooks/useHotkey';
 import { useSafeSize } from '@/hooks/useSafeSize';
-import { toggleMetronome } from '@/stores/metronome';
+import { metronomeTempo, toggleMetronome } from '@/stores/metronome';
 import { MIN_TOUCH, SPACE } from '@/theme/sizes';
 
-import { BarOptions, DelayOptions, SilenceOptions, TrainerOptions } from './options';
+import { BarOptions, DelayOptions, SilenceOptions } from './options';
 import { Pulse, TempoSlider, UNDER_LIGHTS } from './Pulse';
 
 const TALLEST_LIGHTS = 6 * MIN_TOUCH;
@@ -43,7 +44,7 @@ export function MetronomeScreen() {
             </Panel>
           )}
           <BarOptions />
-          <TrainerOptions />
+          <RampPanel tempo={metronomeTempo} />
           <SilenceOptions />
           <DelayOptions />
         </Scroller>

@@ -10,10 +10,9 @@ import { Stepper } from '@/components/ui/Stepper';
 import { LIMITS } from '@/constants/limits';
 import { usePrepared } from '@/hooks/usePrepared';
 import { levelAfter, type BeatLevel } from '@/lib/rhythm/beatLevels';
-import { canSwing, STRAIGHT } from '@/lib/rhythm/score';
 import { clockText, tempoMarking } from '@/lib/rhythm/tempo';
 import { setBeatLevel } from '@/stores/beatLevels';
-import { nextMetronomeScore, setTempo, toggleMetronome, useShownTempo } from '@/stores/metronome';
+import { metronomeSwing, metronomeTempo, nextMetronomeScore, toggleMetronome } from '@/stores/metronome';
 import { usePlayer } from '@/stores/playerStore';
 import { useSettings, type Settings } from '@/stores/settingsStore';
 import { MIN_TOUCH, SPACE } from '@/theme/sizes';
@@ -27,7 +26,12 @@ export const UNDER_LIGHTS = MIN_TOUCH + SPACE.xl + 2 * LINE_HEIGHT + MIN_TOUCH +
 
 const cycleLevel = (beat: number, level: BeatLevel) => setBeatLevel(beat, levelAfter(level));
 
-const useTempo = () => ({ label: 'Tempo', range: LIMITS.bpm, value: useShownTempo(), onChange: setTempo });
+const useTempo = () => ({
+  label: 'Tempo',
+  range: LIMITS.bpm,
+  value: metronomeTempo.useShown(),
+  onChange: metronomeTempo.set,
+});
 
 export const TempoSlider = () => <AppSlider {...useTempo()} />;
 
@@ -47,22 +51,22 @@ function Count() {
 }
 
 /** What is switched on that makes the clicks other than plain. */
-const aidsOn = ({ trainerOn, trainerTarget, swing, clicksPerBeat, silenceOn }: Settings) =>
+const aidsOn = (settings: Settings) =>
   [
-    trainerOn && `Trainer to ${trainerTarget}`,
-    swing > STRAIGHT && canSwing(clicksPerBeat) && `Swing ${swing}%`,
-    silenceOn && 'Silent bars',
+    settings.trainerOn && `Ramp to ${settings.trainerTarget}`,
+    metronomeSwing(settings) && `Swing ${settings.swing}%`,
+    settings.silenceOn && 'Silent bars',
   ]
     .filter(Boolean)
     .join(' · ');
 
 function Tempo() {
   const tempo = useTempo();
-  const trainerOn = useSettings((settings) => settings.trainerOn);
-  const training = usePlayer(({ activity }) => trainerOn && activity === 'metronome');
+  const rampOn = useSettings(({ trainerOn }) => trainerOn);
+  const ramping = usePlayer(({ activity }) => rampOn && activity === 'metronome');
   return (
     <View>
-      <Stepper giant changesByItself={training} {...tempo} />
+      <Stepper giant changesByItself={ramping} {...tempo} />
       <HStack style={styles.line}>
         <AppText variant="small" color="muted" singleLine>
           {`BPM · ${tempoMarking(tempo.value)}`}

@@ -14,12 +14,10 @@ import { levelsOf } from '@/lib/rhythm/beatLevels';
 import { canSwing, STRAIGHT } from '@/lib/rhythm/score';
 import { CLICK_SOUNDS } from '@/lib/sound/sound';
 import { setBeatLevel } from '@/stores/beatLevels';
-import { changeTrainer, chooseClickSound } from '@/stores/metronome';
+import { chooseClickSound } from '@/stores/metronome';
 import { useSettings } from '@/stores/settingsStore';
 
 const SOUND_NAMES = { click: 'Click', wood: 'Wood', beep: 'Beep' };
-
-const bars = (count: number) => (count === 1 ? 'bar' : `${count} bars`);
 
 const FEELS: Record<number, string> = { [STRAIGHT]: 'Straight', 67: 'Shuffle', 75: 'Dotted' };
 
@@ -70,21 +68,6 @@ export function BarOptions() {
         </AppText>
       )}
     </Panel>
-  );
-}
-
-export function TrainerOptions() {
-  const [on, target] = [useSetting('trainerOn', changeTrainer), useSetting('trainerTarget', changeTrainer)];
-  const [step, every] = [useSetting('trainerStep', changeTrainer), useSetting('trainerBars', changeTrainer)];
-  const from = useSettings(({ metronomeBpm }) => on.value && metronomeBpm);
-  const summary = `${from} to ${target.value} BPM, by ${step.value} every ${bars(every.value)}`;
-  return (
-    <Accordion title="Speed trainer" summary={on.value ? summary : undefined}>
-      <Toggle label="Use the speed trainer" {...on} />
-      <Stepper label="Target" unit="BPM" range={LIMITS.bpm} {...target} />
-      <Stepper label="Step" unit="BPM" range={LIMITS.trainerStep} {...step} />
-      <Stepper label="Bars between steps" range={LIMITS.trainerBars} {...every} />
-    </Accordion>
   );
 }
 

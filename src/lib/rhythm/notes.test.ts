@@ -1,3 +1,4 @@
+import { SEAM_SILENCE } from '@/lib/sound/sound';
 import { bar } from '@test/plans';
 
 import { drillScore } from './drillScore';
@@ -22,7 +23,7 @@ describe.each([
     expect(notes.map(({ when }) => Math.round(1000 * when))).toEqual(times);
     for (const [i, { midi, when, duration }] of notes.entries()) {
       expect([litAt(when - 0.002), litAt(when + 0.002)]).toEqual([midi - 1, midi]);
-      expect((notes[i + 1]?.when ?? 1) - when - duration).toBeCloseTo(0.015, 6);
+      expect((notes[i + 1]?.when ?? 1) - when - duration).toBeCloseTo(SEAM_SILENCE, 6);
     }
   });
 });

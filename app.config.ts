@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 
 const NAVY = '#0B1222';
 const IDENTIFIER = 'app.guitarscaletrainer';
@@ -16,7 +17,14 @@ const UNWANTED_PERMISSIONS = [
   ...(process.env.DEBUG_BUILD === '1' ? [] : ['INTERNET']),
 ];
 
-export default {
+/** Android mirrors an app on a right-to-left phone unless told not to. iOS follows the app's own language. */
+const withLeftToRight: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (edited) => {
+    AndroidConfig.Manifest.getMainApplicationOrThrow(edited.modResults).$['android:supportsRtl'] = 'false';
+    return edited;
+  });
+
+const config: ExpoConfig = {
   name: 'Guitar Scale Trainer',
   slug: 'guitar-scale-trainer',
   version: '1.1.0',
@@ -24,7 +32,7 @@ export default {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   updates: { enabled: false },
-  ios: { bundleIdentifier: IDENTIFIER, supportsTablet: true },
+  ios: { bundleIdentifier: IDENTIFIER, supportsTablet: true, infoPlist: { CFBundleLocalizations: ['en'] } },
   android: {
     package: IDENTIFIER,
     allowBackup: false,
@@ -39,4 +47,6 @@ export default {
     ],
     ['expo-splash-screen', { image: './assets/icon-foreground.png', imageWidth: 240, backgroundColor: NAVY }],
   ],
-} satisfies ExpoConfig;
+};
+
+export default withLeftToRight(config);

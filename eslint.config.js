@@ -25,10 +25,30 @@ const layerRules = LAYERS.map((layer, depth) => {
   return { files: [`src/${layer}/**`], rules: { 'no-restricted-imports': ['error', { patterns }] } };
 });
 
+/** What ES2022 has and Hermes lacks. The type check refuses whatever is newer. */
+const message = 'Hermes, the phones’ engine, lacks it.';
+const hermesRules = {
+  files: ['src/**', 'App.tsx', 'index.ts', 'test/hermes.ts'],
+  rules: {
+    'no-restricted-globals': [
+      'error',
+      ...['Atomics', 'FinalizationRegistry', 'SharedArrayBuffer', 'WebAssembly'].map((name) => ({
+        name,
+        message,
+      })),
+    ],
+    'no-restricted-properties': [
+      'error',
+      { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'], message },
+    ],
+  },
+};
+
 module.exports = defineConfig([
   { ignores: ['dist', 'dist-phones', '.expo', '.cache', 'android', 'ios', 'test-results'] },
   expo,
   ...layerRules,
+  hermesRules,
   // Playwright reads a fixture's needs from its first parameter, so `{}` means none.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
 ]);

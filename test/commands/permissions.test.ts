@@ -32,8 +32,10 @@ function askedBy(library) {
   }
 }
 
+const release = introspect();
+
 test('a release asks for no permission, runs nothing in the background and is not backed up', () => {
-  const { application, asked, removed, ios } = introspect();
+  const { application, asked, removed, ios } = release;
   expect(asked).toEqual([]);
   const byLibraries = [...Object.keys(dependencies), 'expo-file-system', 'expo-modules-core'].flatMap(
     askedBy,
@@ -45,6 +47,11 @@ test('a release asks for no permission, runs nothing in the background and is no
     [],
   );
   expect(ios.entitlements).toEqual({});
+});
+
+test('neither phone mirrors the app for a right-to-left language', () => {
+  expect(release.application.$['android:supportsRtl']).toBe('false');
+  expect(release.ios.infoPlist.CFBundleLocalizations).toEqual(['en']);
 });
 
 test('a debug build can opt in to the network', () => {

@@ -2,7 +2,7 @@
 import { toMerged } from 'es-toolkit/object/toMerged';
 import * as z from 'zod/mini';
 
-import { isBlank } from '@/lib/forms/name';
+import { isBlank, unusedName } from '@/lib/forms/name';
 
 import type { Edit, StoredFormat } from './storedJson';
 
@@ -40,6 +40,14 @@ export const changeWhere =
     list.map((record) =>
       has(record, field, value) ? toMerged(record as typeof record & object, change) : record,
     );
+
+/** The name gets a number if another record has it. */
+export const renameUniquely =
+  (id: string, name: string): ListEdit =>
+  (list) => {
+    const taken = removeById(id)(list).map((record) => String((record as { name?: unknown } | null)?.name));
+    return changeWhere('id', id, { name: unusedName(name, taken) })(list);
+  };
 
 export const removeById =
   (id: string): ListEdit =>

@@ -13,7 +13,7 @@ import { neckFields } from './neckFields';
 import { practiceFields } from './practiceFields';
 import type { StoredFormat } from './storedJson';
 
-/** The part of the settings that a preset holds. */
+/** What is on the neck, and how it is labelled. */
 export const setupFields = {
   keyName: z.catch(z.pipe(z.string().check(z.overwrite(tidyNote)), z.enum(KEYS)), KEYS[0]),
   scaleId: oneOf(SCALES.map(({ id }) => id)),

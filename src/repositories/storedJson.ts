@@ -3,6 +3,7 @@
  * copy of what is in memory. So whatever this version cannot read, or failed to read, is still there after.
  */
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import debounce from 'es-toolkit/compat/debounce';
 
 export type Edit<Raw> = (stored: Raw) => Raw;
 
@@ -36,6 +37,9 @@ export interface StoredJson<Raw> {
 
 /** The syncs that failed. When any key is written, storage works again, so they are all retried. */
 const retries = new Set<() => Promise<void>>();
+
+/** An edit that could not be saved is also tried this often, for as long as the app is open. */
+const RETRY_MS = 3000;
 
 /** Keeps one copy of a damaged text, without replacing the copy of an earlier one. */
 async function setAside(key: string, text: string, number = 1): Promise<void> {
@@ -97,6 +101,8 @@ export function openStoredJson<Raw, Value>(
     for (const { onSaved } of unsaved.splice(0, saves)) onSaved?.();
   }
 
+  const syncLater = debounce(sync, RETRY_MS);
+
   function sync(): Promise<void> {
     waiting ??= queue = queue.then(async () => {
       waiting = undefined;
@@ -105,6 +111,7 @@ export function openStoredJson<Raw, Value>(
         await readAndWrite();
       } catch {
         retries.add(sync);
+        if (unsaved.length > 0) syncLater();
         report();
       }
     });

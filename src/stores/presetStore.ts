@@ -1,25 +1,28 @@
 /** Saved setups. */
 import { pick } from 'es-toolkit/object/pick';
 
-import { presetsFormat, type Preset } from '@/repositories/presetsFormat';
-import { changeWhere, removeById } from '@/repositories/records';
+import { presetFields, presetsFormat, type Preset } from '@/repositories/presetsFormat';
+import { removeById, renameUniquely } from '@/repositories/records';
 
 import { switchingTo } from './instrument';
 import { createRecordStore } from './recordStore';
-import { editSettings, useSettings, type Settings } from './settingsStore';
+import { editSettings, useSettings } from './settingsStore';
 
 export type { Preset };
 
 export const presetRecords = createRecordStore(presetsFormat);
 
-const setupOf = (source: Preset | Settings) =>
-  pick(source, ['keyName', 'scaleId', 'instrumentId', 'tuningId', 'labelMode']);
+const FIELDS = Object.keys(presetFields) as (keyof typeof presetFields)[];
 
-export const saveSetupAs = (name: string) => presetRecords.add({ name, ...setupOf(useSettings.getState()) });
+export const applyPreset = (preset: Preset) => editSettings(switchingTo(pick(preset, FIELDS)));
 
-export const applyPreset = (preset: Preset) =>
-  editSettings(switchingTo({ ...setupOf(preset), positionSystem: null, positionIndex: 0 }));
+export const renamePreset = (id: string, name: string) => presetRecords.edit(renameUniquely(id, name));
 
-export const renamePreset = (id: string, name: string) => presetRecords.edit(changeWhere('id', id, { name }));
+export function saveSetupAs(name: string): Preset | undefined {
+  const preset = presetRecords.add({ name, ...pick(useSettings.getState(), FIELDS) });
+  // The name could not be checked against a list that is unread.
+  if (preset && presetRecords.useItems.getState().status === 'unread') void renamePreset(preset.id, name);
+  return preset;
+}
 
 export const deletePreset = (id: string) => presetRecords.edit(removeById(id));

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashGuard } from '@/components/CrashGuard';
+import { useSoundOffAnnouncement } from '@/components/SoundOffHint';
 import { Toast } from '@/components/Toast';
 import { TapGuard } from '@/components/ui/TapGuard';
 import { AppStack } from '@/navigation/AppStack';
@@ -18,8 +19,10 @@ function Startup() {
     void syncStorage().then(() => setReady(true));
     return unsubscribe;
   }, []);
+  useSoundOffAnnouncement();
   return (
-    <View style={{ flex: 1, backgroundColor: useColors().page }}>
+    // On a right-to-left phone the controls would mirror, and the picture of the neck would not.
+    <View style={{ flex: 1, direction: 'ltr', backgroundColor: useColors().page }}>
       <StatusBar style="auto" />
       <TapGuard>
         <CrashGuard>{ready && <AppStack />}</CrashGuard>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { guardLastTouch } from '@/stores/tapGuardStore';
 import { showToast, useToast } from '@/stores/toastStore';
 import { MAX_WIDTH, MIN_TOUCH, SINGLE_LINE_SCALE, TOOLBAR_HEIGHT } from '@/theme/sizes';
@@ -13,6 +14,7 @@ const OK = { label: 'OK', contentStyle: { minHeight: MIN_TOUCH }, onPress: guard
 export function Toast() {
   const { message } = useToast();
   const { top } = useSafeAreaInsets();
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Snackbar

@@ -7,10 +7,11 @@ export const HStack = ({ wraps, style, ...rest }: ViewProps & { wraps?: boolean 
   <View {...rest} style={[styles.row, wraps && styles.wraps, style]} />
 );
 
-/** Takes the rest of a row or a column. */
-export const FILL = { flex: 1 };
-
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   wraps: { flexWrap: 'wrap' },
+  fill: { flex: 1 },
 });
+
+/** Takes the rest of a row or a column. */
+export const FILL = styles.fill;

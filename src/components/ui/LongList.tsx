@@ -1,42 +1,93 @@
+/**
+ * A list that renders only the rows in view.
+ *
+ * FlashList throws when it is asked about a row past the end of data that has shrunk, and has two ways to ask: a
+ * row's size that arrives late, and a recycled row that followed its key. So a late size is dropped, and rows have
+ * no keys but their indexes.
+ */
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { View } from 'react-native';
+import {
+  Activity,
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ComponentPropsWithRef,
+  type RefObject,
+} from 'react';
+import { Platform, useWindowDimensions, View } from 'react-native';
+
+import { MIN_TOUCH } from '@/theme/sizes';
 
 import { columnStyles, SCROLLING } from './Scroller';
 
-interface Props<Item> extends FlashListProps<Item> {
+interface Props<Item> extends Omit<FlashListProps<Item>, 'keyExtractor'> {
   /** The list opens with this row in view. */
   chosenIndex?: number;
   /** When this changes, the chosen row is brought into view again. */
   revealKey?: unknown;
 }
 
-const TOP_STAYS_PUT = { disabled: true };
+const ListContext = createContext<RefObject<Pick<FlashListRef<unknown>, 'getLayout'> | null>>(null!);
 
-/** A list that renders only the rows in view. */
+function Row({ index, onLayout, ...rest }: ComponentPropsWithRef<typeof View> & { index: number }) {
+  const list = use(ListContext);
+  return <View {...rest} onLayout={(event) => list.current?.getLayout(index) && onLayout?.(event)} />;
+}
+
+const TOP_STAYS_PUT = { disabled: true };
+/** FlashList would fill the screen two rows at a time, laying it out after each. */
+const ALL_AT_ONCE = { initialDrawBatchSize: 20 };
+/** Drawn beyond each end of the view. While it scrolls, FlashList moves most of this ahead. */
+const SPARE_HEIGHT = 100;
+
 export function LongList<Item>({ chosenIndex = -1, revealKey, ...rest }: Props<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
-  const [isLaidOut, setLaidOut] = useState(false);
-  const reveal = useEffectEvent(() => {
+  // A row that must be off the screen is opened at, without drawing the top first.
+  const { height } = useWindowDimensions();
+  const [opening] = useState({
+    revealKey,
+    index: chosenIndex * MIN_TOUCH > height ? chosenIndex - 1 : undefined,
+  });
+  // A browser gives a covered screen no size, and a list that heard of it would lose its place.
+  const isCovered = !useIsFocused() && Platform.OS === 'web';
+
+  function reveal(): void {
     const row = list.current?.getLayout(chosenIndex);
     if (!list.current || !row) return;
     const top = list.current.getFirstItemOffset() + row.y - list.current.getAbsoluteLastScrollOffset();
     if (top < 0 || top + row.height > list.current.getWindowSize().height)
       void list.current.scrollToIndex({ index: chosenIndex, viewPosition: 0.5, animated: false });
-  });
+  }
+  const revealed = useRef(revealKey);
+  const revealAgain = useEffectEvent(reveal);
   useEffect(() => {
-    if (isLaidOut) reveal();
-  }, [isLaidOut, revealKey]);
+    if (isCovered || revealed.current === revealKey) return;
+    revealed.current = revealKey;
+    revealAgain();
+  }, [isCovered, revealKey]);
+
   return (
     <View style={columnStyles.column}>
-      <FlashList
-        {...SCROLLING}
-        ref={list}
-        contentContainerStyle={columnStyles.padded}
-        maintainVisibleContentPosition={TOP_STAYS_PUT}
-        onLoad={() => setLaidOut(true)}
-        {...rest}
-      />
+      <Activity mode={isCovered ? 'hidden' : 'visible'}>
+        <ListContext value={list}>
+          <FlashList
+            {...SCROLLING}
+            ref={list}
+            contentContainerStyle={columnStyles.padded}
+            maintainVisibleContentPosition={TOP_STAYS_PUT}
+            overrideProps={ALL_AT_ONCE}
+            drawDistance={SPARE_HEIGHT}
+            initialScrollIndex={revealKey === opening.revealKey ? opening.index : undefined}
+            CellRendererComponent={Row}
+            onLoad={reveal}
+            {...rest}
+          />
+        </ListContext>
+      </Activity>
     </View>
   );
 }

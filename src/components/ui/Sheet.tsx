@@ -1,5 +1,12 @@
-import type { ReactNode } from 'react';
-import { Modal as NativeModal, Pressable, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useEffect, useState, type ReactNode, type RefObject } from 'react';
+import {
+  Modal as NativeModal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  type TextInput,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,21 +22,28 @@ import { AppText } from './AppText';
 interface Props {
   title: string;
   onClose: () => void;
-  /** For a sheet with a text field: it sits clear of the keyboard, and a stray tap outside does not close it. */
-  typing?: boolean;
+  /** A text field to give the keyboard to. The sheet then sits clear of it, and a stray tap does not close it. */
+  field?: RefObject<TextInput | null>;
   children: ReactNode;
 }
 
 const ENTRANCE_MS = 160;
 
 /** A modal sheet, shown for as long as it is rendered. */
-export function Sheet({ title, onClose, typing, children }: Props) {
+export function Sheet({ title, onClose, field, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   useTapGuard();
+  // On Android a field that takes the focus before its window has it gets no keyboard, so `autoFocus` is too soon.
+  const [isShown, setShown] = useState(false);
+  useEffect(() => {
+    if (!isShown || !field) return;
+    const timer = setTimeout(() => field.current?.focus(), ENTRANCE_MS);
+    return () => clearTimeout(timer);
+  }, [isShown, field]);
   const entrance = useReducedMotion() ? 1 : ENTRANCE_MS;
-  const place = {
-    justifyContent: typing ? 'flex-start' : 'flex-end',
+  const where = {
+    justifyContent: field ? 'flex-start' : 'flex-end',
     paddingTop: top,
     paddingBottom: bottom,
   } as const;
@@ -39,7 +53,7 @@ export function Sheet({ title, onClose, typing, children }: Props) {
       accessible={false}
       tabIndex={-1}
       style={{ flex: 1, backgroundColor: useColors().scrim }}
-      onPress={typing ? undefined : onClose}
+      onPress={field ? undefined : onClose}
     />
   );
   return (
@@ -50,6 +64,7 @@ export function Sheet({ title, onClose, typing, children }: Props) {
       statusBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
+      onShow={field && (() => setShown(true))}
     >
       <TapGuard>
         <Modal
@@ -57,12 +72,12 @@ export function Sheet({ title, onClose, typing, children }: Props) {
           coverScreen={false}
           deviceWidth={width}
           deviceHeight={height}
-          animationIn={typing ? 'fadeIn' : 'fadeInUp'}
+          animationIn={field ? 'fadeIn' : 'fadeInUp'}
           animationInTiming={entrance}
           backdropTransitionInTiming={entrance}
           customBackdrop={backdrop}
           backdropOpacity={1}
-          style={[styles.modal, place]}
+          style={[styles.modal, where]}
         >
           <ScrollView style={styles.sheet} keyboardShouldPersistTaps="handled" bounces={false}>
             <Panel style={styles.panel}>

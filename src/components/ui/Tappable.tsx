@@ -1,12 +1,10 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { DISABLED, PRESSED, MIN_TOUCH } from '@/theme/sizes';
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
-
-const REACHABLE = { minWidth: MIN_TOUCH, minHeight: MIN_TOUCH };
 
 /** Anything tappable: a button by default, big enough for a finger, and dimmed while pressed. */
 export function Tappable({ style, disabled, ...rest }: TappableProps) {
@@ -15,7 +13,9 @@ export function Tappable({ style, disabled, ...rest }: TappableProps) {
       role="button"
       disabled={disabled}
       {...rest}
-      style={({ pressed }) => [REACHABLE, style, pressed && PRESSED, disabled && DISABLED]}
+      style={({ pressed }) => [styles.reachable, style, pressed && PRESSED, disabled && DISABLED]}
     />
   );
 }
+
+const styles = StyleSheet.create({ reachable: { minWidth: MIN_TOUCH, minHeight: MIN_TOUCH } });

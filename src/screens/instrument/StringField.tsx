@@ -4,14 +4,11 @@ import { View } from 'react-native';
 import { Field } from '@/components/ui/Field';
 import { AppIconButton } from '@/components/ui/AppIconButton';
 import { FILL, HStack } from '@/components/ui/HStack';
-import { AppText, FieldError } from '@/components/ui/AppText';
+import { FieldError } from '@/components/ui/AppText';
 import type { IconName } from '@/constants/icons';
 import { nudgePitch, pitchField } from '@/lib/forms/tuningForm';
 import { pitchMidi } from '@/lib/theory/notes';
 import { tapNote } from '@/stores/playerStore';
-import { SPACE } from '@/theme/sizes';
-
-const NOTICE = { paddingVertical: SPACE.xs };
 
 interface Props {
   string: number;
@@ -56,11 +53,7 @@ export function StringField({ string, value, error, notice, ref, onChange }: Pro
         {button('hear', 'Hear', () => hear(value))}
       </HStack>
       <FieldError>{error}</FieldError>
-      {notice && (
-        <AppText aria-live="polite" variant="small" color="amber" style={NOTICE}>
-          {notice}
-        </AppText>
-      )}
+      <FieldError color="amber">{notice}</FieldError>
     </View>
   );
 }

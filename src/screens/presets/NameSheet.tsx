@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { AppButton } from '@/components/ui/AppButton';
 import { Field } from '@/components/ui/Field';
@@ -9,25 +10,27 @@ import { nameField } from '@/lib/forms/name';
 interface Props {
   title: string;
   initial: string;
+  /** The other presets' names. */
+  taken: string[];
   onSave: (name: string) => void;
   onClose: () => void;
 }
 
-const NAME = nameField();
-
-export function NameSheet({ title, initial, onSave, onClose }: Props) {
+export function NameSheet({ title, initial, taken, onSave, onClose }: Props) {
   const [typed, setTyped] = useState(initial);
-  const { data, error } = NAME.safeParse(typed);
+  const field = useRef<TextInput>(null);
+  const rules = useMemo(() => nameField(taken), [taken]);
+  const { data, error } = rules.safeParse(typed);
   const save = () => {
     if (data === undefined) return;
     onSave(data);
     onClose();
   };
   return (
-    <Sheet typing title={title} onClose={onClose}>
+    <Sheet field={field} title={title} onClose={onClose}>
       <Field
         label="Name"
-        autoFocus
+        ref={field}
         selectTextOnFocus
         returnKeyType="done"
         value={typed}

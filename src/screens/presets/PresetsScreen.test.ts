@@ -28,7 +28,50 @@ test('D♯ major is named and described as the fretboard writes it, and no name 
     expect(app.getByLabelText(`${name}, E♭ major · Guitar · Standard (EADGBE) · Notes`)).toBeTruthy();
 });
 
-test('a preset opens on the whole neck, in its scale’s first system', async () => {
+test('a name that another preset has is refused, and twins that are already stored still open', async () => {
+  const twin = { ...v1.presets[1], id: 'twin', keyName: 'A' };
+  const app = await launch({ presets: [...v1.presets, twin] });
+  await app.press('Presets');
+  expect(app.getAllByText('Bass blues')).toHaveLength(2);
+  for (const opener of ['Save current setup', /^Rename Étude/]) {
+    await app.press(opener);
+    await app.enter('Name', ' bass  BLUES');
+    await app.press('Save');
+    expect(app.getByText('That name is already in use')).toBeTruthy();
+    await app.press('Cancel');
+  }
+  await app.press(/^Rename Étude/, 'Save');
+  expect([app.queryByLabelText('Name'), app.storage.json('presets')]).toEqual([null, [...v1.presets, twin]]);
+});
+
+test('the name takes the keyboard only once its window is up', async () => {
+  const app = await launch();
+  await app.press('Presets', 'Save current setup');
+  const { Modal, TextInput } = jest.requireActual('react-native');
+  const focus = app.UNSAFE_getByType(TextInput).instance.focus.mockClear();
+  const waitASecond = () => app.run(() => jest.advanceTimersByTime(1000));
+  await waitASecond();
+  expect([app.getByLabelText('Name').props.autoFocus, focus.mock.calls]).toEqual([undefined, []]);
+  await app.run(() => app.fireEvent(app.UNSAFE_getByType(Modal), 'show'));
+  await waitASecond();
+  expect(focus).toHaveBeenCalledTimes(1);
+});
+
+test('a preset keeps its position, so one saved with Fingers opens with them', async () => {
+  const position = { positionSystem: 'penta', positionIndex: 1, positionUpper: true };
+  const app = await launch({
+    settings: { keyName: 'E', scaleId: 'minor-pentatonic', labelMode: 'finger', ...position },
+    presets: v1.presets,
+  });
+  const fingers = app.markers();
+  expect(fingers).toHaveLength(12);
+  await app.press('Presets', 'Save current setup', 'Save', /^Bass blues, /);
+  await app.press('Presets', /^E minor pentatonic, .* · Fingers · Position 1$/);
+  expect(app.storage.json('settings')).toMatchObject(position);
+  expect(app.markers()).toEqual(fingers);
+});
+
+test('a preset without a position opens on the whole neck, in its scale’s first system', async () => {
   const app = await launch({ ...v1, settings: { positionSystem: '3nps', positionIndex: 2 } });
   await app.press('Presets', /^Bass blues/);
   expect(app.storage.json('settings')).toMatchObject({ positionSystem: null, positionIndex: 0 });

@@ -7,6 +7,7 @@ import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { AppIconButton } from '@/components/ui/AppIconButton';
 import { LongList } from '@/components/ui/LongList';
+import { columnStyles } from '@/components/ui/Scroller';
 import { AppText } from '@/components/ui/AppText';
 import { UnreadNotice } from '@/components/UnreadNotice';
 import { instrumentById } from '@/data/instruments';
@@ -38,6 +39,12 @@ type Dialog = { kind: 'save'; suggestion: string } | { kind: 'rename' | 'delete'
 const titleOf = ({ keyName, scaleId }: Pick<Preset, 'keyName' | 'scaleId'>) =>
   writtenTitle(keyName, scaleById(scaleId));
 
+/** By its number alone: its full name would need the positions of every row worked out. */
+function positionOf({ positionSystem, positionIndex }: Preset): string[] {
+  if (positionIndex === 0) return [];
+  return [positionSystem === 'open' ? 'Open position' : `Position ${positionIndex}`];
+}
+
 function describe(preset: Preset, custom: { items: Tuning[]; status: ReadStatus }): string {
   const tuning = resolveTuning(preset, custom.items);
   const isKnown = tuning.id === preset.tuningId || custom.status === 'read';
@@ -46,6 +53,7 @@ function describe(preset: Preset, custom: { items: Tuning[]; status: ReadStatus 
     instrumentById(preset.instrumentId).name,
     isKnown ? tuning.name : 'A tuning that couldn’t be read',
     LABEL_MODE_NAMES[preset.labelMode],
+    ...positionOf(preset),
   ].join(' · ');
 }
 
@@ -55,11 +63,12 @@ export function PresetsScreen() {
   const newestFirst = useMemo(() => [...presets].reverse(), [presets]);
   const custom = useRecords(tuningRecords);
   const [dialog, setDialog] = useState<Dialog>();
+  const [savedId, setSavedId] = useState<string>();
   const close = () => setDialog(undefined);
+  const namesBut = (own?: Preset) => presets.filter(({ id }) => id !== own?.id).map(({ name }) => name);
   const askForName = () => {
-    const taken = presets.map(({ name }) => name);
     if (presetRecords.checkRoom())
-      setDialog({ kind: 'save', suggestion: unusedName(titleOf(useSettings.getState()), taken) });
+      setDialog({ kind: 'save', suggestion: unusedName(titleOf(useSettings.getState()), namesBut()) });
   };
   const apply = (preset: Preset) => {
     applyPreset(preset);
@@ -68,44 +77,51 @@ export function PresetsScreen() {
 
   return (
     <Page title="Presets" icon="presets">
-      <LongList
-        data={newestFirst}
-        keyExtractor={({ id }) => id}
-        ListHeaderComponent={
-          <View style={styles.head}>
-            <AppButton label="Save current setup" icon="add" onPress={askForName} />
-            <UnreadNotice what="presets" status={status} onRetry={presetRecords.sync} />
-          </View>
-        }
-        ListEmptyComponent={
-          status === 'read' ? (
-            <AppText color="muted" style={styles.empty}>
-              No presets yet — save your current setup
-            </AppText>
-          ) : null
-        }
-        renderItem={({ item: preset }) => (
-          <ChoiceRow title={preset.name} detail={describe(preset, custom)} onPress={() => apply(preset)}>
-            <AppIconButton
-              icon="edit"
-              label={`Rename ${preset.name}`}
-              onPress={() => setDialog({ kind: 'rename', preset })}
-            />
-            <AppIconButton
-              icon="delete"
-              label={`Delete ${preset.name}`}
-              onPress={() => setDialog({ kind: 'delete', preset })}
-            />
-          </ChoiceRow>
+      <View style={[columnStyles.width, styles.head]}>
+        <AppButton label="Save current setup" icon="add" onPress={askForName} />
+        <UnreadNotice what="presets" status={status} onRetry={presetRecords.sync} />
+        {status === 'read' && presets.length === 0 && (
+          <AppText color="muted" style={styles.empty}>
+            No presets yet — save your current setup
+          </AppText>
         )}
-      />
+      </View>
+      {presets.length > 0 && (
+        <LongList
+          data={newestFirst}
+          // One that has just been saved is at the top.
+          chosenIndex={0}
+          revealKey={savedId}
+          renderItem={({ item: preset }) => (
+            <ChoiceRow title={preset.name} detail={describe(preset, custom)} onPress={() => apply(preset)}>
+              <AppIconButton
+                icon="edit"
+                label={`Rename ${preset.name}`}
+                onPress={() => setDialog({ kind: 'rename', preset })}
+              />
+              <AppIconButton
+                icon="delete"
+                label={`Delete ${preset.name}`}
+                onPress={() => setDialog({ kind: 'delete', preset })}
+              />
+            </ChoiceRow>
+          )}
+        />
+      )}
       {dialog?.kind === 'save' && (
-        <NameSheet title="Name this setup" initial={dialog.suggestion} onSave={saveSetupAs} onClose={close} />
+        <NameSheet
+          title="Name this setup"
+          initial={dialog.suggestion}
+          taken={namesBut()}
+          onSave={(name) => setSavedId(saveSetupAs(name)?.id)}
+          onClose={close}
+        />
       )}
       {dialog?.kind === 'rename' && (
         <NameSheet
           title="Rename preset"
           initial={dialog.preset.name}
+          taken={namesBut(dialog.preset)}
           onSave={(name) => renamePreset(dialog.preset.id, name)}
           onClose={close}
         />
@@ -124,6 +140,6 @@ export function PresetsScreen() {
 }
 
 const styles = StyleSheet.create({
-  head: { gap: SPACE.md, marginBottom: SPACE.md },
+  head: { gap: SPACE.md, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
   empty: { padding: SPACE.xl, textAlign: 'center' },
 });

@@ -43,6 +43,7 @@ export function ScalePickerScreen() {
     <Page title="Scales" icon="scales">
       <Field
         label="Search scales"
+        caption="Search"
         placeholder={EXAMPLES}
         returnKeyType="search"
         autoCapitalize="none"
@@ -55,7 +56,6 @@ export function ScalePickerScreen() {
         // The library opens at the current scale, and results at the best.
         chosenIndex={rows === BY_FAMILY ? rows.findIndex(isCurrent) : 0}
         revealKey={rows}
-        keyExtractor={(row) => (typeof row === 'string' ? row : row.scale.id)}
         getItemType={(row) => typeof row}
         ListEmptyComponent={
           <>

@@ -10,3 +10,15 @@ test('settings reach the neck and the engine', async () => {
   expect(app.getAllByLabelText(/^String 1, fret/)).toHaveLength(16);
   expect(app.engine.setNoteVolume).toHaveBeenLastCalledWith(0.35);
 });
+
+test('a screen reader meets the slider by name, and moves it a step at a time within its range', async () => {
+  const app = await launch({ settings: { volume: 0.93 } });
+  await app.press('Settings');
+  const slider = () => app.getByRole('adjustable', { name: 'Note volume slider' });
+  const volumes = [];
+  for (const actionName of ['increment', 'increment', 'decrement']) {
+    await app.run(() => app.fireEvent(slider(), 'accessibilityAction', { nativeEvent: { actionName } }));
+    volumes.push(slider().props['aria-valuetext']);
+  }
+  expect([volumes, app.storage.json('settings').volume]).toEqual([['98', '100', '95'], 0.95]);
+});

@@ -1,0 +1,2 @@
+/** A browser announces an alert by itself. */
+export function useAnnouncement(_message?: string): void {}

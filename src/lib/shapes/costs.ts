@@ -1,67 +1,51 @@
-/** How far a shape is from one that a chord book would print. The cheapest shape wins. */
-import type { Frets, Hand, Press } from './hand';
+/** How much worse a shape sounds, and how much harder it is to hold. The search takes the cheapest. */
+import type { Hand, Press } from './hand';
 
 export const COST = {
-  /** Each of these two is more than all that follow it together. */
-  outsideCagedShape: 2000,
-  otherBass: 1000,
-  mutedInside: 25,
-  /** Each string short of six. */
-  unplayedString: 10,
-  /** Each string below a guitar's six, where a chord turns muddy. */
+  /** By how many strings sound, up to six. */
+  thin: [70, 60, 50, 40, 20, 10, 0],
+  /** Each string below a guitar's six, where a chord turns muddy, unless the bass rings open. */
   extraString: 25,
-  droppedFifth: 9,
-  /** The same pitch on neighbouring strings. */
-  unison: 30,
+  droppedFifth: 6,
+  /** Each string that would ring open as a tone of the chord, and is fretted or left out. */
+  lostOpen: 4,
+  /** Between neighbouring strings: the same pitch, a semitone, and less than a fourth low down. */
+  unison: 12,
+  semitone: 12,
+  mud: 8,
 
+  /** A muted string is damped by the finger on the string before it: easily by the one on the bass. */
+  mutedAfterBass: 3,
+  mutedAfterFinger: 20,
+  mutedAfterOpen: 45,
   finger: 2,
   barre: 3,
-  stretch: 6,
+  stretch: 8,
   /** By how many frets the highest finger is above the lowest. */
   span: [0, 1, 3, 12],
-  /** For all but an easy chord with open strings, which is what a beginner learns first. */
-  notOpenChord: 18,
-  /** A stretch is harder where the fingers must also arch over open strings. */
-  archedStretch: 7,
-  /** Open strings where the hand cannot keep clear of them. */
-  awkwardOpens: 36,
-
-  /** Each note that is in a position's frets but is not one of its own. */
-  outsidePosition: 1,
-  /** Each note, for each fret that it is from the nut. */
-  fretFromNut: 0.5,
+  /** Each fret that the hand is above the lowest that it may use. */
+  fret: 1.5,
 };
 
-/** An easy open chord stays within the first three frets, and no open chord goes past the next. */
-const EASY_FRETS = 3;
+/** Below this pitch, A2, thirds blur. */
+const MUDDY_BELOW = 45;
+
+/** For the pitches of two neighbouring strings. */
+export function clashCost(lower: number, upper: number): number {
+  const gap = upper - lower;
+  if (gap === 0) return COST.unison;
+  if (gap > 4) return 0;
+  return (Math.abs(gap) === 1 ? COST.semitone : 0) + (lower < MUDDY_BELOW ? COST.mud : 0);
+}
+
+/** For muting the string after one that is played at `fret`. */
+export const mutingCost = (fret: number, isBass: boolean): number =>
+  fret === 0 ? COST.mutedAfterOpen : isBass ? COST.mutedAfterBass : COST.mutedAfterFinger;
 
 /** Whether two fingers are further apart than a finger a fret. */
 const isStretch = (a: Press, b: Press) => b.fret - a.fret > b.finger - a.finger;
 
-const hasOpenBetweenFingers = (frets: Frets, bassRow: number) =>
-  frets.some((fret, row) => fret === 0 && row > bassRow && frets.slice(row).some(Boolean));
-
-/** For what the hand has to do. */
-export function handCost(frets: Frets, { presses, barreTo }: Hand, mutedInside: boolean): number {
-  if (presses.length === 0) return 0;
-  const bassRow = frets.findIndex((fret) => fret !== null);
-  const low = presses[0].fret;
-  const high = presses[presses.length - 1].fret;
-  const isWide = high - low === 3;
-  const hasOpens = frets.includes(0);
-  const stretches = presses.some((press, i) => i > 0 && isStretch(presses[i - 1], press));
-  // The hand lies as for a barre when the first finger has the bass, as in x10331, which should be x13331.
-  const liesFlat = frets[bassRow] === low && (high > low || presses.length === 4);
-  const isAwkward =
-    hasOpens &&
-    (liesFlat || mutedInside || high > EASY_FRETS + 1 || (isWide && hasOpenBetweenFingers(frets, bassRow)));
-  return (
-    presses.length * COST.finger +
-    (barreTo === undefined ? 0 : COST.barre) +
-    (stretches ? COST.stretch : 0) +
-    (stretches && hasOpens ? COST.archedStretch : 0) +
-    COST.span[high - low] +
-    (hasOpens && high <= EASY_FRETS ? 0 : COST.notOpenChord) +
-    (isAwkward ? COST.awkwardOpens : 0)
-  );
-}
+export const handCost = ({ presses, barreTo }: Hand): number =>
+  presses.length * COST.finger +
+  (barreTo === undefined ? 0 : COST.barre) +
+  (presses.some((press, i) => i > 0 && isStretch(presses[i - 1], press)) ? COST.stretch : 0);

@@ -1,8 +1,6 @@
 /** Puts the fingers on a chord shape. */
+import type { Frets } from '@/data/bookShapes';
 import { REACH } from '@/lib/positions/fingers';
-
-/** The fret of each string, lowest string first. An unplayed string is null. */
-export type Frets = (number | null)[];
 
 /** A finger that is down. `row` counts strings from the lowest as 0; a barre gives the lowest that it covers. */
 export interface Press {
@@ -49,14 +47,13 @@ export function handFor(frets: Frets): Hand | undefined {
   const canBarre = to > from && !frets.includes(0, from) && !frets.slice(from, to).includes(null);
   // Players barre by choice when it takes the top string with its neighbour (xx0211) or with the bass (2342xx).
   const suitsBarre = !frets[to + 1] && (frets[to - 1] === low || (frets[from - 1] ?? null) === null);
-  if (canBarre && (suitsBarre || notes.length > FINGERS)) {
-    const presses = notes.filter(({ fret, row }) => fret > low || row === from);
-    return placeFingers(presses, 1) ? { presses, barreTo: to } : undefined;
-  }
+  const under = notes.filter(({ fret, row }) => fret > low || row === from);
+  const barred = () => (canBarre && placeFingers(under, 1) ? { presses: under, barreTo: to } : undefined);
+  if (canBarre && suitsBarre) return barred();
 
   // A bass on a higher fret slants the hand, so the first finger falls on the far side: Gmaj7 is 3 2 0 0 0 1.
   if (frets[from - 1] && to - from > 3 && notes[1].row === to) [notes[0], notes[1]] = [notes[1], notes[0]];
   // With fingers to spare, an open chord keeps the first for fret 1: Em is 0 2 3 0 0 0.
   const first = frets.includes(0) && low === 2 && notes.length < 3 ? 2 : 1;
-  return placeFingers(notes, first) ? { presses: notes } : undefined;
+  return placeFingers(notes, first) ? { presses: notes } : barred();
 }

@@ -1,13 +1,14 @@
-/** Chord shapes, found by search in any tuning. */
+/** Chord shapes in any tuning: the book's where it has one, and otherwise found by search. */
 import { minBy } from 'es-toolkit/array/minBy';
 
+import type { Frets } from '@/data/bookShapes';
 import { spotAt, type Position, type Spot } from '@/lib/positions/position';
 import { dropOf, foldOctaves } from '@/lib/positions/pattern';
 import type { Chord } from '@/lib/theory/chords';
 
-import { cheapestShape, type Area } from './cheapest';
-import { COST } from './costs';
-import type { Frets, Hand } from './hand';
+import { bookShapeIn, bookShapeNearNut, cagedShape } from './book';
+import { cheapestShape } from './cheapest';
+import { handFor } from './hand';
 
 export interface Shape {
   /** With a slash when the bass is not the root. */
@@ -29,7 +30,8 @@ const NEAR_NUT = 6;
 /** Past this fret, shapes only repeat an octave higher. */
 const ANYWHERE = 15;
 
-function shapeOf(chord: Chord, opens: number[], frets: Frets, { presses, barreTo }: Hand): Shape {
+function shapeOf(chord: Chord, opens: number[], frets: Frets): Shape {
+  const { presses, barreTo } = handFor(frets)!;
   // A fretted string with no finger of its own is under the barre.
   const fingers = frets.map((fret, row) => fret && (presses.find((press) => press.row === row)?.finger ?? 1));
   const spots = frets.flatMap((fret, row) =>
@@ -60,41 +62,48 @@ const E3 = 52;
 /** A bass has none: its chords are too low to strum, so they are only arpeggios. */
 export const hasShapes = (opens: number[]): boolean => Math.max(...opens) >= E3;
 
-function bestShape(chord: Chord, opens: number[], area: Area): Shape | undefined {
-  if (!hasShapes(opens)) return undefined;
-  const best = cheapestShape(chord.pitchClasses, foldOctaves(opens), area);
-  return best && shapeOf(chord, opens, best.frets, best.hand);
+/** `find` is given the strings with their octaves ignored. */
+function shapeBy(
+  chord: Chord,
+  opens: number[],
+  find: (folded: number[]) => Frets | undefined,
+): Shape | undefined {
+  const frets = hasShapes(opens) ? find(foldOctaves(opens)) : undefined;
+  return frets && shapeOf(chord, opens, frets);
 }
 
-/** What a CAGED position would hold if its lowest string were not dropped by `drop` frets. */
-function undroppedFrets(chord: Chord, opens: number[], position: Position, drop: number): Frets | undefined {
-  const cells = position.cells.map((cell) =>
-    cell.string === opens.length ? { ...cell, fret: cell.fret - drop } : cell,
+/** A book has no use for a dropped string, so a chord on that string's note is searched for, and rings. */
+function fretsNearNut(chord: Chord, opens: number[]): Frets | undefined {
+  const ringsLow = dropOf(opens) > 0 && opens[0] % 12 === chord.pitchClasses[0];
+  const printed = ringsLow ? undefined : bookShapeNearNut(chord, opens, NEAR_NUT);
+  return printed ?? cheapestShape(chord.pitchClasses, opens, { fretMin: 0, fretMax: NEAR_NUT });
+}
+
+/** The tonic's shape that gives a CAGED position its letter. With a dropped string, as much of it as a hand can hold. */
+function cagedFrets(chord: Chord, opens: number[], position: Position): Frets | undefined {
+  const isTonic = chord.degree === 1 && chord.tones.length === 3;
+  const usual = isTonic ? cagedShape(chord, opens, position) : undefined;
+  if (!usual || usual[0] === null || dropOf(opens) === 0) return usual;
+  const allows = (row: number, fret: number) => row === 0 || fret === usual[row];
+  return cheapestShape(chord.pitchClasses, opens, { ...position, allows });
+}
+
+/** Within a position's frets, or one past them for a book's shape. The open position has the shapes near the nut. */
+export const shapeIn = (chord: Chord, opens: number[], position: Position): Shape | undefined =>
+  shapeBy(chord, opens, (folded) =>
+    position.system === 'open'
+      ? fretsNearNut(chord, folded)
+      : (cagedFrets(chord, folded, position) ??
+        bookShapeIn(chord, folded, position) ??
+        cheapestShape(chord.pitchClasses, folded, position)),
   );
-  const frets = cells.map(({ fret }) => Math.max(0, fret));
-  const standard = { ...position, cells, fretMin: Math.min(...frets), fretMax: Math.max(...frets) };
-  return shapeIn(chord, [opens[0] + drop, ...opens.slice(1)], standard)?.frets;
-}
 
-/**
- * The best shape within a position's frets. Between equals, the one on the position's own notes. In a drop tuning's
- * CAGED position, the upper strings keep the frets that they have in standard tuning.
- */
-export function shapeIn(chord: Chord, opens: number[], position: Position): Shape | undefined {
-  const { fretMin, fretMax, cells, letter } = position;
-  const drop = letter ? dropOf(foldOctaves(opens)) : 0;
-  const usual = drop > 0 ? undroppedFrets(chord, opens, position, drop) : undefined;
-  function costAt(row: number, fret: number): number {
-    if (row > 0 && (usual?.[row] ?? fret) !== fret) return COST.outsideCagedShape;
-    const isOwn = cells.some((cell) => cell.fret === fret && cell.string === opens.length - row);
-    return isOwn ? 0 : COST.outsidePosition;
-  }
-  return bestShape(chord, opens, { fretMin, fretMax, costAt });
-}
-
-/** The easiest shape near the nut, or further up if the tuning has none there. */
-export function shapeNearNut(chord: Chord, opens: number[]): Shape | undefined {
-  const upTo = (fretMax: number) =>
-    bestShape(chord, opens, { fretMin: 0, fretMax, costAt: (_, fret) => fret * COST.fretFromNut });
-  return upTo(NEAR_NUT) ?? upTo(ANYWHERE);
-}
+/** What a beginner learns first, or a shape further up if the tuning has none near the nut. */
+export const shapeNearNut = (chord: Chord, opens: number[]): Shape | undefined =>
+  shapeBy(
+    chord,
+    opens,
+    (folded) =>
+      fretsNearNut(chord, folded) ??
+      cheapestShape(chord.pitchClasses, folded, { fretMin: 0, fretMax: ANYWHERE }),
+  );

@@ -7,3 +7,6 @@ export const pitchSet = (pitches: number[], from = 0): number =>
 
 /** Whether a set has every pitch of another. */
 export const holds = (set: number, part: number): boolean => (set & part) === part;
+
+/** How many pitches a set has. */
+export const sizeOf = (set: number): number => (set === 0 ? 0 : 1 + sizeOf(set & (set - 1)));

@@ -1,5 +1,6 @@
+import { readChord } from './chords';
 import { INSTRUMENTS } from './instruments';
-import { SCALES, scaleById } from './scales';
+import { EVERYDAY, SCALES, scaleById } from './scales';
 import { BUILT_IN_TUNINGS } from './tunings';
 
 test('there are 69 different scales in ten families, each rising from its root', () => {
@@ -10,6 +11,20 @@ test('there are 69 different scales in ten families, each rising from its root',
     expect(intervals[0]).toBe(0);
     expect(intervals).toEqual([...new Set(intervals)].sort((a, b) => a - b));
   }
+});
+
+test('a scale lists only chords that have names, and colour notes that it has', () => {
+  for (const { id, playedOver, alsoOver, colorDegrees, degreeNames } of SCALES) {
+    const unknown = [...playedOver, ...alsoOver].filter(
+      (chord) => chord !== 'blues' && !readChord(chord).quality,
+    );
+    expect([id, unknown, colorDegrees.filter((degree) => !degreeNames.includes(degree))]).toEqual([
+      id,
+      [],
+      [],
+    ]);
+  }
+  expect(EVERYDAY.map((id) => scaleById(id).id)).toEqual(EVERYDAY);
 });
 
 test.each([

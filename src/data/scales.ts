@@ -158,3 +158,20 @@ export const SCALES: Scale[] = Object.entries(TABLE).flatMap(([family, lines]) =
 
 /** The scale with this id, or the major scale. */
 export const scaleById = (id: string): Scale => SCALES.find((scale) => scale.id === id) ?? SCALES[0];
+
+/** The scales that every guitarist meets, the best known first. */
+export const EVERYDAY =
+  `major natural-minor minor-pentatonic minor-blues harmonic-minor major-pentatonic major-blues
+  dorian mixolydian lydian phrygian melodic-minor locrian`.split(/\s+/);
+
+const KNOWN = [
+  ...EVERYDAY,
+  ...`phrygian-dominant lydian-dominant altered whole-tone whole-half-diminished half-whole-diminished
+    bebop-dominant harmonic-major double-harmonic-major hungarian-minor minor-6-pentatonic dominant-pentatonic
+    suspended-pentatonic locrian-pentatonic hirajoshi`.split(/\s+/),
+];
+
+const fameOf = ({ id }: Scale) => (KNOWN.includes(id) ? KNOWN.indexOf(id) : KNOWN.length);
+
+/** For sorting: the best known first, and the little known as they were. */
+export const byFame = (a: Scale, b: Scale): number => fameOf(a) - fameOf(b);

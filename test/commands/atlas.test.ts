@@ -28,6 +28,25 @@ test('one key and scale is one JSON line', () => {
 test('it gives upper places, what the scale is, inversions and, when asked, chord shapes', () => {
   const dorian = JSON.parse(atlas('--key', 'D', '--scale', 'dorian').stdout);
   expect(dorian).toMatchObject({ modeOf: { tonic: 'C', scaleId: 'major', degree: 2 }, over: 'Dm7' });
+  expect(dorian.colorNotes).toEqual(['B']);
+  expect(dorian.playedOver).toEqual([
+    {
+      symbol: 'Dm7',
+      degree: 1,
+      numeral: 'i7',
+      name: 'Dm7',
+      tones: ['D', 'F', 'A', 'C'],
+      formula: '1–b3–5–b7',
+    },
+    {
+      symbol: 'Dm6',
+      degree: 1,
+      numeral: 'i6',
+      name: 'Dm6',
+      tones: ['D', 'F', 'A', 'B'],
+      formula: '1–b3–5–6',
+    },
+  ]);
   expect(dorian.chords[0].grips).toBeUndefined();
 
   const entry = JSON.parse(atlas('--key', 'C', '--scale', 'major-pentatonic', '--grips').stdout);
@@ -39,6 +58,7 @@ test('it gives upper places, what the scale is, inversions and, when asked, chor
     fretMax: 22,
   });
   expect(entry.chords[0].inversionOf).toBe('Am/C');
+  expect(entry.playedOver[0].grips[0].frets).toEqual([8, 10, 10, 9, 8, 8]);
   const { positions, chords } = JSON.parse(atlas('--key', 'C', '--scale', 'major', '--grips').stdout);
   expect(chords[0].grips).toHaveLength(positions.length);
   expect(chords[0].grips[0]).toEqual({

@@ -4,6 +4,7 @@ import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { range } from 'es-toolkit/math/range';
 
 import { LIMITS } from '@/constants/limits';
+import { readDegree, semitonesOf } from '@/data/scales';
 import { wrap } from '@/lib/numbers';
 import { foldOctaves } from '@/lib/positions/pattern';
 import { spotAt, type FretRange, type Spot } from '@/lib/positions/position';
@@ -33,11 +34,10 @@ export function arpeggioIn(
   return uniqBy(spots, ({ midi }) => midi).sort((a, b) => a.midi - b.midi);
 }
 
-/** One octave of the chord from its root on the lowest string, each tone as near to that fret as it can be. */
-export function closeVoicing({ pitchClasses }: Chord, opens: number[]): Spot[] {
+/** One octave of the chord and any tone above it, from its root on the lowest string, each as near to that fret as it can be. */
+export function closeVoicing({ pitchClasses, degreeNames }: Chord, opens: number[]): Spot[] {
   const rootFret = wrap(pitchClasses[0] - opens[0], 12);
   const reach = ({ fret }: Spot) => Math.abs(fret - rootFret) + (fret > LIMITS.frets.min ? 100 : 0);
-  return [...pitchClasses.map((pitch) => wrap(pitch - pitchClasses[0], 12)), 12].map((above) =>
-    minBy(spotsOf(opens[0] + rootFret + above, opens), reach)!,
-  );
+  const heights = degreeNames.map((degree) => semitonesOf(degree) + (readDegree(degree).number > 7 ? 12 : 0));
+  return [...heights, 12].map((above) => minBy(spotsOf(opens[0] + rootFret + above, opens), reach)!);
 }

@@ -23,8 +23,6 @@ export interface Chord {
   formula: string;
   /** The root first. Each list below has one entry for each tone. */
   tones: string[];
-  /** The scale degree of each tone, from 1, or 0 outside the scale. */
-  toneDegrees: number[];
   pitchClasses: number[];
   /** Counted from the chord's root: 1, b3, 5. */
   degreeNames: string[];
@@ -95,10 +93,7 @@ interface Parts extends Pick<Chord, 'id' | 'degree' | 'tones' | 'degreeNames'> {
 }
 
 /** `tones` are written as tonal writes them. */
-export function chordOf(
-  { root, scale }: SpelledScale,
-  { id, degree, on, tones, degreeNames, quality }: Parts,
-): Chord {
+export function chordOf({ id, degree, on, tones, degreeNames, quality }: Parts): Chord {
   const pitchClasses = tones.map((tone) => readNote(tone).chroma);
   const formula = writeFormula(degreeNames);
   const name = formatNote(tones[0]) + (quality?.name ?? ` ${formula}`);
@@ -113,7 +108,6 @@ export function chordOf(
     inversionOf: inversions?.[0],
     formula,
     tones: tones.map(formatNote),
-    toneDegrees: pitchClasses.map((pitch) => scale.intervals.indexOf(wrap(pitch - root, 12)) + 1),
     pitchClasses,
     degreeNames,
     namesByBass: inversions ?? withEachBass(symbol ?? name, tones),
@@ -129,7 +123,7 @@ function stackOn(spelled: SpelledScale, index: number, size: number): Chord {
     quality && !hasSeven
       ? spellChord(notes[index], quality, hasNoDoubles)
       : members.map((member) => notes[member]);
-  return chordOf(spelled, {
+  return chordOf({
     id: chordId(scale.degreeNames[index], quality ?? { id: size === 3 ? 'triad' : 'seventh' }),
     degree: index + 1,
     // With seven notes, numerals count the degrees. Otherwise they follow the root as it is shown.

@@ -28,21 +28,19 @@ function chartKey({ key, tonic, scale }: SpelledScale): string {
 const bluesKey = ({ tonic }: SpelledScale) =>
   tonic === 'Gb' ? enharmonic(tonic) : writtenTonic(tonic, MAJOR);
 
-function chordIn(spelled: SpelledScale, key: string, id: string): Chord {
+function chordIn(key: string, id: string): Chord {
   const { degree, quality } = readChord(id);
   const root = noteOnDegree(key, degree);
   const { degreeNames } = quality;
   const tones = degreeNames.map((name) => noteOnDegree(root, name));
-  return chordOf(spelled, { id, degree: Number(degree.slice(-1)), on: degree, tones, degreeNames, quality });
+  return chordOf({ id, degree: Number(degree.slice(-1)), on: degree, tones, degreeNames, quality });
 }
 
 /** Every chord of the scale's row, those of its card first. */
 export function playedOver(spelled: SpelledScale): Chord[] {
   const { scale } = spelled;
   const chords = [...scale.playedOver, ...scale.alsoOver].flatMap((entry) =>
-    entry === 'blues'
-      ? BLUES.map((id) => chordIn(spelled, bluesKey(spelled), id))
-      : chordIn(spelled, chartKey(spelled), entry),
+    entry === 'blues' ? BLUES.map((id) => chordIn(bluesKey(spelled), id)) : chordIn(chartKey(spelled), entry),
   );
   return uniqBy(chords, ({ id }) => id);
 }
@@ -52,7 +50,7 @@ export const namesPlayedOver = (spelled: SpelledScale): string[] =>
   spelled.scale.playedOver.map((entry) =>
     entry === 'blues'
       ? `a blues in ${formatNote(bluesKey(spelled))}`
-      : chordIn(spelled, chartKey(spelled), entry).symbol!,
+      : chordIn(chartKey(spelled), entry).symbol!,
   );
 
 /** The first chord of the scale's row, or the major or minor triad that it holds: Dm for Dorian, G7alt for altered. */
@@ -61,7 +59,7 @@ export function ownChord(spelled: SpelledScale): Chord | undefined {
   if (!first) return undefined;
   const { degree, quality } = readChord(first);
   const triad = PLAIN_TRIADS.find(({ intervals }) => holds(pitchSet(quality.intervals), pitchSet(intervals)));
-  return chordIn(spelled, chartKey(spelled), chordId(degree, triad ?? quality));
+  return chordIn(chartKey(spelled), chordId(degree, triad ?? quality));
 }
 
 /** The chords to choose from on the fretboard. The scale's own chord is always among them. */

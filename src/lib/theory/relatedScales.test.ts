@@ -2,8 +2,8 @@ import { KEYS } from '@/data/keys';
 import { SCALES, scaleById } from '@/data/scales';
 import { EVERY_KEY_AND_SCALE, pitchClassOf } from '@test/music';
 
-import { modeOf, oneNoteAway, sameNotes } from './relatedScales';
-import { scaleTitle, spellScale } from './spelling';
+import { modeOf, oneNoteAway, sameNotes, sameRoot } from './relatedScales';
+import { scaleTitle, spellScale, writtenTitle } from './spelling';
 
 const spell = (key, scaleId) => spellScale(key, scaleById(scaleId));
 const title = ({ keyName, scale }) => scaleTitle(keyName, scale);
@@ -13,6 +13,7 @@ test.each([
   ['D', 'dorian', 'C', 'major', 2],
   ['G', 'natural-minor', 'Bb', 'major', 6],
   ['Db', 'locrian', 'D', 'major', 7],
+  ['Gb', 'mixolydian', 'B', 'major', 5],
   ['E', 'phrygian-dominant', 'A', 'harmonic-minor', 5],
   ['G', 'altered', 'Ab', 'melodic-minor', 7],
   ['F', 'hungarian-minor', 'C', 'double-harmonic-major', 4],
@@ -34,17 +35,37 @@ test('the same notes are listed from the parent up, in keys that the picker has'
   expect(sameNotes(spell('F#', 'major')).map(title).at(-1)).toBe('F Locrian');
 });
 
-test('one note away names the note that is moved, added or dropped', () => {
-  const near = (key, id) => oneNoteAway(spell(key, id)).map((other) => `${title(other)} (${other.change})`);
-  expect(near('D', 'dorian')).toEqual([
-    'D Mixolydian (3)',
-    'D natural minor (♭6)',
-    'D Dorian ♯4 (♯4)',
-    'D melodic minor (7)',
-    'D Dorian ♭2 (♭2)',
-    'D bebop Dorian (add 3)',
+test('a mode names its parent as the first link to the same notes does', () => {
+  for (const { key, scale } of EVERY_KEY_AND_SCALE) {
+    const spelled = spellScale(key, scale);
+    const [mode, [link]] = [modeOf(spelled), sameNotes(spelled)];
+    if (mode)
+      expect(scaleTitle(mode.tonic, scaleById(mode.scaleId))).toBe(writtenTitle(link.keyName, link.scale));
+  }
+});
+
+test('major and minor are linked on one root, both ways', () => {
+  const links = SCALES.flatMap((scale) =>
+    sameRoot(spellScale('A', scale)).map((other) => `${scale.id}: ${title(other)}`),
+  );
+  expect(links).toEqual([
+    'major: A natural minor',
+    'natural-minor: A major',
+    'major-pentatonic: A minor pentatonic',
+    'minor-pentatonic: A major pentatonic',
+    'minor-blues: A major blues',
+    'major-blues: A minor blues',
   ]);
-  expect(near('A', 'minor-pentatonic')).toContain('A minor blues (add ♭5)');
+});
+
+test('one note away lists the four best known, each with the note that is moved, added or dropped', () => {
+  const near = (key, id) => oneNoteAway(spell(key, id)).map((other) => `${title(other)} (${other.change})`);
+  expect(near('D', 'dorian').join(', ')).toBe(
+    'D natural minor (♭6), D Mixolydian (3), D melodic minor (7), D Dorian ♯4 (♯4)',
+  );
+  expect(near('A', 'minor-pentatonic').join(', ')).toBe(
+    'A minor blues (add ♭5), A minor 6 pentatonic (6), A suspended pentatonic (2), A Locrian pentatonic (♭5)',
+  );
   expect(near('A', 'minor-blues')).toContain('A minor pentatonic (no ♭5)');
 });
 

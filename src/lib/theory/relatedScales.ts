@@ -1,14 +1,14 @@
 /** How a scale is related to the others in the library. */
 import { simplify } from '@tonaljs/note';
 
-import { SCALES, type Scale } from '@/data/scales';
+import { byFame, SCALES, scaleById, type Scale } from '@/data/scales';
 
 import { formatNote } from './notes';
-import { pitchSet } from './pitchSet';
-import type { SpelledScale } from './spelling';
+import { pitchSet, sizeOf } from './pitchSet';
+import { writtenTonic, type SpelledScale } from './spelling';
 
 export interface Mode {
-  /** The parent scale's tonic, written like `SpelledScale.tonic`. */
+  /** The parent's tonic as that scale is written when it is chosen: B for G♭ Mixolydian, since no key is C♭. */
   tonic: string;
   scaleId: string;
   /** The parent's degree that the mode starts on. */
@@ -35,6 +35,14 @@ const PARENTS = [
   'major-pentatonic',
 ];
 
+const MAJOR_AND_MINOR = [
+  ['major', 'natural-minor'],
+  ['major-pentatonic', 'minor-pentatonic'],
+  ['major-blues', 'minor-blues'],
+];
+
+const MOST_NEAR_SCALES = 4;
+
 const BY_BITS = new Map(SCALES.map((scale) => [pitchSet(scale.intervals), scale]));
 
 /** For each of the scale's notes, the library scale that starts there, if there is one. */
@@ -47,7 +55,12 @@ export function modeOf({ scale, notes }: SpelledScale): Mode | undefined {
   const rotations = rotationsOf(scale);
   const start = rotations.findIndex(isParent);
   if (start < 1) return undefined;
-  return { tonic: notes[start], scaleId: rotations[start]!.id, degree: notes.length - start + 1 };
+  const parent = rotations[start]!;
+  return {
+    tonic: writtenTonic(simplify(notes[start]), parent),
+    scaleId: parent.id,
+    degree: notes.length - start + 1,
+  };
 }
 
 /** The library's other rotations, going up from the parent scale. */
@@ -61,21 +74,25 @@ export function sameNotes({ scale, notes }: SpelledScale): RelatedScale[] {
   });
 }
 
-const atMostOne = (bits: number) => (bits & (bits - 1)) === 0;
+/** The major or minor partner on the same root, where there is one. */
+export const sameRoot = ({ key, scale }: SpelledScale): RelatedScale[] =>
+  (MAJOR_AND_MINOR.find((pair) => pair.includes(scale.id)) ?? [])
+    .filter((id) => id !== scale.id)
+    .map((id) => ({ keyName: key, scale: scaleById(id) }));
 
 const degreeAt = ({ intervals, degreeNames }: Scale, bit: number) =>
   formatNote(degreeNames[intervals.indexOf(Math.log2(bit))]);
 
-/** The library's scales on the same root that move, add or drop one note. */
+/** The best known of the scales on the same root that move, add or drop one note. */
 export function oneNoteAway({ key, scale }: SpelledScale): NearScale[] {
   const own = pitchSet(scale.intervals);
   const found: NearScale[] = [];
   BY_BITS.forEach((other, bits) => {
     const gained = bits & ~own;
     const lost = own & ~bits;
-    if (other === scale || !atMostOne(gained) || !atMostOne(lost)) return;
+    if (other === scale || sizeOf(gained) > 1 || sizeOf(lost) > 1) return;
     const change = gained ? (lost ? '' : 'add ') + degreeAt(other, gained) : `no ${degreeAt(scale, lost)}`;
     found.push({ keyName: key, scale: other, change });
   });
-  return found;
+  return found.sort((a, b) => byFame(a.scale, b.scale)).slice(0, MOST_NEAR_SCALES);
 }

@@ -1,4 +1,4 @@
-/** Under the neck: the chosen chord's shape, and the buttons that move it, strum it and clear it. */
+/** Under the neck: the chosen chord's shape, or on a bass its tones, and the buttons that move it, strum it and clear it. */
 import { StyleSheet, View } from 'react-native';
 
 import { StepButton } from '@/components/StepButton';
@@ -6,7 +6,7 @@ import { AppIconButton } from '@/components/ui/AppIconButton';
 import { AppButton } from '@/components/ui/AppButton';
 import { AppText } from '@/components/ui/AppText';
 import { FILL, HStack } from '@/components/ui/HStack';
-import { shapeIn, type Shape } from '@/lib/shapes/shapes';
+import { hasShapes, shapeIn, type Shape } from '@/lib/shapes/shapes';
 import { placesAhead, waysToGo, type Direction } from '@/lib/neck/walk';
 import type { Position } from '@/lib/positions/position';
 import type { Chord } from '@/lib/theory/chords';
@@ -28,6 +28,10 @@ interface Props {
 export function ChordBar({ chord, shape, position, onMove, onClear }: Props) {
   const { neckScale, places } = useSetup();
   const hand = position ?? shape;
+  const isBass = !hasShapes(neckScale.opens);
+  const shown = shape
+    ? { name: shape.name, detail: tabOf(shape) }
+    : isBass && chord && { name: chord.namesByBass[0], detail: chord.tones.join(' ') };
 
   /** Neighbouring positions often share a shape, so this goes on to the next that has another. */
   function step(direction: Direction): void {
@@ -39,7 +43,12 @@ export function ChordBar({ chord, shape, position, onMove, onClear }: Props) {
     onMove(ahead.find(hasAnother) ?? ahead[0]);
   }
   const arrow = (side: 'left' | 'right') => (
-    <StepButton side={side} noun={chord ? 'shape' : 'position'} {...waysToGo(places, hand)} onStep={step} />
+    <StepButton
+      side={side}
+      noun={chord && !isBass ? 'shape' : 'position'}
+      {...waysToGo(places, hand)}
+      onStep={step}
+    />
   );
 
   return (
@@ -47,29 +56,29 @@ export function ChordBar({ chord, shape, position, onMove, onClear }: Props) {
       {arrow('left')}
       {arrow('right')}
       <View aria-live="polite" style={[FILL, styles.text]}>
-        {shape ? (
+        {shown ? (
           <>
             <AppText variant="heading" singleLine>
-              {shape.name}
+              {shown.name}
             </AppText>
             <AppText
-              variant={shape.frets.length > 6 ? 'tiny' : 'small'}
+              variant={neckScale.opens.length > 6 ? 'tiny' : 'small'}
               color="muted"
               singleLine
               numberOfLines={2}
             >
-              {tabOf(shape)}
+              {shown.detail}
             </AppText>
           </>
         ) : (
           <AppText variant="small" color={chord ? 'amber' : 'muted'} singleLine numberOfLines={3}>
             {chord
               ? `No shape ${position ? 'in this position' : 'in this tuning'}`
-              : 'Tap a chord to see its shape'}
+              : `Tap a chord to see its ${isBass ? 'arpeggio' : 'shape'}`}
           </AppText>
         )}
       </View>
-      {shape && <AppButton label="Strum" onPress={() => strumChord(shape.spots)} />}
+      {shape && <AppButton label="Strum" quick onPress={() => strumChord(shape.spots)} />}
       {chord && <AppIconButton icon="clear" label="Clear the chord" onPress={onClear} />}
     </HStack>
   );

@@ -1,4 +1,5 @@
 import { launch } from '@test/app';
+import { createMemoryStorage } from '@test/memoryStorage';
 
 test('a chord lights and plays its tones within the chosen position', async () => {
   const app = await launch({ settings: { keyName: 'G', positionSystem: 'caged', positionIndex: 4 } });
@@ -82,10 +83,10 @@ test('a pentatonic stack says which triad it inverts', async () => {
 });
 
 test('where the tuning allows no shape the screen says so, and the arpeggio still plays', async () => {
-  const strings = Array(4).fill({ letter: 'E', accidental: 0, octave: 2 });
+  const strings = Array(6).fill({ letter: 'E', accidental: 0, octave: 3 });
   const app = await launch({
-    tunings: [{ id: 'unison', name: 'Unison', instrumentId: 'bass', strings }],
-    settings: { instrumentId: 'bass', tuningId: 'unison' },
+    tunings: [{ id: 'unison', name: 'Unison', instrumentId: 'guitar', strings }],
+    settings: { instrumentId: 'guitar', tuningId: 'unison' },
   });
   await app.press('Chords', /^I, C major/);
   await app.wait(1);
@@ -103,4 +104,60 @@ test('moving a shape leaves the fretboard’s position as it was', async () => {
   const app = await launch({ settings });
   await app.press('Chords', /^I, C major/, 'Next shape', /^CAGED 5 \(D\), frets 9/, 'Back');
   expect([app.getByLabelText('Position: CAGED 2 (A)') && app.storage.json('settings')]).toEqual([settings]);
+});
+
+test('the chords that a scale is played over come first, unless they are among its stacks, and work like them', async () => {
+  const app = await launch({
+    settings: { keyName: 'A', scaleId: 'minor-blues', positionSystem: 'penta', positionIndex: 1 },
+  });
+  await app.press('Chords');
+  const rows = app.getAllByRole('radio').map(({ props }) => props.accessibilityLabel.split(', ')[1]);
+  expect(rows.slice(0, 12).join(', ')).toBe(
+    'A minor, Am7, A7, D7, E7, C major, D minor, E minor, F major, G major, A sus4, C minor',
+  );
+  await app.press('I7, A7, A C♯ E G · 1–3–5–b7');
+  await app.wait(3);
+  expect(app.getByText('575655')).toBeTruthy();
+  expect(app.notesHeard().slice(0, 5)).toEqual([45, 49, 52, 55, 57]);
+});
+
+test.each([
+  ['major', 'Triads, Sevenths', 14],
+  ['natural-minor', 'Played over, Triads, Sevenths', 15],
+])('%s has %s, in %i rows', async (scaleId, groups, rows) => {
+  const app = await launch({ settings: { scaleId } });
+  await app.press('Chords');
+  const headings = app.getAllByText(/^(Played over|Triads|Sevenths)$/).map(({ props }) => props.children);
+  expect([headings.join(', '), app.getAllByRole('radio').length]).toEqual([groups, rows]);
+});
+
+test('on a bass a chord is its arpeggio, with nothing to strum', async () => {
+  const app = await launch({ settings: { instrumentId: 'bass', tuningId: 'bass-standard' } });
+  await app.press('Chords', /^vi, A minor/);
+  await app.wait(2);
+  expect(app.getByText('A C E')).toBeTruthy();
+  expect([shape(app), app.queryByLabelText('Strum'), app.queryByText(/^No shape/)]).toEqual(['', null, null]);
+  expect(app.notesHeard().slice(0, 4)).toEqual([33, 36, 40, 45]);
+});
+
+test('when a tuning that could not be read comes back, the hand keeps its frets and plays that tuning’s pitches', async () => {
+  const strings = ['D2', 'G2', 'C3', 'F3', 'A3', 'D4'].map(([letter, octave]) => ({
+    letter,
+    accidental: 0,
+    octave: +octave,
+  }));
+  const storage = createMemoryStorage({
+    tunings: [{ id: 'low', name: 'Low', instrumentId: 'guitar', strings }],
+    settings: { tuningId: 'low', positionSystem: 'caged', positionIndex: 2 },
+  });
+  const recover = storage.keepFailing('read tunings');
+  const app = await launch({}, storage);
+  await app.press('Chords', /^I, C major/);
+  expect(app.getByText('x35553')).toBeTruthy();
+  recover();
+  await app.moveTo('active');
+  expect(app.getByText('x54232')).toBeTruthy();
+  await app.press(/^I, C major/);
+  await app.wait(1);
+  expect(app.notesHeard().slice(-4, -1)).toEqual([48, 52, 55]);
 });

@@ -1,3 +1,4 @@
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { memoize } from 'es-toolkit/function/memoize';
 import { Fragment, memo, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
@@ -7,8 +8,11 @@ import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { GroupName } from '@/components/ui/Panel';
 import { useAwakeInView } from '@/hooks/useAwakeInView';
 import { shapeIn, shapeNearNut } from '@/lib/shapes/shapes';
-import type { Position } from '@/lib/positions/position';
+import { nearestPlace } from '@/lib/positions/places';
+import type { FretRange, Position } from '@/lib/positions/position';
 import { harmonise, type Chord } from '@/lib/theory/chords';
+import { playedOver } from '@/lib/theory/playedOver';
+import type { SpelledScale } from '@/lib/theory/spelling';
 import { playChord } from '@/stores/runs';
 import { stopNotes } from '@/stores/playerStore';
 import { useSetup } from '@/stores/setupStore';
@@ -35,13 +39,24 @@ const ChordRow = memo(function ChordRow({ chord, chosen, onChoose }: RowProps) {
   );
 });
 
+/** The list's headings and their chords. No chord is listed twice. */
+function groupsOf(spelled: SpelledScale): [string, Chord[]][] {
+  const { triads, sevenths } = harmonise(spelled);
+  const others = differenceBy(playedOver(spelled), [...triads, ...sevenths], ({ id }) => id);
+  return Object.entries({ 'Played over': others, Triads: triads, Sevenths: sevenths }).filter(
+    ([, chords]) => chords.length > 0,
+  );
+}
+
 export function ChordsScreen() {
   useAwakeInView();
-  const { neckScale, position: atHome } = useSetup();
-  // It starts from the fretboard's position, and changes nothing there.
-  const [position, setPosition] = useState(atHome);
-  const { triads, sevenths } = useMemo(() => harmonise(neckScale), [neckScale]);
-  const [chosen, setChosen] = useState<Chord>();
+  const { neckScale, places, position: atHome } = useSetup();
+  // The hand starts on the fretboard's position, and changes nothing there. If the setup changes, it keeps its frets.
+  const [hand, setHand] = useState<FretRange | undefined>(atHome);
+  const position = hand && (places.find((place) => place === hand) ?? nearestPlace(places, hand));
+  const groups = useMemo(() => groupsOf(neckScale), [neckScale]);
+  const [chosenId, setChosenId] = useState<string>();
+  const chosen = groups.flatMap(([, chords]) => chords).find(({ id }) => id === chosenId);
   const shapeOf = useMemo(() => {
     const { opens } = neckScale;
     return memoize((chord: Chord) =>
@@ -53,22 +68,19 @@ export function ChordsScreen() {
   const choose = useCallback(
     (chord: Chord) => {
       playChord(chord, position, position ? undefined : shapeOf(chord)?.spots);
-      setChosen(chord);
+      setChosenId(chord.id);
     },
     [shapeOf, position],
   );
   function move(place?: Position): void {
     stopNotes();
-    setPosition(place);
+    setHand(place);
   }
   function clear(): void {
     stopNotes();
-    setChosen(undefined);
+    setChosenId(undefined);
   }
 
-  const groups = Object.entries({ Triads: triads, Sevenths: sevenths }).filter(
-    ([, chords]) => chords.length > 0,
-  );
   return (
     <NeckPage
       title="Chords"
@@ -87,7 +99,7 @@ export function ChordsScreen() {
           <GroupName>{name}</GroupName>
           <View>
             {chords.map((chord) => (
-              <ChordRow key={chord.degree} chord={chord} chosen={chord === chosen} onChoose={choose} />
+              <ChordRow key={chord.id} chord={chord} chosen={chord === chosen} onChoose={choose} />
             ))}
           </View>
         </Fragment>

@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { describeFormula, describeScale } from '@/lib/theory/describeScale';
-import { oneNoteAway, sameNotes } from '@/lib/theory/relatedScales';
+import { oneNoteAway, sameNotes, sameRoot } from '@/lib/theory/relatedScales';
 import { useSetup } from '@/stores/setupStore';
 import { MIN_TOUCH, SPACE } from '@/theme/sizes';
 
 import { ScaleLinks } from './ScaleLinks';
 import { ScaleNotes, useNoteLabels } from './ScaleNotes';
+
+const LINKS = { 'Same root': sameRoot, 'Same notes': sameNotes, 'One note away': oneNoteAway };
 
 /** `onPicked` is called when a note or a scale has been tapped. */
 export function ScaleCard({ onPicked }: { onPicked?: () => void }) {
@@ -26,18 +28,15 @@ export function ScaleCard({ onPicked }: { onPicked?: () => void }) {
           </AppText>
         </View>
       </View>
-      <ScaleLinks
-        style={styles.section}
-        title="Same notes"
-        scales={sameNotes(neckScale)}
-        onPicked={onPicked}
-      />
-      <ScaleLinks
-        style={styles.section}
-        title="One note away"
-        scales={oneNoteAway(neckScale)}
-        onPicked={onPicked}
-      />
+      {Object.entries(LINKS).map(([title, scalesFor]) => (
+        <ScaleLinks
+          key={title}
+          style={styles.section}
+          title={title}
+          scales={scalesFor(neckScale)}
+          onPicked={onPicked}
+        />
+      ))}
     </View>
   );
 }

@@ -51,3 +51,10 @@ test('a note on the card follows the label mode, and lights and sounds until it 
   await app.press('Light Ga', /^Key: /, 'G');
   expect(app.markers('lit')).toEqual([]);
 });
+
+test('the card gives the chords that players use, and links minor to major on one root', async () => {
+  const app = await launch({ settings: { keyName: 'A', scaleId: 'minor-pentatonic' } });
+  expect(app.getByText(/Play it over Am, Am7 or a blues in A$/)).toBeTruthy();
+  await app.press('A major pentatonic');
+  expect(app.getByText('Play it over A, A7 or Amaj7')).toBeTruthy();
+});

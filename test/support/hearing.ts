@@ -9,7 +9,7 @@ export interface Onset {
   energy: number;
 }
 
-export const toLevels = (samples: Int16Array) => Float32Array.from(samples, (sample) => sample / 32768);
+export const toLevels = (samples: Int16Array) => new Float32Array(samples).map((sample) => sample / 32768);
 
 /** Each sound that follows at least `quiet` seconds below the threshold. */
 export function onsets(
@@ -42,22 +42,27 @@ export function timing(sounds: Onset[], period: number) {
   };
 }
 
-/** The strength of one frequency, through a Hann window. */
+const hann = (levels: Float32Array) =>
+  levels.map((level, i) => level * Math.sin((Math.PI * i) / levels.length) ** 2);
+
+/** The strength of one frequency (Goertzel's method), through a Hann window. */
 export function strengthAt(levels: Float32Array, rate: number, hertz: number, windowed = true): number {
-  let [real, imaginary] = [0, 0];
-  const [turn, arch] = [(2 * Math.PI * hertz) / rate, Math.PI / levels.length];
-  const { sin, cos } = Math;
-  for (let i = 0; i < levels.length; i++) {
-    const level = windowed ? levels[i] * sin(arch * i) ** 2 : levels[i];
-    real += level * cos(turn * i);
-    imaginary += level * sin(turn * i);
+  const input = windowed ? hann(levels) : levels;
+  const twiceCos = 2 * Math.cos((2 * Math.PI * hertz) / rate);
+  let last = 0;
+  let before = 0;
+  for (let i = 0; i < input.length; i++) {
+    const next = input[i] + twiceCos * last - before;
+    before = last;
+    last = next;
   }
-  return Math.hypot(real, imaginary);
+  return Math.sqrt(Math.abs(last * last + before * before - twiceCos * last * before));
 }
 
 /** How many cents the strongest frequency within a semitone of `hertz` is from it. */
 export function centsOff(levels: Float32Array, rate: number, hertz: number): number {
-  const strength = (cents: number) => strengthAt(levels, rate, hertz * 2 ** (cents / 1200));
+  const input = hann(levels);
+  const strength = (cents: number) => strengthAt(input, rate, hertz * 2 ** (cents / 1200), false);
   let best = 0;
   for (const step of [10, 1, 0.1]) {
     const around = Array.from({ length: 21 }, (_, i) => best + (i - 10) * step);

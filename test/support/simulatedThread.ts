@@ -4,6 +4,7 @@ import { setImmediate as promisesSettled } from 'node:timers/promises';
 const FRAME_MS = 1000 / 60;
 
 interface Task {
+  id: number;
   at: number;
   run: () => void;
 }
@@ -13,7 +14,7 @@ const tasks = new Map<number, Task>();
 let lastId = 0;
 
 function timer(run: () => void, ms = 0, id = ++lastId): number {
-  tasks.set(id, { at: (Math.floor((time + ms) / FRAME_MS + 1e-6) + 1) * FRAME_MS, run });
+  tasks.set(id, { id, at: (Math.floor((time + ms) / FRAME_MS + 1e-6) + 1) * FRAME_MS, run });
   return id;
 }
 
@@ -45,7 +46,8 @@ export const thread = {
     waited += 1000 * seconds;
   },
   /** An event from native code, which does not wait for a frame. */
-  post: (seconds: number, run: () => void) => void tasks.set(++lastId, { at: 1000 * seconds, run }),
+  post: (seconds: number, run: () => void) =>
+    void tasks.set(++lastId, { id: lastId, at: 1000 * seconds, run }),
   /** Blocks JavaScript for 400 ms in every 1.3 s from now on. */
   stall: () => void interval(() => thread.block(0.4), 1300),
 
@@ -54,14 +56,15 @@ export const thread = {
     const end = time + 1000 * seconds;
     thread.post(time / 1000, first);
     for (;;) {
-      const next = Math.min(...[...tasks.values()].map(({ at }) => at));
+      const waiting = Array.from(tasks.values()).sort((a, b) => a.at - b.at);
+      const next = waiting[0]?.at ?? Infinity;
       time = Math.max(time, Math.min(next, end));
       if (next > end) return;
-      const due = [...tasks].filter(([, { at }]) => at <= time).sort(([, a], [, b]) => a.at - b.at);
+      const due = waiting.filter(({ at }) => at <= time);
       const began = time;
       waited = 0;
       thread.workDone();
-      for (const [id, { run }] of due) if (tasks.delete(id)) run();
+      for (const { id, run } of due) if (tasks.delete(id)) run();
       await promisesSettled();
       thread.onBusy(performance.now() - began, waited);
     }

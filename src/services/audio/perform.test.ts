@@ -7,6 +7,9 @@ import { createRecordingEngine } from '@test/recordingEngine';
 
 import { perform } from './perform';
 
+// React Native's preset draws a frame every millisecond.
+globalThis.requestAnimationFrame = (draw) => setTimeout(draw, 10);
+
 function start(first, delay = 0) {
   jest.clearAllTimers();
   const engine = createRecordingEngine();
@@ -70,7 +73,7 @@ test('through any changes the bar keeps its count, and no click is doubled or mi
   );
 });
 
-test('the speed trainer plays each step exactly, then settles into a loop', () => {
+test('a ramp plays each step exactly, then settles into a loop', () => {
   const { engine } = start({ bpm: 80, ramp: { step: 10, every: 4, target: 120 } });
   engine.advance(90);
   const tempos = gapsOf(engine.heard().map(({ when }) => when)).map((gap) => Math.round(6000 / gap) / 100);

@@ -48,9 +48,20 @@ export function switchOn(conditions: Parameters<typeof phone.reset>[0] = {}) {
 }
 
 export const POSITIONS = positionsOf('3nps', 'G', 'major');
+const LOW_SETUP = ['G', 'major', 'eight-string-standard'] as const;
+const EIGHT_STRINGS = positionsOf('3nps', ...LOW_SETUP);
 const SEQUENCE = drillNotes('sequence4', POSITIONS[0], neckScale('G', 'major')).spots;
 
+export const CLICK = { levels: bar('Annn'), sound: 'click' } as const;
+
 export const metronome = (change: Partial<MetronomePlan> = {}) => metronomeScore(plan(change));
+
+/** It takes hours to reach its loop. */
+export const slowRamp = (bpm = 60) => metronome({ bpm, ramp: { step: 1, every: 32, target: 300 } });
+
+/** The longest that a pass can be. */
+export const longDrill = (change: Partial<DrillPlan> = {}) =>
+  drill({ spots: drillNotes('sequence4', EIGHT_STRINGS[0], neckScale(...LOW_SETUP)).spots, ...change });
 
 export const drill = (change: Partial<DrillPlan> = {}, step = 0) =>
   drillScore(
@@ -58,8 +69,7 @@ export const drill = (change: Partial<DrillPlan> = {}, step = 0) =>
       spots: SEQUENCE,
       bpm: 80,
       notesPerBeat: 2,
-      levels: bar('Annn'),
-      sound: 'click',
+      ...CLICK,
       playNotes: true,
       ...change,
     },
@@ -71,6 +81,15 @@ export const playAll = (change: Partial<RunPlan> = {}) =>
     runs: POSITIONS.map((position) => positionRun(position)),
     bpm: 100,
     notesPerBeat: 2,
+    ...change,
+  });
+
+/** Play all on eight strings, repeating over a low root: the most that there is to build. */
+export const playAllOverRoot = (change: Partial<RunPlan> = {}) =>
+  playAll({
+    runs: EIGHT_STRINGS.map((position) => positionRun(position)),
+    repeat: true,
+    drone: 31,
     ...change,
   });
 
@@ -88,27 +107,23 @@ export const UNTOUCHED: [name: string, score: () => Score, seconds: number, hand
     0,
   ],
   [
-    'Speed trainer, 80 to 120 BPM',
+    'Metronome ramp, 80 to 120 BPM',
     () => metronome({ bpm: 80, ramp: { step: 10, every: 4, target: 120 } }),
     60,
     1,
   ],
   [
-    'Speed trainer, too long for one clip',
+    'Metronome ramp, too long for one clip',
     () => metronome({ bpm: 80, ramp: { step: 2, every: 4, target: 120 } }),
     210,
     1,
   ],
   ['Drill, 80 BPM', () => drill(), 110, 0],
   ['Drill, too long for one loop', () => drill({ bpm: 40, notesPerBeat: 1 }), 60, 0],
-  [
-    'Drill, speeding up from 160 to 220 BPM',
-    () => drill({ bpm: 160, ramp: { step: 20, target: 220 } }),
-    90,
-    1,
-  ],
+  ['Drill ramp, 160 to 220 BPM', () => drill({ bpm: 160, ramp: { step: 20, target: 220 } }), 90, 1],
   ['Drill, resumed', () => drill({ bpm: 160 }, 41), 40, 1],
   ['Play position, repeating', playPosition, 30, 0],
+  ['The same after a count-in', () => playPosition({ click: CLICK }), 30, 1],
   ['Play all', () => playAll(), 70, 0],
 ];
 

@@ -2,6 +2,7 @@
  * Stands in for expo-audio 57 on the simulated thread, behaving as its Kotlin and Swift source does. The source says
  * what happens, but not how long it takes: the times in `usual` are assumptions.
  */
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { Platform } from 'react-native';
 
 import { SAMPLE_RATE, seededNoise, toSamples } from '@/lib/sound/sound';
@@ -10,8 +11,12 @@ import { onsets } from './hearing';
 import { thread } from './simulatedThread';
 
 const wall = thread.seconds;
-const isAndroid = () => Platform.OS === 'android';
+// In Jest, each use of the import resolves the module again.
+const platform = Platform;
+const isAndroid = () => platform.OS === 'android';
 const WAV_HEADER_BYTES = 44;
+/** Seconds. Media3 fades each start in. A clip that fits its track's buffer is stopped if it is left paused. */
+const ANDROID = { fadeIn: 0.02, buffer: 0.75, stopsAfter: 1 };
 
 /** Times are seconds. */
 const usual = () => ({
@@ -29,10 +34,15 @@ const usual = () => ({
   fault: undefined as 'create' | 'load' | 'play' | 'frozen' | undefined,
   /** Android drops an event that comes before JavaScript has been given the player. */
   dropsEvents: false,
+  /** The lowest limit that has been reported, and how a player beyond it fails. */
+  mostPlayers: 15,
+  faultBeyond: 'load' as 'create' | 'load' | 'frozen',
 
   players: [] as Simulated[],
   /** To iOS's temporary folder. */
   bytesWritten: 0,
+  /** The most that were held at once. The bytes are those of the players' sources. */
+  peak: { players: 0, bytes: 0 },
   mode: undefined as object | undefined,
   refusesMode: false,
   hasStarted: false,
@@ -83,6 +93,13 @@ function startDelay(): number {
   return least + ((most - least) * (phone.noise() + 1)) / 2;
 }
 
+/** `played` is how many samples the player has sounded since it started. */
+function addTo(levels: Float32Array, samples: Int16Array, volume: number, played: number): void {
+  const fadeIn = isAndroid() ? toSamples(ANDROID.fadeIn) : 0;
+  for (let i = 0; i < samples.length; i++, played++)
+    levels[i] += ((played < fadeIn ? played / fadeIn : 1) * volume * samples[i]) / 32768;
+}
+
 /** What an AudioPlayer and an AudioPlaylist share. Positions count from the start of the first source. */
 class Simulated {
   released = false;
@@ -91,9 +108,10 @@ class Simulated {
   sources: { base64: string; start: number; seconds: number }[] = [];
   removed = 0;
   /** When it sounded at the speaker, and from which position. */
-  spans: { from: number; to: number; position: number }[] = [];
+  spans: { from: number; to: number; position: number; isSilent: boolean }[] = [];
   protected looping = false;
   private volumes = [{ from: -Infinity, volume: 1 }];
+  private isFrozen: boolean;
   private wanted = false;
   private parked = 0;
   private loadedAt = Infinity;
@@ -101,11 +119,13 @@ class Simulated {
   private listeners = new Set<(status: object) => void>();
 
   constructor(uri: string, reportsErrors: boolean) {
-    if (phone.fault === 'create') throw new Error('No audio device');
+    const fault = phone.live().length < phone.mostPlayers ? phone.fault : phone.faultBeyond;
+    this.isFrozen = fault === 'frozen';
+    if (fault === 'create') throw new Error('No audio device');
     thread.block(phone.creating);
-    this.addSource(uri);
     phone.players.push(this);
-    if (phone.fault !== 'load') this.emitAt((this.loadedAt = wall() + phone.loading));
+    this.addSource(uri);
+    if (fault !== 'load') this.emitAt((this.loadedAt = wall() + phone.loading));
     else if (reportsErrors) this.emitAt(wall() + phone.loading, { error: 'Source error' });
   }
 
@@ -115,6 +135,15 @@ class Simulated {
     this.sources.push({ base64, start: this.length, seconds: bytes / 2 / SAMPLE_RATE });
     thread.block((phone.perMegabyte * bytes) / 1e6);
     if (!isAndroid()) phone.bytesWritten += WAV_HEADER_BYTES + bytes;
+    const live = phone.live();
+    const held = live.flatMap(({ sources, removed }) => sources.slice(removed));
+    phone.peak = {
+      players: Math.max(phone.peak.players, live.length),
+      bytes: Math.max(
+        phone.peak.bytes,
+        sumBy(held, (source) => source.base64.length),
+      ),
+    };
   }
 
   protected get length() {
@@ -159,8 +188,14 @@ class Simulated {
   begin() {
     if (this.wanted) return;
     this.wanted = true;
-    const ready = phone.fault === 'frozen' ? Infinity : Math.max(wall(), this.loadedAt, this.seekEndsAt);
-    this.spans.push({ from: ready + startDelay() + phone.inFlight, to: Infinity, position: this.parked });
+    const ready = this.isFrozen ? Infinity : Math.max(wall(), this.loadedAt, this.seekEndsAt);
+    const fitsBuffer = isAndroid() && !this.looping && this.length - this.parked <= ANDROID.buffer;
+    this.spans.push({
+      from: ready + startDelay() + phone.inFlight,
+      to: Infinity,
+      position: this.parked,
+      isSilent: fitsBuffer && wall() > Math.max(this.loadedAt, this.seekEndsAt) + ANDROID.stopsAfter,
+    });
   }
 
   halt() {
@@ -230,7 +265,8 @@ class Simulated {
   mixInto(levels: Float32Array, origin: number) {
     const decoded = new Map<string, Int16Array>();
     const indexOf = (time: number) => Math.min(levels.length, Math.max(0, toSamples(time - origin)));
-    for (const span of this.spans) {
+    for (const span of this.spans.filter(({ isSilent }) => !isSilent)) {
+      const startsAt = toSamples(span.from - origin);
       this.volumes.forEach(({ from, volume }, i) => {
         const first = indexOf(Math.max(span.from, from));
         const end = indexOf(Math.min(span.to, this.volumes[i + 1]?.from ?? Infinity));
@@ -245,9 +281,12 @@ class Simulated {
               base64,
               new Int16Array(new Uint8Array(Buffer.from(base64, 'base64')).buffer, WAV_HEADER_BYTES),
             );
-          const samples = decoded.get(base64)!;
-          for (let j = sample - toSamples(start); j < samples.length && at < end;)
-            levels[at++] += (volume * samples[j++]) / 32768;
+          const samples = decoded
+            .get(base64)!
+            .subarray(sample - toSamples(start))
+            .subarray(0, end - at);
+          addTo(levels.subarray(at), samples, volume, at - startsAt);
+          at += samples.length;
         }
       });
     }

@@ -5,6 +5,7 @@ import { SEAM_SILENCE, SAMPLE_RATE } from '@/lib/sound/sound';
 
 import { metronomeScore } from './metronome';
 import { clipOf, passageAfter, planPassage } from './passage';
+import { runScore } from './runScore';
 
 const opening = (change) => planPassage(metronomeScore(plan(change)), 0, 0);
 
@@ -74,6 +75,22 @@ test('a ramp is one clip that ends where its loop begins', () => {
   const ramp = opening({ bpm: 60, ramp: { step: 20, every: 3, target: 120 } });
   expect(ramp).toMatchObject({ kind: 'once', seconds: 12 + 9 + 7.2 });
   expect(passageAfter(ramp)).toMatchObject({ kind: 'loop', start: 28.2, skip: 0, firstBeat: 36 });
+});
+
+test('what is too much to build at once is a queue, from its count-in on', () => {
+  const kinds = (change) => {
+    const spots = Array.from({ length: 35 }, (_, i) => ({ midi: 40 + (i % 18) }));
+    const first = planPassage(
+      runScore({ runs: [{ spots }], notesPerBeat: 2, repeat: true, ...change }),
+      0,
+      0,
+    );
+    return first.kind === 'loop' ? 'loop' : `${first.kind} ${passageAfter(first).kind}`;
+  };
+  const click = { levels: bar('Annn'), sound: 'click' };
+  expect([kinds({ bpm: 60 }), kinds({ bpm: 60, click })]).toEqual(['loop', 'once loop']);
+  // Longer notes to synthesise, and a root note to mix them with.
+  expect([kinds({ bpm: 30 }), kinds({ bpm: 60, click, drone: 31 })]).toEqual(['link link', 'link link']);
 });
 
 test('a loop is the same clip on whichever beat it is joined', () => {

@@ -1,11 +1,12 @@
 /**
  * Cuts a score into passages, each of which becomes one clip. What repeats becomes a loop, so that keeping time
- * needs no JavaScript. The rest is one clip too or, if it is long, a queue of links that meet on beats.
+ * needs no JavaScript. The rest is one clip too. Whatever is too much to build at once is a queue of links that
+ * meet on beats.
  */
 import { minBy } from 'es-toolkit/array/minBy';
 import { range } from 'es-toolkit/math/range';
 
-import { delayed, soundsBetween, type Clip, type ClipKind } from '@/lib/sound/clip';
+import { delayed, soundsBetween, workOf, type Clip, type ClipKind } from '@/lib/sound/clip';
 import { SAMPLE_RATE, SEAM_SILENCE, toSamples, type Sound } from '@/lib/sound/sound';
 
 import { secondsPerBeat, type Beat, type Score } from './score';
@@ -25,13 +26,18 @@ export interface Passage<S extends Score = Score> {
   sounds: Sound[];
 }
 
-/** In seconds. The longest clip is 7.2 MB. */
-const LONGEST_CLIP = 150;
+/**
+ * In seconds, as `workOf` counts them: 6.4 MB as a data URI. Without a JIT that can be built twice in 150 ms, as a
+ * change that loads too late has to be.
+ */
+const LONGEST_CLIP = 100;
 /** For a clip that has not been built ahead of time, and is unlikely to be played again. */
 const LONGEST_QUICK_CLIP = 15;
 const LINK = 4;
 /** Shorter, since the user is waiting for it. */
 const FIRST_LINK = 2;
+/** Time to load the loop that follows, and to measure the latency. A loop can be joined on any beat. */
+const SHORTEST_LEAD_IN = 2;
 const SHORTEST_LOOP = 4;
 /** From this length on, even the worst rounding, half a sample a lap, is under 10 ms an hour. */
 const ALWAYS_STEADY = 7.5;
@@ -48,20 +54,13 @@ function steadiestLaps(figureSeconds: number): number {
   })!;
 }
 
-/** The number of beats in the loop that this beat belongs to, if there is one. */
-function loopBeats(score: Score, beat: number): number | undefined {
-  const { repeat } = score;
-  if (!repeat || beat < repeat.from) return undefined;
-  const figureSeconds = repeat.beats * secondsPerBeat(score.beatAt(beat)!.bpm);
-  return figureSeconds <= LONGEST_CLIP ? repeat.beats * steadiestLaps(figureSeconds) : undefined;
-}
-
-/** The beats of the next `seconds`, and whether they reach the score's end or its loop. */
+/** The beats of the next `seconds`, and whether they reach the score's end or the part that repeats. */
 function beatsAhead(score: Score, firstBeat: number, seconds: number) {
   const beats: Beat[] = [];
+  const loopsFrom = score.repeat && firstBeat < score.repeat.from ? score.repeat.from : Infinity;
   for (let index = firstBeat, time = 0; ; index++) {
     const beat = score.beatAt(index);
-    if (!beat || loopBeats(score, index)) return { beats, areAll: true };
+    if (!beat || (index >= loopsFrom && time >= SHORTEST_LEAD_IN)) return { beats, areAll: true };
     if (time >= seconds) return { beats, areAll: false };
     beats.push(beat);
     time += secondsPerBeat(beat.bpm);
@@ -76,13 +75,16 @@ function layOut(beats: Beat[]): Pick<Passage, 'seconds' | 'offsets' | 'sounds'> 
 }
 
 function planLoop<S extends Score>(score: S, beat: number, start: number): Passage<S> | undefined {
-  const count = loopBeats(score, beat);
-  if (!count) return undefined;
-  const { from, beats } = score.repeat!;
+  if (!score.repeat || beat < score.repeat.from) return undefined;
+  const { from, beats } = score.repeat;
+  const figureSeconds = beats * secondsPerBeat(score.beatAt(beat)!.bpm);
+  if (figureSeconds > LONGEST_CLIP) return undefined;
+  const count = beats * steadiestLaps(figureSeconds);
   const skipped = (beat - from) % beats;
   const firstBeat = beat - skipped;
   // From the next lap, since a score that takes over part-way need not know the beats before it.
   const layout = layOut(range(count).map((i) => score.beatAt(firstBeat + beats + i)!));
+  if (workOf(layout) > LONGEST_CLIP) return undefined;
   return { score, kind: 'loop', start, skip: layout.offsets[skipped], firstBeat, ...layout };
 }
 
@@ -95,8 +97,11 @@ function planOnce<S extends Score>(score: S, firstBeat: number, start: number): 
   // What leads from Start to a loop is built ahead of time, and is played again after every Stop.
   const longest = firstBeat === 0 && score.repeat ? LONGEST_CLIP : LONGEST_QUICK_CLIP;
   const { beats, areAll } = beatsAhead(score, firstBeat, longest);
-  if (!areAll || beats.length === 0) return undefined;
-  return { score, kind: 'once', start, skip: 0, firstBeat, ...layOut(beats) };
+  const layout = areAll && beats.length > 0 && layOut(beats);
+  if (!layout || workOf(layout) > LONGEST_CLIP) return undefined;
+  // Only a queue can lead into a queue.
+  if (score.repeat && !planLoop(score, firstBeat + beats.length, 0)) return undefined;
+  return { score, kind: 'once', start, skip: 0, firstBeat, ...layout };
 }
 
 /** The passage with which a score takes over at a beat. Undefined when the score is over. */

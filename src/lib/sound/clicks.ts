@@ -1,11 +1,11 @@
 /**
  * The metronome's nine voices. Each is drawn at any level and then scaled to a set energy, which is what
- * the ear hears as loudness in sounds this short. All have died away 33 ms after they start, so the fastest
- * subdivisions, 50 ms apart, stay distinct.
+ * the ear hears as loudness in sounds this short. All have died away 30 ms after they start, so the fastest
+ * subdivisions, 50 ms apart, stay distinct and clear of a seam.
  */
 import { FULL_SCALE, SAMPLE_RATE, seededNoise, toSamples, type Accent, type ClickSound } from './sound';
 
-export const CLICK_SECONDS = 0.033;
+export const CLICK_SECONDS = 0.03;
 
 /** Pitch against the normal beat's, and loudness in decibels against the accent's. */
 const ROLES = {

@@ -1,9 +1,11 @@
 /** Mixes sounds into a clip, each on the sample nearest to its own time, so that no rounding adds up. */
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { FULL_SCALE, toSamples, type Sound } from './sound';
 import type { Slices } from './slices';
-import { secondsOf, voiceOf } from './voices';
+import { secondsOf, voiceKey, voiceOf } from './voices';
 
 /** A clip loops, plays once, or is a link in a queue that grows while it plays. */
 export type ClipKind = 'loop' | 'once' | 'link';
@@ -31,6 +33,16 @@ export function soundsBetween(sounds: Sound[], from: number, to: number, lap?: n
       shift - from,
     ),
   );
+}
+
+/**
+ * Roughly what a clip takes to build, in seconds of plain clip. Each different note has to be synthesised, and
+ * notes that overlap have to be mixed.
+ */
+export function workOf({ seconds, sounds }: Pick<Clip, 'seconds' | 'sounds'>): number {
+  const notes = sounds.filter(({ kind }) => kind === 'note');
+  const different = uniqBy(notes, (note) => voiceKey(note, 1));
+  return seconds + 4 * (sumBy(different, secondsOf) + Math.max(0, sumBy(notes, secondsOf) - seconds));
 }
 
 const KNEE = 0.85;

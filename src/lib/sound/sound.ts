@@ -17,9 +17,9 @@ export type Sound =
 
 /**
  * Seconds of silence before a clip's first beat, and between one note and the next. Loop seams and
- * handovers fall here, and an output that fades in has finished by the first click.
+ * handovers fall here, and Android's fade-in has finished by the first click.
  */
-export const SEAM_SILENCE = 0.015;
+export const SEAM_SILENCE = 0.02;
 
 export const toSamples = (seconds: number): number => Math.round(seconds * SAMPLE_RATE);
 

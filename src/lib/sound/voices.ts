@@ -3,13 +3,13 @@ import { CLICK_SECONDS, synthesiseClick } from './clicks';
 import { synthesisePluck } from './pluck';
 import type { Sound } from './sound';
 
-/** Enough for every note of "Play all" on eight strings; a few megabytes at most. */
-const MOST_VOICES = 96;
+/** Enough for every note of "Play all" on eight strings; 6 MB at most. */
+const MOST_VOICES = 64;
 
 const remembered = new Map<string, Int16Array>();
 
 /** The same for two sounds exactly when their samples are. */
-const voiceKey = (sound: Sound, noteVolume: number): string =>
+export const voiceKey = (sound: Sound, noteVolume: number): string =>
   sound.kind === 'note' ? `${sound.midi} ${sound.duration} ${noteVolume}` : `${sound.sound} ${sound.accent}`;
 
 export const secondsOf = (sound: Sound): number => (sound.kind === 'note' ? sound.duration : CLICK_SECONDS);

@@ -4,10 +4,9 @@
  * and swapped for a copy of its last moments, which has been running muted alongside it and ends by itself.
  */
 import type { Clip } from '@/lib/sound/clip';
-import { allAtOnce } from '@/lib/sound/slices';
-import { wavDataUri } from '@/lib/sound/wav';
 
-import type { OpenPlayer, Player } from './players';
+import type { Player } from './players';
+import type { Pool } from './pool';
 import { whenDue } from './time';
 
 /** Seconds by which a start or a swap may miss its time. */
@@ -26,15 +25,15 @@ interface Ending {
 }
 
 /** Returns a function that calls the swap off, and closes the copy. */
-export function endOnTime(openPlayer: OpenPlayer, { time, latency, now, lastMoments, onSwap }: Ending) {
+export function endOnTime(pool: Pool, { time, latency, now, lastMoments, onSwap }: Ending) {
   const swapAt = time - latency - SLACK;
   const clip = lastMoments(swapAt - SLACK);
   let copy: Player | undefined;
   let isWanted = true;
 
   async function startCopy(): Promise<void> {
-    const player = (copy = openPlayer(allAtOnce(wavDataUri(clip)), clip, 'passage'));
-    await player.loaded;
+    const player = (copy = await pool.load(clip));
+    if (!isWanted) return player.close();
     const remaining = () => time - clip.seconds - latency - now();
     whenDue(
       remaining,

@@ -5,33 +5,25 @@
 import { median } from 'es-toolkit/math/median';
 
 import type { Clip } from '@/lib/sound/clip';
-import { allAtOnce } from '@/lib/sound/slices';
-import { wavDataUri } from '@/lib/sound/wav';
 
-import type { OpenPlayer, Player } from './players';
+import type { Pool } from './pool';
 
 const SILENCE: Clip = { kind: 'once', seconds: 1, sounds: [], noteVolume: 0 };
 const FIRST_GUESS = 0.1;
 const REMEMBERED_STARTS = 5;
 
-export function createLatency(openPlayer: OpenPlayer) {
+export function createLatency(pool: Pool) {
   let starts = [FIRST_GUESS];
-  let silent: Player | undefined;
   let measured: Promise<unknown> = Promise.resolve();
 
   async function measure(): Promise<void> {
-    const player = (silent ??= openPlayer(allAtOnce(wavDataUri(SILENCE)), SILENCE, 'passage'));
-    await player.loaded;
+    const player = pool.take(SILENCE) ?? (await pool.load(SILENCE));
     await player.seek(0);
     const seconds = await player.play(0);
     // The speaker may have changed since the last run, so earlier starts are forgotten.
     if (seconds !== undefined) starts = [seconds];
-    if (!player.rewind()) silent = undefined;
-  }
-
-  function giveUp(): void {
-    silent?.close();
-    silent = undefined;
+    player.rewind();
+    pool.keep(player);
   }
 
   return {
@@ -42,7 +34,7 @@ export function createLatency(openPlayer: OpenPlayer) {
     learnFrom(start: Promise<number | undefined>, fromSilence: boolean): void {
       measured = Promise.all([measured, start.catch(() => undefined)]).then(([, seconds]) => {
         if (seconds === undefined) return;
-        if (fromSilence) return measure().catch(giveUp);
+        if (fromSilence) return measure().catch(() => {});
         starts = [...starts, seconds].slice(-REMEMBERED_STARTS);
       });
     },

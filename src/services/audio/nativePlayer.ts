@@ -7,6 +7,7 @@ import { createAudioPlayer, createAudioPlaylist, type AudioPlayer } from 'expo-a
 import { Platform } from 'react-native';
 
 import type { Clip } from '@/lib/sound/clip';
+import { SEAM_SILENCE } from '@/lib/sound/sound';
 
 import { PATIENCE, wallTime } from './time';
 
@@ -99,6 +100,12 @@ function playlistPlayer(uri: string, { kind, seconds }: Clip): NativePlayer {
 
 /** Android reads a WAV file in pieces of 100 ms, and a seek drops the piece that it falls in, with its click. */
 export const seeksExactly = () => Platform.OS !== 'android';
+
+/** Seconds over which a start is faded in. */
+export const fadeIn = () => (Platform.OS === 'android' ? SEAM_SILENCE : 0);
+
+/** Seconds. iOS holds every link that a queue has been given, 3.8 MB a minute. */
+export const longestQueue = () => (Platform.OS === 'ios' ? 240 : Infinity);
 
 export const openNativePlayer = (uri: string, clip: Clip): NativePlayer =>
   (Platform.OS === 'ios' && clip.kind !== 'link' ? singlePlayer : playlistPlayer)(uri, clip);

@@ -1,8 +1,10 @@
 /** How the phone's output keeps time, on the simulated expo-audio. */
 import { strumScore } from '@/lib/rhythm/strumScore';
+import { SEAM_SILENCE } from '@/lib/sound/sound';
 import { gapsOf, toLevels } from '@test/hearing';
 import {
   changeErrors,
+  CLICK,
   drill,
   metronome,
   playAll,
@@ -47,6 +49,25 @@ describe.each([0, 0.15, 0.25])('with %f s in flight', (inFlight) => {
   );
 });
 
+test('a count-in that is over in a moment leads into its loop on time', async () => {
+  const { play } = switchOn({ inFlight: 0.15 });
+  await run(6, () =>
+    play(playPosition({ bpm: 300, notesPerBeat: 1, click: { ...CLICK, levels: ['accent'] } })),
+  );
+  expect(Math.max(...gapsOf(phone.heard()))).toBeLessThan(0.2 + 0.03);
+});
+
+test('the last clicks before a change are heard, however long their copy has waited', async () => {
+  const { change } = switchOn({ laterStarts: [0.3, 0.3] }).startMetronome({
+    bpm: 30,
+    clicksPerBeat: 4,
+    swing: 75,
+  });
+  await run(1.5);
+  for (let i = 0; i < 8; i++) await run(4.25, () => change({ sound: i % 2 ? 'click' : 'wood' }));
+  expect(Math.max(...gapsOf(phone.heard()))).toBeLessThan(0.75 + 0.03);
+});
+
 test('the sound that is heard changes, within a second', async () => {
   const { change } = switchOn().startMetronome({ bpm: 30 });
   await run(2.5);
@@ -77,7 +98,7 @@ test.each([
   const score = scoreOf();
   const { play } = switchOn();
   await run(seconds + 1, () => play(score));
-  const from = phone.players[0].spans[0].from + 0.015;
+  const from = phone.players[0].spans[0].from + SEAM_SILENCE;
   const written = toLevels(samplesOf({ sounds: writtenSounds(score, seconds), seconds }));
   const heard = phone.speaker(from, from + seconds);
   expect(heard.findIndex((level, i) => Math.abs(level - written[i]) > 0.001)).toBe(-1);

@@ -4,17 +4,20 @@
  */
 import { setAudioModeAsync } from 'expo-audio';
 
-import type { Clip } from '@/lib/sound/clip';
+import { clipKey, type Clip } from '@/lib/sound/clip';
 import { wavDataUri } from '@/lib/sound/wav';
 
-import { createClipPool } from './clipPool';
 import { endOnTime, noticeToEnd } from './lastMoments';
 import { createLatency } from './latency';
-import { seeksExactly } from './nativePlayer';
-import { createPlayers, type Player } from './players';
-import { createTapPool } from './tapPool';
+import { longestQueue, seeksExactly } from './nativePlayer';
+import type { Player } from './players';
+import { createPool } from './pool';
+import { createTaps } from './taps';
 import { inSlices, whenDue } from './time';
 import type { ClipPlayer, Output } from './types';
+
+/** Seconds on top of the last load's time, for building a short clip and for a timer's frame. */
+const LOADING_MARGIN = 0.05;
 
 export function createOutput(): Output {
   // Refused, the system's default mode still plays.
@@ -24,9 +27,9 @@ export function createOutput(): Output {
     shouldPlayInBackground: false,
   }).catch(() => {});
 
-  const openPlayer = createPlayers();
-  const pool = createClipPool(openPlayer);
-  const latency = createLatency(openPlayer);
+  const pool = createPool();
+  const latency = createLatency(pool);
+  let prepared: { key: string; uri: Promise<string> } | undefined;
   let openClips = 0;
 
   function open(clip: Clip, skip: number, now: () => number): ClipPlayer {
@@ -37,16 +40,24 @@ export function createOutput(): Output {
     const fail = () => void (failed = true);
 
     async function load(): Promise<void> {
-      const taken = await pool.take(clip, skip, () => !stopped);
+      const built = prepared?.key === clipKey(clip) ? prepared.uri : undefined;
+      prepared = undefined;
+      const taken =
+        pool.take(clip) ??
+        (await pool.load(clip, await (built ?? inSlices(wavDataUri(clip), () => !stopped))));
+      await taken.seek(skip);
       if (!fromSilence) await latency.measured();
       player = taken;
       if (stopped) giveBack();
     }
 
     function giveBack(): void {
-      player?.setVolume(0);
-      if (failed) player?.close();
-      else if (player) pool.giveBack(clip, player);
+      if (!player) return;
+      player.setVolume(0);
+      // A queue of links cannot be rewound without writing them all again.
+      if (clip.kind === 'link') player.close();
+      player.rewind();
+      pool.keep(player);
       player = undefined;
     }
 
@@ -89,7 +100,7 @@ export function createOutput(): Output {
       stopAt(time, lastMoments) {
         if (stopped) return;
         cancelEnding?.();
-        cancelEnding = endOnTime(openPlayer, {
+        cancelEnding = endOnTime(pool, {
           time,
           latency: latency.seconds(),
           now,
@@ -106,10 +117,14 @@ export function createOutput(): Output {
   }
 
   return {
-    ...createTapPool(openPlayer),
-    notice: () => pool.loadingTime() + noticeToEnd(latency.seconds()),
+    ...createTaps(pool),
+    notice: () => pool.lastLoad() + LOADING_MARGIN + noticeToEnd(latency.seconds()),
     canSkip: seeksExactly(),
-    prepare: pool.prepare,
+    longestQueue: longestQueue(),
+    prepare(clip) {
+      const key = clipKey(clip);
+      if (prepared?.key !== key && !pool.has(clip)) prepared = { key, uri: inSlices(wavDataUri(clip)) };
+    },
     open,
   };
 }

@@ -132,6 +132,7 @@ export function createOutput(): Output {
   return {
     notice: () => HEAD_START + latency(),
     canSkip: true,
+    longestQueue: Infinity,
 
     async prepare(clip) {
       const key = clipKey(clip);

@@ -45,6 +45,8 @@ export function perform<S extends Score>(
   let passages: Passage<S>[] = [];
   let shown: TimedCue | undefined;
   let waitingChange: Change<S> | undefined;
+  /** When the last change takes over. */
+  let lastChange = 0;
   let [loadingChange, stopped] = [false, false];
 
   const passageAt = (time: number) => passages.filter(({ start }) => start <= time).pop();
@@ -66,12 +68,15 @@ export function perform<S extends Score>(
     else if (time - listener.delay() >= until) listener.onEnd();
   }
 
-  /** One change loads at a time, and none before the first beat has been heard. */
+  /**
+   * One change loads at a time, and none before the first beat has been heard. Each holds players, so they do not
+   * line up either: one that is too late to take the place of the last waits until that has been heard.
+   */
   function handOver(): void {
     const change = waitingChange;
     if (!change || loadingChange || engine.now() < firstBeat) return;
     const earliest = engine.earliestStart();
-    if (stopped) return;
+    if (stopped || (engine.now() < lastChange && lastChange <= earliest)) return;
     waitingChange = undefined;
     // An earlier change that has yet to start has already cut the old passage short.
     const latest = passages.find(({ start }) => start > earliest)?.start ?? Infinity;
@@ -80,8 +85,10 @@ export function perform<S extends Score>(
     loadingChange = true;
     engine.replace(passage, (inTime) => {
       loadingChange = false;
-      if (inTime) passages = [...passages.filter(({ start }) => start < passage.start - 1e-6), passage];
-      else waitingChange ??= change;
+      if (inTime) {
+        lastChange = passage.start;
+        passages = [...passages.filter(({ start }) => start < lastChange - 1e-6), passage];
+      } else waitingChange ??= change;
       handOver();
     });
   }

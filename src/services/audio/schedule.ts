@@ -54,6 +54,8 @@ export function createSchedule(output: Output, noteVolume: () => number, report:
     for (const { player } of going) player.stop();
   }
 
+  const dropEnded = (time: number) => drop((clip) => clip.end < time && clip !== clips.at(-1));
+
   function play(passage: Passage, player: ClipPlayer): void {
     const [start, lap] = [startOf(passage), lapOf(passage)];
     const end = lap ? Infinity : start + passage.seconds;
@@ -62,13 +64,19 @@ export function createSchedule(output: Output, noteVolume: () => number, report:
     player.playAt(start);
   }
 
-  /** A note that is still ringing goes on in the new link. */
+  /** A note that is still ringing goes on in the new link, even if that begins a new queue. */
   function append(passage: Passage, queue: ScheduledClip): void {
     const time = now();
+    // Reading the clock may have found an interruption.
+    if (queue !== clips.at(-1)) return;
+    dropEnded(time);
     const toCome = soundsBetween(queue.sounds, time - queue.origin, Infinity);
     queue.sounds = [...toCome, ...delayed(passage.sounds, passage.start - time)];
     queue.origin = time;
-    queue.player.append(excerpt(queue, 'link', queue.end, queue.end + passage.seconds));
+    const link = excerpt(queue, 'link', queue.end, queue.end + passage.seconds);
+    if (queue.end - queue.start >= output.longestQueue)
+      return play({ ...passage, sounds: delayed(link.sounds, -SEAM_SILENCE) }, output.open(link, 0, now));
+    queue.player.append(link);
     queue.end += passage.seconds;
   }
 
@@ -96,6 +104,7 @@ export function createSchedule(output: Output, noteVolume: () => number, report:
     replace(passage: Passage, onLoaded: (inTime: boolean) => void): void {
       const began = wallTime();
       const player = (replacement = open(passage));
+      dropEnded(now());
       player.whenLoaded(() => {
         const time = now();
         // It was cleared meanwhile. If that is because the output died, the passage takes over in silence.
@@ -105,7 +114,7 @@ export function createSchedule(output: Output, noteVolume: () => number, report:
         const inTime = start >= time + output.notice();
         loadingTime = nextLoadingTime(passage, wallTime() - began, inTime);
         if (inTime) {
-          drop((clip) => clip.start > start - 1e-6 || clip.end < time);
+          drop((clip) => clip.start > start - 1e-6);
           const playing = clips.find(({ end }) => end > start + 1e-6);
           play(passage, player);
           if (playing) cut(playing, start);

@@ -57,6 +57,8 @@ export interface Output {
   notice(): number;
   /** It can start a clip part-way through. */
   canSkip: boolean;
+  /** How long a queue may grow before a new one takes over. */
+  longestQueue: number;
   /** Builds a clip that may be opened next. */
   prepare(clip: Clip): void;
   /** Loads a clip, to be played from `skip` seconds in. `now` is the engine's clock. */

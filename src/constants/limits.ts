@@ -12,6 +12,7 @@ export const LIMITS = {
   frets: { min: 12, max: 24 },
   stringMidi: { min: 16, max: 88 },
   nameLength: { min: 1, max: 40 },
+  searchLength: { min: 0, max: 100 },
   swing: { min: 50, max: 75 },
   lightDelayMs: { min: 0, max: 400 },
   rampStep: { min: 1, max: 20 },

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { KEYS } from '@/data/keys';
 import { SCALES } from '@/data/scales';
+import { intervalLabel } from '@/lib/theory/labels';
 
 import { findScales } from './findScales';
 
@@ -33,6 +34,9 @@ describe('names', () =>
     pentatonic minor → Minor pentatonic
     pentatonic → Minor pentatonic
     harmonic → Harmonic minor
+    dórian → Dorian
+    dórian → Dorian
+    Rāga Tōḍī → Todi
     BYZANTINE → Double harmonic major
     flamenco → Phrygian dominant
     gypsy → Hungarian minor
@@ -116,6 +120,18 @@ describe('keys', () =>
     pentatonic in A minor → A: Minor pentatonic
     dorian in the key of d → D: Dorian
     mixolydian g → G: Mixolydian
+    lydian #2 B → B: Lydian ♯2
+    lydian #2 b → B: Lydian ♯2
+    mixolydian b6 Bb → Bb: Mixolydian ♭6
+    dorian ♭2 b flat → Bb: Dorian ♭2
+    locrian natural 2 in B → B: Locrian ♮2
+    1 2 3 5 6 Bb → Bb: Major pentatonic
+    a blues scale in E → E: Minor blues
+    a blues scale in A → A: Minor blues
+    play a G major scale → G: Major
+    an E minor scale → E: Natural minor
+    C# m → C#: Natural minor
+    Bb m pentatonic → Bb: Minor pentatonic
     B 1 2 3 5 6 → B: Major pentatonic`));
 
 describe('formulas', () =>
@@ -134,11 +150,92 @@ describe('formulas', () =>
     b5 → Minor blues
     flat 5 → Minor blues`));
 
+describe('steps, intervals, semitones and notes', () =>
+  firstResults(`
+    W W H W W W H → Major
+    w-h-w-w-h-w-w → Natural minor
+    WHWWWHW → Dorian
+    T T S T T S T → Mixolydian
+    W H W W H W+H H → Harmonic minor
+    WH W W WH W → Minor pentatonic
+    whole whole whole half whole whole half → Lydian
+    2 2 1 2 2 2 1 → Major
+    3-2-2-3-2 → Minor pentatonic
+    W W H W W W H in G → G: Major
+    H W W → Phrygian
+    whole tone s → Whole tone
+    R m3 P4 P5 m7 → Minor pentatonic
+    R M2 M3 P5 M6 → Major pentatonic
+    r m3 p4 d5 p5 m7 → Minor blues
+    P1, maj2, maj3, aug4, P5, maj6, min7 → Lydian dominant
+    R m3 P4 P → Minor pentatonic
+    A R m3 P4 P5 m7 → A: Minor pentatonic
+    1 B3 4 5 B7 → Minor pentatonic
+    0 2 4 5 7 9 11 → Major
+    0 2 3 5 7 8 10 12 → Natural minor
+    C D E F G A B → C: Major
+    a c d e g a → A: Minor pentatonic
+    B♭, C, D, E, F, G, A → Bb: Lydian`));
+
+describe('chords', () =>
+  firstResults(`
+    G7alt → G: Altered
+    g7 alt → G: Altered
+    Galt → G: Altered
+    7alt → Altered
+    G7 → G: Mixolydian
+    B7 → B: Mixolydian
+    b7 → Natural minor
+    B♭13 → Bb: Mixolydian
+    scale over a Dm7 chord → D: Natural minor
+    what to play over A minor 7 → A: Natural minor
+    Cdim → C: Whole-half diminished
+    Dm6 → D: Dorian
+    CM7 → C: Major
+    CΔ7 → C: Major
+    Fmaj7(♯11) → F: Lydian
+    F#m7b5 → F#: Locrian
+    B m7b5 → B: Locrian
+    Bø → B: Locrian
+    C°7 → C: Whole-half diminished
+    E7b9 → E: Half-whole diminished
+    C+7 → C: Whole tone
+    Cmaj7 pentatonic → C: Major pentatonic
+    Am7 pentatonic → A: Minor pentatonic
+    G7 dorian → G: Dorian
+    MIXOLYDIAN B6 → Mixolydian ♭6`));
+
+test('steps that reach the octave find that scale alone, and steps that pass it find none', () => {
+  expect(found('W W H W W W H')).toEqual(['Major']);
+  expect(found('W W W W W W H')).toEqual([]);
+});
+
+test('every scale comes first by its steps, its intervals and its semitones', () => {
+  for (const { name, intervals, degreeNames } of SCALES) {
+    const steps = intervals.map((semitones, i) => (intervals[i + 1] ?? 12) - semitones);
+    for (const list of [steps, degreeNames.map(intervalLabel), intervals])
+      expect([list, found(list.join(' '))[0]]).toEqual([list, name]);
+  }
+});
+
+test('a chord on a scale’s card finds that scale in the chord’s key', () => {
+  for (const { name, playedOver } of SCALES)
+    for (const chord of playedOver.filter((id) => /^1:(?!m$)/.test(id)))
+      for (const key of ['B', 'Bb', 'F#']) expect(found(key + chord.slice(2))).toContain(`${key}: ${name}`);
+});
+
+test('100 characters are read, and more are not', () => {
+  expect(found('dorian'.padEnd(100))[0]).toBe('Dorian');
+  expect(found('dorian'.padEnd(101))).toEqual([]);
+});
+
 test('every scale comes first by its name and by its formula, in any key', () => {
   for (const { name, degreeNames } of SCALES) {
     for (const query of [name, degreeNames.join(' '), degreeNames.join('–')]) {
       expect(found(query)[0]).toBe(name);
-      for (const key of KEYS) expect(found(`${key} ${query}`)[0]).toBe(`${key}: ${name}`);
+      for (const key of KEYS)
+        for (const typed of [`${key} ${query}`, `${query} ${key}`])
+          expect([typed, found(typed)[0]]).toEqual([typed, `${key}: ${name}`]);
     }
   }
 });
@@ -177,8 +274,12 @@ test('nothing typed lists all, and nonsense lists none', () => {
 });
 
 test('any text gives each scale once at most, and only keys that the picker has', () => {
-  const piece = fc.constantFrom(...'a b e f # ♭ ♮ m 1 3 13 in flat double minor ( \\ "'.split(' '), ' ', ' ');
-  const text = fc.oneof(fc.string({ unit: piece }), fc.string({ unit: 'binary', maxLength: 300 }));
+  const piece = fc.constantFrom(
+    ...'a b e f # ♭ ♮ m 0 1 3 7 13 w h P M ø alt in flat double minor ( \\ "'.split(' '),
+    ' ',
+    ' ',
+  );
+  const text = fc.oneof(fc.string({ unit: piece }), fc.string({ unit: 'binary', maxLength: 50 }));
   fc.assert(
     fc.property(text, (query) => {
       const matches = findScales(query);

@@ -1,9 +1,12 @@
 /** Finds the scales that a player means by some text, best first. */
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
+import { LIMITS } from '@/constants/limits';
 import { SCALES, scaleById, type Scale } from '@/data/scales';
+import { formatNote } from '@/lib/theory/notes';
 import { plainText } from '@/lib/typedText';
 
+import { matchChord } from './chords';
 import { matchFormula } from './formulas';
 import { matchNames, meantWords, type Hit } from './names';
 import { readingsOf, wordsOf, type Reading } from './query';
@@ -14,6 +17,8 @@ export interface ScaleMatch {
   keyName?: string;
   /** The other name that matched, where that matched better than its own. */
   otherName?: string;
+  /** The chord that was typed, which it is played over. */
+  chord?: string;
 }
 
 const MAJOR_AND_MINOR = ['major', 'natural-minor'].map(scaleById);
@@ -26,24 +31,37 @@ const BEST_KNOWN = [
 
 const scoreOf = ({ rank, scale }: Hit) => rank + (BEST_KNOWN.includes(scale) ? 0 : 0.5);
 
-function matchesFor({ keyName, words }: Reading): ScaleMatch[] {
-  if (words.length === 0) return (keyName ? MAJOR_AND_MINOR : SCALES).map((scale) => ({ scale, keyName }));
+function matchWords(words: string[]): Hit[] {
   const byFormula = matchFormula(words);
-  const hits = (byFormula.length > 0 ? byFormula : matchNames(words)).sort((a, b) => scoreOf(a) - scoreOf(b));
-  return hits.map(({ scale, otherName }) => ({ scale, keyName, otherName }));
+  return byFormula.length > 0 ? byFormula : matchNames(words);
 }
 
-/** With no query, the whole library in its own order. */
+function matchesFor({ keyName, quality, words }: Reading): ScaleMatch[] {
+  if (words.length === 0 && !quality)
+    return (keyName ? MAJOR_AND_MINOR : SCALES).map((scale) => ({ scale, keyName }));
+  const over = quality && matchChord(quality);
+  const hits =
+    over && words.length === 0
+      ? over
+      : matchWords(words).filter(({ scale }) => over?.some((hit) => hit.scale === scale) ?? true);
+  const chord = quality && formatNote(keyName ?? '') + quality.symbol;
+  return hits
+    .sort((a, b) => scoreOf(a) - scoreOf(b))
+    .map(({ scale, otherName }) => ({ scale, keyName, otherName, chord }));
+}
+
+/** With no query, the whole library in its own order. Past the limit of length, nothing. */
 export function findScales(query: string): ScaleMatch[] {
+  if (query.length > LIMITS.searchLength.max) return [];
   const text = plainText(query);
-  const typed = wordsOf(text);
-  if (typed.length === 0 && text) return [];
+  if (text && wordsOf(text).length === 0) return [];
   const matches: ScaleMatch[] = [];
-  for (const { keyName, words } of readingsOf(typed)) {
-    const meant = meantWords(words);
-    matches.push(...matchesFor({ keyName, words: meant }));
+  for (const reading of readingsOf(text)) {
+    const words = meantWords(reading.words);
+    matches.push(...matchesFor({ ...reading, words }));
     // A key by itself may also be the first letter of a name, so that reading is listed after it.
-    if (matches.length > 0 && !(keyName && meant.length === 0)) break;
+    const isBareKey = reading.keyName && !reading.quality && words.length === 0;
+    if (matches.length > 0 && !isBareKey) break;
   }
   return uniqBy(matches, ({ scale }) => scale);
 }

@@ -22,7 +22,8 @@ const NAMES = SCALES.flatMap((scale) => {
   });
 });
 
-const FILLERS = 'scale scales mode modes raga raag rag maqam guitar the key of on'.split(' ');
+const FILLERS =
+  'scale scales mode modes raga raag rag maqam guitar the key of on an over for chord play what'.split(' ');
 const SHORT_FORMS = new Map([
   ['hw', ['half', 'whole']],
   ['dbl', ['double']],
@@ -42,10 +43,10 @@ function correct(word: string): string {
   return minBy(near, ({ length }) => Math.abs(length - word.length)) ?? word;
 }
 
-/** After the first word, so are "in" (by itself a scale's name) and a half-typed "scale" or "mode". */
+/** After the first word, so are "in", "a" and "to" (which start names) and a half-typed "scale" or "mode". */
 const isFiller = (word: string, index: number) =>
   FILLERS.includes(word) ||
-  (index > 0 && (word === 'in' || 'scale'.startsWith(word) || 'mode'.startsWith(word)));
+  (index > 0 && (['in', 'a', 'to'].includes(word) || 'scale'.startsWith(word) || 'mode'.startsWith(word)));
 
 /** The words that say something about a scale, spelled as its names spell them. */
 export const meantWords = (words: string[]): string[] =>

@@ -42,3 +42,9 @@ test('the current scale is ticked, but not in another key', async () => {
   expect(rowsOf(app)[0]).toMatch(/^G major, /);
   expect(app.queryByRole('radio', { checked: true })).toBeNull();
 });
+
+test('a typed chord is named on each row, and the field takes 100 characters', async () => {
+  const app = await search('Bb7alt');
+  expect(rowsOf(app)[0]).toBe('B♭ altered, 1–b2–b3–b4–b5–b6–b7 · played over B♭7alt');
+  expect(app.getByLabelText('Search scales').props.maxLength).toBe(100);
+});

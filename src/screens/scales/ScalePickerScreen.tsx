@@ -9,6 +9,7 @@ import { Field } from '@/components/ui/Field';
 import { LongList } from '@/components/ui/LongList';
 import { GroupName } from '@/components/ui/Panel';
 import { columnStyles } from '@/components/ui/Scroller';
+import { LIMITS } from '@/constants/limits';
 import { SCALES } from '@/data/scales';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { findScales, type ScaleMatch } from '@/lib/search/findScales';
@@ -25,7 +26,7 @@ const BY_FAMILY = SCALES.flatMap((scale, i): Row[] =>
   scale.family === SCALES[i - 1]?.family ? [{ scale }] : [upperFirst(scale.family), { scale }],
 );
 
-const EXAMPLES = 'Dorian, A blues, 1 b3 4 5 b7';
+const EXAMPLES = 'A blues, G7, 1 b3 4 5 b7';
 
 export function ScalePickerScreen() {
   const navigation = useAppNavigation();
@@ -45,6 +46,7 @@ export function ScalePickerScreen() {
         label="Search scales"
         caption="Search"
         placeholder={EXAMPLES}
+        maxLength={LIMITS.searchLength.max}
         returnKeyType="search"
         autoCapitalize="none"
         value={query}
@@ -60,7 +62,7 @@ export function ScalePickerScreen() {
         ListEmptyComponent={
           <>
             <AppText variant="strong">No scales match</AppText>
-            <AppText color="muted">Try a name or a formula: {EXAMPLES}</AppText>
+            <AppText color="muted">Try a name, a chord or a formula: {EXAMPLES}</AppText>
           </>
         }
         renderItem={({ item }) =>
@@ -77,9 +79,15 @@ export function ScalePickerScreen() {
   );
 }
 
-const describe = ({ scale, keyName, otherName }: ScaleMatch) => ({
+const describe = ({ scale, keyName, otherName, chord }: ScaleMatch) => ({
   title: keyName ? scaleTitle(keyName, scale) : scale.name,
-  detail: writeFormula(scale.degreeNames) + (otherName ? ` · also called ${otherName}` : ''),
+  detail: [
+    writeFormula(scale.degreeNames),
+    otherName && `also called ${otherName}`,
+    chord && `played over ${chord}`,
+  ]
+    .filter(Boolean)
+    .join(' · '),
 });
 
 const styles = StyleSheet.create({

@@ -7,6 +7,7 @@ import { CORNER, MIN_TOUCH, SINGLE_LINE_SCALE, SPACE, TEXT_STYLES } from '@/them
 import { HStack } from './HStack';
 import { Pill } from './Pill';
 import { AppText } from './AppText';
+import { afterTyping } from './useNumberDraft';
 
 interface Props<Value> {
   label: string;
@@ -32,6 +33,7 @@ export function Choices<Value extends string | number>({
   joined,
 }: Props<Value>) {
   const styles = useStyles();
+  const choose = afterTyping(onChange);
   return (
     <View style={styles.field}>
       <AppText>{label}</AppText>
@@ -41,7 +43,7 @@ export function Choices<Value extends string | number>({
             theme={SEGMENT_THEME}
             style={styles.bar}
             value={String(value)}
-            onValueChange={(chosen) => onChange(options.find((option) => String(option) === chosen)!)}
+            onValueChange={(chosen) => choose(options.find((option) => String(option) === chosen)!)}
             buttons={options.map((option) => ({
               value: String(option),
               label: nameOf(option),
@@ -60,7 +62,7 @@ export function Choices<Value extends string | number>({
               aria-label={spokenNameOf(option)}
               chosen={option === value}
               disabled={isDisabled?.(option)}
-              onPress={() => onChange(option)}
+              onPress={() => choose(option)}
             />
           ))
         )}

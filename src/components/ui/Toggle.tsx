@@ -6,6 +6,7 @@ import { MIN_TOUCH } from '@/theme/sizes';
 
 import { HStack } from './HStack';
 import { AppText } from './AppText';
+import { afterTyping } from './useNumberDraft';
 
 interface Props {
   label: string;
@@ -15,12 +16,13 @@ interface Props {
 
 /** A switch whose whole row can be tapped. */
 export function Toggle({ label, value, onChange }: Props) {
+  const change = afterTyping(onChange);
   return (
     <HStack>
-      <Pressable accessible={false} tabIndex={-1} style={styles.label} onPress={() => onChange(!value)}>
+      <Pressable accessible={false} tabIndex={-1} style={styles.label} onPress={() => change(!value)}>
         <AppText>{label}</AppText>
       </Pressable>
-      <Switch accessibilityLabel={label} color={useColors().action} value={value} onValueChange={onChange} />
+      <Switch accessibilityLabel={label} color={useColors().action} value={value} onValueChange={change} />
     </HStack>
   );
 }

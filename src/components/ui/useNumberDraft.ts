@@ -28,6 +28,13 @@ let finishPending: (() => void) | undefined;
 /** Takes what is being typed. On a phone, a field hears that it has lost the keyboard only after a button has acted. */
 export const finishTyping = () => finishPending?.();
 
+export const afterTyping =
+  <Value>(change: (value: Value) => void) =>
+  (value: Value) => {
+    finishTyping();
+    change(value);
+  };
+
 export function useNumberDraft({ label, range, value, onChange, changesByItself }: NumberField) {
   const [state, setState] = useState<State>({ value });
   const { held, draft, refused } = state;

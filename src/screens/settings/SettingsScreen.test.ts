@@ -22,3 +22,17 @@ test('a screen reader meets the slider by name, and moves it a step at a time wi
   }
   expect([volumes, app.storage.json('settings').volume]).toEqual([['98', '100', '95'], 0.95]);
 });
+
+test('a number that is still being typed is taken before a choice or a switch acts', async () => {
+  const app = await launch();
+  await app.press('Settings');
+  for (const [fretCount, act] of [
+    [15, () => app.press('Degrees')],
+    [17, () => app.press('Fixed do')],
+    [19, () => app.flip('Left-handed mode')],
+  ]) {
+    await app.run(() => app.fireEvent.changeText(app.getByLabelText('Fret count'), `${fretCount}`));
+    await act();
+    expect(app.storage.json('settings').fretCount).toBe(fretCount);
+  }
+});

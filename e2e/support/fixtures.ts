@@ -1,6 +1,8 @@
 /** Every browser test runs as if in flight mode: a request beyond the page's own files, or a logged error, fails it. */
 import { test as base, expect, type Page } from '@playwright/test';
 
+import { LAYERS, readLabels, type Layer } from '@test/lettering';
+
 import { chromiumOptions } from './chromium';
 import { serveBuild, type Site } from './site';
 import { openSpeaker, type Speaker } from './speaker';
@@ -45,9 +47,24 @@ export const listeningTest = test.extend<object, { speaker: Speaker }>({
   launchOptions: [({ speaker }, provide) => provide(chromiumOptions(speaker.env)), { scope: 'worker' }],
 });
 
-/** The labels on the neck that is in view: all of them, or the undimmed ones. */
-export const dots = (page: Page, which: 'dots' | 'bright' = 'dots') =>
-  page.getByTestId(which).filter({ visible: true }).locator('tspan').allTextContents();
+/** The labels on the neck that is in view, all of them or the undimmed ones, with their boxes in the window. */
+export async function labels(page: Page, layer: Layer = 'dots') {
+  const paths = await page
+    .getByTestId(new RegExp(`^(${LAYERS[layer].join('|')})-labels$`))
+    .filter({ visible: true })
+    .evaluateAll((all: SVGPathElement[]) =>
+      all.map((path) => ({
+        d: path.getAttribute('d')!,
+        dx: path.getScreenCTM()!.e,
+        dy: path.getScreenCTM()!.f,
+      })),
+    );
+  return paths.flatMap(({ d, dx, dy }) =>
+    readLabels(d).map(({ text, size, x, y, width }) => ({ text, size, x: x + dx, y: y + dy, width })),
+  );
+}
+
+export const dots = async (page: Page, layer?: Layer) => (await labels(page, layer)).map(({ text }) => text);
 
 export const distinct = (labels: string[]) => [...new Set(labels)].sort().join(' ');
 
@@ -64,8 +81,8 @@ export async function watchHighlight(page: Page): Promise<() => Promise<string[]
         const box = fret.getBoundingClientRect();
         return box.left < middleX && middleX < box.right && box.top < middleY && middleY < box.bottom;
       });
-      const place = under!.ariaLabel!.replace(/String (\d), fret (\d+).*/, '$1:$2');
-      if (seen.at(-1) !== place) seen.push(place);
+      const spot = under!.ariaLabel!.replace(/String (\d), fret (\d+).*/, '$1:$2');
+      if (seen.at(-1) !== spot) seen.push(spot);
     }).observe(ring, { attributes: true });
     return seen;
   });

@@ -11,6 +11,7 @@ interface Scene {
 }
 
 const settings = (fields: object) => ({ settings: fields });
+const BOX_1 = { keyName: 'A', scaleId: 'minor-pentatonic', positionSystem: 'penta', positionIndex: 1 };
 const SAVED = { tunings: saved.tunings, presets: saved.presets };
 
 export const SCENES: Record<string, Scene> = {
@@ -59,7 +60,27 @@ export const SCENES: Record<string, Scene> = {
   },
   keys: { presses: [/^Key: /] },
   positions: { stored: settings({ keyName: 'A', scaleId: 'minor-pentatonic' }), presses: [/^Position: /] },
-  tempo: { presses: [/^Tempo: /] },
+  'play-options': {
+    stored: settings({ playRepeat: true, playClick: true, clicksPerBeat: 2, swing: 67 }),
+    presses: [/^Play options: /],
+  },
+  'chord-picker': { stored: settings({ keyName: 'A', scaleId: 'harmonic-minor' }), presses: [/^Chord: /] },
+  arpeggio: { stored: settings({ ...BOX_1, chordView: 'arpeggio' }), presses: [/^Chord: /, 'A7'] },
+  'arpeggio-all': {
+    stored: settings({ ...BOX_1, positionIndex: 0, chordView: 'arpeggio' }),
+    presses: [/^Chord: /, 'D7'],
+  },
+  'long-name': {
+    stored: settings({
+      keyName: 'F#',
+      scaleId: 'double-harmonic-major',
+      labelMode: 'interval',
+      positionSystem: 'caged',
+      positionIndex: 3,
+      positionUpper: true,
+    }),
+    presses: [],
+  },
   notes: { stored: settings({ keyName: 'D', scaleId: 'dorian' }), presses: [/^Scale notes|^Light B/] },
   dice: { presses: ['Dice'] },
   scales: { presses: [/^Scale: /] },
@@ -70,9 +91,9 @@ export const SCENES: Record<string, Scene> = {
   },
   drills: { stored: settings({ keyName: 'A', scaleId: 'minor-pentatonic' }), presses: ['Drills', 'Start'] },
   metronome: { presses: ['Metronome', 'Start'] },
-  trainer: {
+  ramp: {
     stored: { settings: { ...saved.settings, beatsPerBar: 11 } },
-    presses: ['Metronome', /^Speed trainer/],
+    presses: ['Metronome', /^Tempo ramp/],
   },
   instrument: { stored: SAVED, presses: ['Instrument'] },
   'tuning-form': { presses: ['Instrument', 'New tuning', 'Save'] },
@@ -83,8 +104,9 @@ export const SCENES: Record<string, Scene> = {
 };
 
 export const SIZES = [
-  { width: 844, height: 390 },
+  { width: 750, height: 369 },
   { width: 390, height: 844 },
+  { width: 844, height: 390 },
   { width: 592, height: 336 },
   { width: 320, height: 568 },
   { width: 1180, height: 820 },

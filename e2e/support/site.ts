@@ -22,7 +22,7 @@ export async function serveBuild() {
           if (localStorage.getItem(key) === null) localStorage.setItem(key, JSON.stringify(value));
       }, Object.entries(stored));
       await page.goto(url);
-      await page.getByLabel('String 1, fret 0,').waitFor();
+      await page.getByTestId('neck').waitFor();
     },
     close() {
       server.closeAllConnections();

@@ -1,24 +1,22 @@
-/** A band under the neck for each position, and a button over it. */
+/** A band under the neck for each position, and its button. */
 import { Fragment } from 'react';
-import { Pressable } from 'react-native';
 import { Path } from 'react-native-svg';
 
 import type { Bracket } from '@/lib/neck/brackets';
-import { boxAroundPen, pointsAroundPen } from '@/lib/neck/dots';
-import type { FretRange, Position } from '@/lib/positions/position';
+import { textAroundPen, widthOf } from '@/lib/neck/lettering';
+import { boxAroundPen, pointsAroundPen } from '@/lib/neck/outlines';
+import type { Position } from '@/lib/positions/position';
 import { useColors } from '@/theme/appTheme';
 import { SPACE, TEXT_STYLES } from '@/theme/sizes';
 
-import { Labels } from './Labels';
+import { SpokenButton } from './SpokenButton';
 
 const TALLEST_BAND = 32;
-/** Points a character, roughly. */
-const LETTER_WIDTH = 9;
 
 /** As much as fits. A band that is cut short says which frets it stands for. */
-function titleOf({ position: { name, index, fretMin, fretMax }, box, isCut }: Bracket): string {
+function titleOf({ position: { name, index, fretMin, fretMax }, box, isCut }: Bracket, size: number): string {
   const titles = isCut ? [`${name} · ${fretMin}–${fretMax}`, name] : [name];
-  return titles.find(({ length }) => length * LETTER_WIDTH < box.width) ?? String(index);
+  return titles.find((title) => widthOf(title) * size < box.width - SPACE.md) ?? String(index);
 }
 
 function outlineOf({ box, isCut }: Bracket, height: number): string {
@@ -28,7 +26,7 @@ function outlineOf({ box, isCut }: Bracket, height: number): string {
 
 interface Props {
   brackets: Bracket[];
-  chosen?: FretRange;
+  chosen?: Position;
 }
 
 export function Bands({ brackets, chosen }: Props) {
@@ -38,16 +36,24 @@ export function Bands({ brackets, chosen }: Props) {
     if (alike.length === 0) return null;
     const height = Math.min(TALLEST_BAND, alike[0].box.height - 2);
     const { fontSize } = height > SPACE.xl ? TEXT_STYLES.strong : TEXT_STYLES.small;
-    const labels = alike.map((bracket) => ({
-      text: titleOf(bracket),
-      x: bracket.box.left + bracket.box.width / 2,
-      y: bracket.box.top + bracket.box.height / 2,
-    }));
-    const outlines = labels.map(({ x, y }, i) => `M${x} ${y}${outlineOf(alike[i], height)}`);
+    const pathOf = (draw: (bracket: Bracket) => string) =>
+      alike
+        .map(
+          (each) =>
+            `M${each.box.left + each.box.width / 2} ${each.box.top + each.box.height / 2}${draw(each)}`,
+        )
+        .join('');
     return (
       <Fragment key={String(isChosen)}>
-        <Path d={outlines.join('')} fill={isChosen ? colors.action : colors.actionTint} />
-        <Labels labels={labels} size={fontSize} color={isChosen ? colors.onFill : colors.action} />
+        <Path
+          d={pathOf((each) => outlineOf(each, height))}
+          fill={isChosen ? colors.action : colors.actionTint}
+        />
+        <Path
+          testID="titles"
+          d={pathOf((each) => textAroundPen(titleOf(each, fontSize), fontSize))}
+          fill={isChosen ? colors.onFill : colors.action}
+        />
       </Fragment>
     );
   });
@@ -59,13 +65,10 @@ export const BracketButtons = ({
   onPress,
 }: Props & { onPress(position: Position): void }) =>
   brackets.map(({ position, box }, i) => (
-    <Pressable
+    <SpokenButton
       key={i}
-      role="button"
-      aria-label={`${position.name}, frets ${position.fretMin} to ${position.fretMax}`}
-      // Phones read the first, and browsers the second.
-      accessibilityState={{ selected: position === chosen }}
-      aria-pressed={position === chosen}
+      label={`${position.name}, frets ${position.fretMin} to ${position.fretMax}`}
+      chosen={position === chosen}
       style={{ position: 'absolute', ...box }}
       onPress={() => onPress(position)}
     />

@@ -1,78 +1,62 @@
-/** The markers on the neck. Dots of one colour are one path, and their labels one text. */
-import { groupBy } from 'es-toolkit/array/groupBy';
-import { G, Path } from 'react-native-svg';
+/** The markers on the neck. The dots of one colour are one path, and their labels another. */
+import { Fragment } from 'react';
+import { Path } from 'react-native-svg';
 
-import { badgeFor, dotsOf, ringWidth, type Dot } from '@/lib/neck/dots';
+import { drawDots, PAINTS, ringWidth, type Paint } from '@/lib/neck/dots';
 import type { Geometry } from '@/lib/neck/geometry';
 import type { MarkerAt } from '@/lib/neck/markers';
+import type { Spot } from '@/lib/positions/position';
+import type { Shape } from '@/lib/shapes/shapes';
 import { useColors } from '@/theme/appTheme';
+import type { ColorName } from '@/theme/colors';
 
-import { Labels } from './Labels';
-
-const FILLS = { round: 'action', square: 'mint', pointed: 'violet', dim: 'dimDot', lit: 'glow' } as const;
-
-type Shape = Pick<Dot, 'x' | 'y' | 'outline' | 'text' | 'fontSize'>;
-
-const pathOf = (shapes: Shape[]) => shapes.map(({ x, y, outline }) => `M${x} ${y}${outline}`).join('');
-
-function Group({
-  testID,
-  shapes,
-  fill,
-  color,
-}: {
-  testID: string;
-  shapes: Shape[];
-  fill: string;
-  color: string;
-}) {
-  const labels = shapes.filter(({ text }) => text !== '');
-  return (
-    <G testID={testID}>
-      <Path d={pathOf(shapes)} fill={fill} />
-      {labels.length > 0 && <Labels labels={labels} size={labels[0].fontSize} color={color} />}
-    </G>
-  );
-}
+const COLORS: Record<Paint, [dot: ColorName, label: ColorName]> = {
+  dim: ['dimDot', 'dimText'],
+  soft: ['actionTint', 'action'],
+  round: ['action', 'onFill'],
+  square: ['mint', 'onFill'],
+  pointed: ['violet', 'onFill'],
+  lit: ['glow', 'onFill'],
+  hollow: ['wood', 'text'],
+  badge: ['text', 'page'],
+};
 
 interface Props {
   geometry: Geometry;
-  drawn: number[];
+  spots: Spot[];
   markerAt: MarkerAt;
+  barre?: Shape['barre'];
 }
 
-export function Dots({ geometry, drawn, markerAt }: Props) {
+export function Dots({ geometry, spots, markerAt, barre }: Props) {
   const colors = useColors();
-  const dots = dotsOf(geometry, drawn, markerAt);
-  const groups = groupBy(
-    dots,
-    ({ marker, fontSize }): string => `${marker.emphasis} ${marker.form} ${fontSize}`,
-  );
-  const outlined = pathOf(dots.filter(({ marker }) => marker.outlined));
-  const badges = dots.filter(({ marker }) => marker.badge).map((dot) => badgeFor(dot, geometry));
+  const { layers, rings } = drawDots(geometry, spots, markerAt);
+  const { x, y, dotSize } = geometry;
   return (
-    <G testID="dots">
-      {outlined !== '' && (
-        <G testID="outline">
-          <Path d={outlined} stroke={colors.text} strokeWidth={ringWidth(geometry)} />
-          <Path d={outlined} stroke={colors.panel} strokeWidth={0.4 * ringWidth(geometry)} />
-        </G>
+    <>
+      {barre && (
+        <Path
+          testID="barre"
+          d={`M${x(barre.fret)} ${y(barre.fromString)}V${y(barre.toString)}`}
+          stroke={colors.text}
+          strokeWidth={0.7 * dotSize}
+        />
       )}
-      {Object.keys(groups)
-        .sort()
-        .map((look) => {
-          const { emphasis, form } = groups[look][0].marker;
-          return (
-            <Group
-              key={look}
-              testID={emphasis}
-              shapes={groups[look]}
-              fill={colors[FILLS[emphasis === 'bright' ? form : emphasis]]}
-              color={emphasis === 'dim' ? colors.dimText : colors.onFill}
-            />
-          );
-        })}
-      {badges.length > 0 && <Group testID="badge" shapes={badges} fill={colors.text} color={colors.page} />}
-    </G>
+      {rings !== '' && (
+        <>
+          <Path testID="outline" d={rings} stroke={colors.text} strokeWidth={ringWidth(geometry)} />
+          <Path d={rings} stroke={colors.wood} strokeWidth={0.3 * ringWidth(geometry)} />
+        </>
+      )}
+      {PAINTS.map(
+        (paint) =>
+          layers[paint] && (
+            <Fragment key={paint}>
+              <Path testID={`${paint}-dots`} d={layers[paint].dots} fill={colors[COLORS[paint][0]]} />
+              <Path testID={`${paint}-labels`} d={layers[paint].labels} fill={colors[COLORS[paint][1]]} />
+            </Fragment>
+          ),
+      )}
+    </>
   );
 }

@@ -1,103 +1,50 @@
 import { chunk } from 'es-toolkit/array/chunk';
-import { memo, useCallback, useEffect, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { useLanding } from '@/hooks/useLanding';
-import { dotFor } from '@/lib/neck/dots';
 import type { Geometry } from '@/lib/neck/geometry';
 import type { Spot } from '@/lib/positions/position';
 import { formatNote, octaveOf } from '@/lib/theory/notes';
-import { useColors } from '@/theme/appTheme';
-import { CORNER } from '@/theme/sizes';
 
-const NAME_SHOWN_MS = 1200;
-/** Just long enough for a swipe along the neck to take the touch first. Browsers wait as long unasked. */
-const PRESS_DELAY_MS = 50;
+import { SpokenButton } from './SpokenButton';
 
-interface FretProps extends Spot {
-  note: string;
-  onTap(spot: Spot, pitch: string): void;
-}
+/** Told the fret, and its pitch as the scale spells it. */
+export type PlayFret = (spot: Spot, pitch: string) => void;
+
+export const pitchAt = (note: string, midi: number) => `${formatNote(note)}${octaveOf(note, midi)}`;
 
 /** It has no size of its own, so it is not rendered again when the neck is enlarged. */
-const Fret = memo(function Fret({ note, onTap, ...spot }: FretProps) {
-  const pitch = `${formatNote(note)}${octaveOf(note, spot.midi)}`;
+const Fret = memo(function Fret({ note, onPlay, ...spot }: Spot & { note: string; onPlay: PlayFret }) {
+  const pitch = pitchAt(note, spot.midi);
   return (
-    <Pressable
-      role="button"
-      aria-label={`String ${spot.string}, fret ${spot.fret}, ${pitch}`}
+    <SpokenButton
+      label={`String ${spot.string}, fret ${spot.fret}, ${pitch}`}
       style={styles.cell}
-      unstable_pressDelay={PRESS_DELAY_MS}
-      {...useLanding(() => onTap(spot, pitch))}
+      onPress={() => onPlay(spot, pitch)}
     />
   );
 });
 
 interface Props {
   geometry: Geometry;
+  /** The same frets on each string, from string 1 down. */
+  spots: Spot[];
+  /** A name for each pitch class. */
   noteNames: string[];
-  onPress(spot: Spot): void;
+  onPlay: PlayFret;
 }
 
-/** Every fret as a button, which shows its name for a moment. */
-export function Frets({ geometry, noteNames, onPress }: Props) {
-  const colors = useColors();
-  const [tapped, setTapped] = useState<{ spot: Spot; pitch: string }>();
-  const onTap = useCallback(
-    (spot: Spot, pitch: string) => {
-      onPress(spot);
-      setTapped({ spot, pitch });
-    },
-    [onPress],
-  );
-  useEffect(() => {
-    if (!tapped) return;
-    const timer = setTimeout(() => setTapped(undefined), NAME_SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [tapped]);
-
-  return (
-    <>
-      {chunk(geometry.spots, geometry.frets + 1)
-        .reverse()
-        .map((spots, i) => (
-          <View
-            key={i}
-            testID="string"
-            style={{ height: geometry.rowHeight, flexDirection: geometry.mirrored ? 'row-reverse' : 'row' }}
-          >
-            {spots.map((spot) => (
-              <Fret key={spot.fret} {...spot} note={noteNames[spot.midi % 12]} onTap={onTap} />
-            ))}
-          </View>
-        ))}
-      {tapped && (
-        <View style={[styles.tag, geometry.cell(tapped.spot), { backgroundColor: colors.text }]}>
-          <AppText
-            variant="strong"
-            color="page"
-            numberOfLines={1}
-            allowFontScaling={false}
-            style={{
-              fontSize: dotFor({ label: tapped.pitch, form: 'round', emphasis: 'bright' }, geometry).fontSize,
-            }}
-          >
-            {tapped.pitch}
-          </AppText>
-        </View>
-      )}
-    </>
-  );
+/** The frets as named buttons. */
+export function Frets({ geometry: { opens, across, rowHeight, mirrored }, spots, noteNames, onPlay }: Props) {
+  const { left, width } = across(spots[0].fret, spots[spots.length - 1].fret);
+  const row = { left, width, height: rowHeight, flexDirection: mirrored ? 'row-reverse' : 'row' } as const;
+  return chunk(spots, spots.length / opens.length).map((string, i) => (
+    <View key={i} testID="string" style={row}>
+      {string.map((spot) => (
+        <Fret key={spot.fret} {...spot} note={noteNames[spot.midi % 12]} onPlay={onPlay} />
+      ))}
+    </View>
+  ));
 }
 
-const styles = StyleSheet.create({
-  cell: { flex: 1 },
-  tag: {
-    position: 'absolute',
-    pointerEvents: 'none',
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: CORNER.control,
-  },
-});
+const styles = StyleSheet.create({ cell: { flex: 1 } });

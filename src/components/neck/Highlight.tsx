@@ -17,7 +17,7 @@ const SETTLE_MS = 140;
 /** Calls a listener with the note that is sounding, at once and at every change. Returns a function that stops it. */
 export type WatchSpot = (listener: (spot?: Spot) => void) => () => void;
 
-/** A ring round the note that is sounding. Shared values move it, so a note renders nothing. */
+/** A glow under the note that is sounding, so that it hides nothing. Shared values move it, so a note renders nothing. */
 export const Highlight = memo(function Highlight({
   geometry,
   watchSpot,
@@ -25,27 +25,27 @@ export const Highlight = memo(function Highlight({
   geometry: Geometry;
   watchSpot: WatchSpot;
 }) {
-  const width = Math.min(geometry.fretWidth + SPACE.xs, 1.25 * geometry.dotSize + SPACE.lg);
-  const height = geometry.dotSize + SPACE.md;
-  const place = useSharedValue({ left: 0, top: 0, opacity: 0 });
+  const width = Math.min(geometry.fretWidth + SPACE.md, 1.25 * geometry.dotSize + SPACE.xl);
+  const height = geometry.dotSize + SPACE.lg;
+  const at = useSharedValue({ left: 0, top: 0, opacity: 0 });
   const scale = useSharedValue(1);
 
   useEffect(
     () =>
       watchSpot((spot) => {
-        if (!spot) return place.set({ left: 0, top: 0, opacity: 0 });
-        place.set({
+        if (!spot) return at.set({ left: 0, top: 0, opacity: 0 });
+        at.set({
           left: geometry.x(spot.fret) - width / 2,
           top: geometry.y(spot.string) - height / 2,
           opacity: 1,
         });
         scale.set(withSequence(withTiming(POP, { duration: 0 }), withTiming(1, { duration: SETTLE_MS })));
       }),
-    [watchSpot, geometry, width, height, place, scale],
+    [watchSpot, geometry, width, height, at, scale],
   );
 
   const moving = useAnimatedStyle(() => {
-    const { left, top, opacity } = place.get();
+    const { left, top, opacity } = at.get();
     return { opacity, transform: [{ translateX: left }, { translateY: top }, { scale: scale.get() }] };
   });
   return <Animated.View testID="highlight" style={[useStyles().ring, { width, height }, moving]} />;
@@ -56,7 +56,6 @@ const useStyles = themedStyles((colors) => ({
     position: 'absolute',
     pointerEvents: 'none',
     borderRadius: CORNER.round,
-    borderWidth: SPACE.xs + 1,
-    borderColor: colors.glow,
+    backgroundColor: colors.glow,
   },
 }));

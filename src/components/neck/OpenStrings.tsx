@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import type { StringPitch } from '@/data/tunings';
 import { pitchName } from '@/lib/theory/notes';
 
-const PITCH_WIDTH = 36;
+const PITCH_WIDTH = 32;
 const CROSS_WIDTH = 18;
 
 interface Props {
@@ -17,7 +17,7 @@ interface Props {
   rowHeight: number;
 }
 
-export const openStringsWidth = (held: Props['held']) => PITCH_WIDTH + (held ? CROSS_WIDTH : 0);
+export const openStringsWidth = (held?: Props['held']) => PITCH_WIDTH + (held ? CROSS_WIDTH : 0);
 
 /** The pitch of each open string, beside the nut and outside the part that scrolls. */
 export const OpenStrings = memo(function OpenStrings({ strings, held, rowHeight }: Props) {

@@ -1,6 +1,5 @@
 import { clamp } from 'es-toolkit/math/clamp';
-import { range } from 'es-toolkit/math/range';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -9,58 +8,72 @@ import type { FretRange, Spot } from '@/lib/positions/position';
 
 import type { WatchSpot } from './Highlight';
 
-interface Options {
-  geometry: Geometry;
-  viewWidth: number;
-  watchSpot: WatchSpot;
+export interface ScrollOptions {
+  /** The frets to enlarge and bring into view. */
   focus?: FretRange;
+  /** When it changes, the focus is brought into view again. */
+  revealKey?: unknown;
+  /** It goes to a new focus at once, rather than gliding. */
   jumps?: boolean;
+  watchSpot: WatchSpot;
+  /** Told which frets are in view. */
+  onView?(frets: FretRange): void;
 }
 
-const NUT = { fretMin: 0, fretMax: 0 };
+const OCTAVE = { fretMin: 0, fretMax: 12 };
 
 /**
- * Scrolls the neck to its focus, or the nut, and follows the playing note. Only the frets in view are drawn, and
- * those that a glide passes. A swipe draws half a screenful either side too, so that it seldom outruns the picture.
+ * Scrolls the neck to its focus and follows the playing note. Without a focus, the frets last seen stay in view.
+ * An enlarged neck is drawn only where it is in view and where a glide passes, and in a swipe half a screenful
+ * either side too, so that the finger seldom outruns the picture.
  */
-export function useNeckScroll({ geometry, viewWidth, watchSpot, focus, jumps }: Options) {
+export function useNeckScroll(geometry: Geometry, viewWidth: number, options: ScrollOptions) {
+  const { focus, revealKey, jumps, watchSpot, onView } = options;
   const ref = useRef<ScrollView>(null);
   const offset = useRef(0);
-  const contentWidth = useRef(0);
+  const seen = useRef<FretRange>(OCTAVE);
   const smooth = !useReducedMotion();
-  const within = (x: number) => clamp(x, 0, Math.max(0, geometry.width - viewWidth));
-  // Back on the whole neck, the last frets that were in focus stay in view.
-  const [last, setLast] = useState(focus ?? NUT);
-  if (focus && focus !== last) setLast(focus);
-  const { fretMin, fretMax } = focus ?? last;
-  const focused = geometry.across(fretMin, fretMax);
-  const home = within(focused.left + (focused.width - viewWidth) / 2);
+  const furthest = Math.max(0, geometry.width - viewWidth);
+
+  function offsetFor({ fretMin, fretMax }: FretRange): number {
+    const { left, width } = geometry.across(fretMin, fretMax);
+    return clamp(left + (width - viewWidth) / 2, 0, furthest);
+  }
+  function fretsBetween(from: number, to: number): FretRange {
+    const ends = [geometry.fretAt(from), geometry.fretAt(to)];
+    return { fretMin: Math.min(...ends), fretMax: Math.max(...ends) };
+  }
+  const fretsAt = (x: number) =>
+    fretsBetween(x + geometry.fretWidth / 2, x + viewWidth - geometry.fretWidth / 2);
+  const home = focus && offsetFor(focus);
 
   /** What is drawn: every view that starts within `margin` of `at`. */
-  const [area, setArea] = useState({ geometry, home, at: home, margin: 0 });
-  const isDrawn = (x: number) => Math.abs(x - area.at) <= area.margin + 1;
-  if (area.geometry !== geometry || area.home !== home) {
-    const isNear = area.geometry === geometry && Math.abs(home - area.home) < viewWidth;
-    const from = isNear ? area.home : home;
+  const [area, setArea] = useState({ geometry, home, at: home ?? 0, margin: 0 });
+  const isDrawn = (x: number) => home === undefined || Math.abs(x - area.at) <= area.margin + 1;
+  if (home !== undefined && (area.geometry !== geometry || area.home !== home)) {
+    const isNear = area.geometry === geometry && Math.abs(home - area.home!) < viewWidth;
+    const from = isNear ? area.home! : home;
     setArea({ geometry, home, at: (from + home) / 2, margin: Math.abs(from - home) / 2 });
   }
-  const drawn = useMemo(() => {
-    const reach = viewWidth / 2 + area.margin + geometry.fretWidth;
-    return range(geometry.frets + 1).filter(
-      (fret) => Math.abs(geometry.x(fret) - area.at - viewWidth / 2) < reach,
-    );
-  }, [geometry, viewWidth, area.at, area.margin]);
+  const reach = home === undefined ? Infinity : area.margin + geometry.fretWidth / 2;
+  const drawn = fretsBetween(area.at - reach, area.at + viewWidth + reach);
 
+  function moveTo(x: number): void {
+    offset.current = clamp(x, 0, furthest);
+    onView?.(fretsAt(offset.current));
+  }
   function scrollTo(x: number, animated: boolean): void {
-    offset.current = within(x);
+    moveTo(x);
     ref.current?.scrollTo({ x: offset.current, animated });
   }
+  const resting = () => home ?? offsetFor(seen.current.fretMax > OCTAVE.fretMax ? seen.current : OCTAVE);
 
   // A glide across a change of size, or over frets that are not drawn, would show nothing useful.
-  const glide = useEffectEvent(() =>
-    scrollTo(home, smooth && !jumps && area.margin > 0 && isDrawn(offset.current)),
-  );
-  useEffect(() => glide(), [home, geometry]);
+  const settle = useEffectEvent(() => {
+    if (focus) seen.current = focus;
+    scrollTo(resting(), smooth && !jumps && !!focus && area.margin > 0 && isDrawn(offset.current));
+  });
+  useEffect(() => settle(), [home, geometry, revealKey, jumps]);
 
   const follow = useEffectEvent((spot: Spot) => {
     const { left, width } = geometry.cell(spot);
@@ -75,15 +88,15 @@ export function useNeckScroll({ geometry, viewWidth, watchSpot, focus, jumps }: 
     // The first scroll has to wait for something to scroll. A browser also reports a screen being hidden and shown.
     onContentSizeChange(width: number) {
       if (width === 0) return;
-      const x = width === contentWidth.current && !focus ? offset.current : home;
+      const x = resting();
       scrollTo(x, false);
       // Android scrolls before it resizes the content, and stops at the old end.
       requestAnimationFrame(() => scrollTo(x, false));
-      contentWidth.current = width;
     },
-    onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-      if (nativeEvent.layoutMeasurement.width === 0) return;
-      offset.current = within(nativeEvent.contentOffset.x);
+    onScroll({ nativeEvent: { contentOffset, layoutMeasurement } }: NativeSyntheticEvent<NativeScrollEvent>) {
+      if (layoutMeasurement.width === 0 || furthest === 0) return;
+      moveTo(contentOffset.x);
+      if (!focus) seen.current = fretsAt(offset.current);
       if (!isDrawn(offset.current)) setArea({ geometry, home, at: offset.current, margin: viewWidth / 2 });
     },
   };

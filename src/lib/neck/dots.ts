@@ -1,106 +1,83 @@
-/** The size and outline of a note's dot, which widens to hold its label. Outlines are SVG path commands. */
+/** Turns markers into paths: a dot, which widens to hold its label, the label, and a finger's badge. */
 import { memoize } from 'es-toolkit/function/memoize';
 import { clamp } from 'es-toolkit/math/clamp';
 
+import type { Spot } from '@/lib/positions/position';
+
 import type { Geometry } from './geometry';
+import { textAroundPen, widthOf } from './lettering';
 import type { Marker, MarkerAt } from './markers';
+import { boxAroundPen, POINT, pointsAroundPen } from './outlines';
 
 const SMALLEST_LABEL = 13;
 /** Unless it is too long for its fret. */
 const SMALLEST_BRIGHT_LABEL = 15;
+/** A label is condensed this far before it is made smaller, and further only at its smallest. */
+const CONDENSED = 0.88;
 const LARGE_DOT = 40;
 const SMALLEST_BADGE = 17;
 const SQUARE_CORNER = 4;
-/** A dim dot's size, against a bright one's. */
-const DIM_SIZE = 0.72;
-/** Each point of a pointed dot, against its height. */
-const POINT = 0.3;
-
-/** Rough widths of a bold sans-serif's characters, in ems, erring wide. */
-const emsOf = (character: string): number =>
-  /[Mm]/.test(character) ? 0.92 : /[il/]/.test(character) ? 0.36 : /[A-Z]/.test(character) ? 0.7 : 0.6;
-
-/** A rounded box, drawn around wherever the pen is. */
-export function boxAroundPen(width: number, height: number, corner: number): string {
-  const [across, down] = [width - 2 * corner, height - 2 * corner];
-  const turn = (dx: number, dy: number) => `a${corner} ${corner} 0 0 1 ${dx * corner} ${dy * corner}`;
-  return `m${-across / 2} ${-height / 2}h${across}${turn(1, 1)}v${down}${turn(-1, 1)}h${-across}${turn(-1, -1)}v${-down}${turn(1, -1)}z`;
-}
-
-/** A box with a point at either side. */
-export function pointsAroundPen(width: number, height: number): string {
-  const [point, half] = [Math.round(POINT * height), height / 2];
-  const across = width - 2 * point;
-  return `m${-across / 2} ${-half}h${across}l${point} ${half}l${-point} ${half}h${-across}l${-point} ${-half}z`;
-}
+/** A small dot's size, against the others'. */
+const SMALL_SIZE = 0.72;
 
 /** A label grows with its dot, and takes more of a very small or a very large one. */
-function labelSizeFor(height: number, emphasis: Marker['emphasis']): number {
+function labelSizeFor(height: number, small?: boolean): number {
   if (height > LARGE_DOT) return 0.75 * height;
-  const least = emphasis === 'dim' ? 0 : Math.min(height - 2, SMALLEST_BRIGHT_LABEL);
-  return Math.max(4 + 0.58 * height, least);
+  return Math.max(4 + 0.58 * height, small ? 0 : Math.min(height - 2, SMALLEST_BRIGHT_LABEL));
 }
 
-export function dotFor({ label, form, emphasis }: Marker, { dotSize, fretWidth }: Geometry) {
-  const height =
-    emphasis === 'dim'
-      ? Math.min(dotSize, Math.max(SMALLEST_LABEL + 5, Math.round(DIM_SIZE * dotSize)))
-      : dotSize;
-  const widest = fretWidth - 2;
-  const padding = form === 'pointed' ? POINT * height + 2 : 0.2 * height;
-  const ems = Array.from(label, emsOf).reduce((sum, width) => sum + width, 0);
-  const wanted = labelSizeFor(height, emphasis);
-  const fontSize = Math.floor(Math.max(SMALLEST_LABEL, Math.min(wanted, (widest - padding) / ems)));
-  const width = clamp(
-    Math.ceil(ems * fontSize + padding),
-    form === 'pointed' ? Math.round(1.2 * height) : height,
-    widest,
-  );
+/** The stroke round an outlined dot. Half of it lies under the dot. */
+export const ringWidth = ({ dotSize }: Geometry) => Math.max(6, 0.22 * dotSize);
+
+function dotFor({ label, form, small }: Marker, { dotSize, fretWidth }: Geometry) {
+  const height = small ? clamp(Math.round(SMALL_SIZE * dotSize), SMALLEST_LABEL + 5, dotSize) : dotSize;
+  const widest = fretWidth - 1;
+  const padding = form === 'pointed' ? POINT * height : 0.2 * height;
+  const [ems, room] = [widthOf(label), widest - padding];
+  const fitting = Math.min(labelSizeFor(height, small), room / (CONDENSED * ems));
+  const size = Math.floor(Math.max(SMALLEST_LABEL, fitting));
+  const least = form === 'pointed' ? Math.round(1.2 * height) : height;
+  const width = clamp(Math.ceil(ems * size + padding), least, widest);
   const outline =
     form === 'pointed'
       ? pointsAroundPen(width, height)
       : boxAroundPen(width, height, form === 'square' ? SQUARE_CORNER : height / 2);
-  return { fontSize, width, outline };
+  return { width, outline, text: textAroundPen(label, size, room) };
 }
 
-export interface Dot extends ReturnType<typeof dotFor> {
-  marker: Marker;
-  text: string;
-  x: number;
-  y: number;
-}
+export const PAINTS = ['dim', 'soft', 'round', 'square', 'pointed', 'lit', 'hollow', 'badge'] as const;
+export type Paint = (typeof PAINTS)[number];
 
-/** A dot for each of these frets' markers. */
-export function dotsOf(geometry: Geometry, frets: number[], markerAt: MarkerAt): Dot[] {
-  const sizeOf = memoize((marker: Marker) => dotFor(marker, geometry), {
-    getCacheKey: ({ label, form, emphasis }) => label + form + emphasis,
-  });
-  return geometry.spots.flatMap((spot) => {
-    const marker = frets.includes(spot.fret) && markerAt(spot);
-    return marker
-      ? {
-          ...sizeOf(marker),
-          marker,
-          text: marker.label,
-          x: geometry.x(spot.fret),
-          y: geometry.y(spot.string),
-        }
-      : [];
-  });
-}
+/** For each paint, one path of its dots and one of their labels. `rings` has the outlined dots again. */
+export function drawDots(geometry: Geometry, spots: Spot[], markerAt: MarkerAt) {
+  const { x, y, dotSize, fretWidth, rowHeight } = geometry;
+  const dotOf = memoize((marker: Marker) => dotFor(marker, geometry));
+  const layers: Partial<Record<Paint, { dots: string; labels: string }>> = {};
+  let rings = '';
 
-/** The stroke round a dot that is part of a chord's shape. Half of it lies under the dot. */
-export const ringWidth = ({ dotSize }: Geometry) => Math.max(6, 0.22 * dotSize);
+  function add(paint: Paint, pen: string, outline: string, text: string): void {
+    const layer = (layers[paint] ??= { dots: '', labels: '' });
+    layer.dots += pen + outline;
+    if (text) layer.labels += pen + text;
+  }
 
-/** Beside the dot, clear of the playing ring, if the fret has room; else on its corner, clear of the next label. */
-export function badgeFor({ marker, x, y, width }: Dot, geometry: Geometry) {
-  const size = Math.max(SMALLEST_BADGE, Math.round(0.56 * geometry.dotSize));
-  const isRoomy = geometry.fretWidth - width > 1.5 * size;
-  return {
-    text: marker.badge!,
-    x: x + width / 2 + (isRoomy ? ringWidth(geometry) + size / 2 : 0.2 * size),
-    y: isRoomy ? y : y - (geometry.rowHeight - size) / 2,
-    fontSize: Math.round(0.78 * size),
-    outline: boxAroundPen(size, size, size / 2),
-  };
+  /** Beside the dot if the fret has room; else on its corner, clear of the next label. */
+  function addBadge(finger: string, { fret, string }: Spot, width: number): void {
+    const size = Math.max(SMALLEST_BADGE, Math.round(0.56 * dotSize));
+    const isRoomy = fretWidth - width > 1.5 * size;
+    const aside = width / 2 + (isRoomy ? size / 2 : 0.2 * size);
+    const pen = `M${x(fret) + aside} ${y(string) - (isRoomy ? 0 : (rowHeight - size) / 2)}`;
+    add('badge', pen, boxAroundPen(size, size, size / 2), textAroundPen(finger, Math.round(0.78 * size)));
+  }
+
+  for (const spot of spots) {
+    const marker = markerAt(spot);
+    if (!marker) continue;
+    const { width, outline, text } = dotOf(marker);
+    const pen = `M${x(spot.fret)} ${y(spot.string)}`;
+    add(marker.emphasis === 'bright' ? marker.form : marker.emphasis, pen, outline, text);
+    if (marker.outlined) rings += pen + outline;
+    if (marker.badge) addBadge(marker.badge, spot, width);
+  }
+  return { layers, rings };
 }

@@ -2,7 +2,7 @@
 import { clamp } from 'es-toolkit/math/clamp';
 import { range } from 'es-toolkit/math/range';
 
-import { spotAt, type Spot } from '@/lib/positions/position';
+import { spotAt, type FretRange, type Spot } from '@/lib/positions/position';
 import { MIN_TOUCH } from '@/theme/sizes';
 
 export interface Box {
@@ -31,16 +31,23 @@ export interface Geometry extends NeckSize {
   /** The left edge and the width of a run of frets. */
   across(from: number, to: number): { left: number; width: number };
   cell(spot: Spot): Box;
-  /** Every place on the neck, string by string. */
-  spots: Spot[];
+  /** The fret under a point, or the nearest. */
+  fretAt(x: number): number;
+  /** The spots of these frets, from string 1 down. */
+  spotsOf(frets: FretRange): Spot[];
+  spotAt(x: number, y: number): Spot;
 }
 
 /** The strip of fret numbers under the board. */
 export const NUMBERS_HEIGHT = 18;
 
 /** Sizes for the whole neck, and for a position that is enlarged to be read from a stand. */
-const WHOLE = { narrowestFret: 40, tallestRow: 56, bracketRows: 2.2, tallestBrackets: 132 };
-const ENLARGED = { narrowestFret: 32, tallestRow: 76, bracketRows: 1.5, tallestBrackets: 88 };
+const WHOLE = { tallestRow: 56, bracketRows: 2.2, tallestBrackets: 132 };
+const ENLARGED = { tallestRow: 76, bracketRows: 1.5, tallestBrackets: 88 };
+/** The least that holds a label, the least that reads well, and the least for a position. */
+export const FRET_WIDTH = { least: 22, readable: 27, enlarged: 32 };
+/** Frets 0 to 12, and a glimpse of the next to show that there are more. */
+const OCTAVE_FRETS = 13.25;
 /** Frets, rows and brackets go under a finger's size only to keep what matters in view. */
 const LOWEST = { row: 16, brackets: 36 };
 /** It holds a 20-point label. */
@@ -54,24 +61,40 @@ interface Contents {
   withBrackets: boolean;
   /** How many frets to enlarge to the width of the view. */
   span?: number;
+  /** How many have to be in view, where a chord reaches past those. */
+  reach?: number;
+}
+
+function enlargedFret(width: number, span: number, rowHeight: number): number {
+  const narrowest = width / span < FRET_WIDTH.enlarged ? MIN_TOUCH : Math.min(MIN_TOUCH, width / span);
+  return Math.max(narrowest, Math.min(width / (span + 1), WIDEST_FRET * rowHeight));
 }
 
 /** Shares out the room. The brackets get a fixed band, so that the strings stay put from key to key. */
 export function fitNeck(
   view: { width: number; height: number },
-  { strings, frets, withBrackets, span }: Contents,
+  { strings, frets, withBrackets, span, reach = 1 }: Contents,
 ) {
-  const { narrowestFret, tallestRow, bracketRows, tallestBrackets } = span ? ENLARGED : WHOLE;
+  const { tallestRow, bracketRows, tallestBrackets } = span ? ENLARGED : WHOLE;
   const usable = view.height - NUMBERS_HEIGHT;
   const wantedBrackets = clamp((usable * bracketRows) / (strings + bracketRows), MIN_TOUCH, tallestBrackets);
   const rowHeight = Math.floor(
     clamp((usable - (withBrackets ? wantedBrackets : 0)) / strings, LOWEST.row, tallestRow),
   );
-  const fitting = view.width / (span ?? frets + 1);
-  const roomy = span ? Math.min(view.width / (span + 1), WIDEST_FRET * rowHeight) : fitting;
-  const narrowest = fitting < narrowestFret ? MIN_TOUCH : Math.min(MIN_TOUCH, fitting);
+  const whole = view.width / (frets + 1);
+  const fretWidth = span
+    ? Math.max(
+        whole,
+        Math.min(
+          enlargedFret(view.width, span, rowHeight),
+          Math.max(view.width / reach, FRET_WIDTH.enlarged),
+        ),
+      )
+    : whole >= FRET_WIDTH.least
+      ? whole
+      : clamp(view.width / OCTAVE_FRETS, FRET_WIDTH.least, FRET_WIDTH.readable);
   return {
-    fretWidth: Math.floor(Math.max(narrowest, roomy, view.width / (frets + 1))),
+    fretWidth: Math.floor(2 * fretWidth) / 2,
     rowHeight,
     bracketsHeight: withBrackets
       ? clamp(Math.floor(usable - strings * rowHeight), LOWEST.brackets, tallestBrackets)
@@ -82,7 +105,12 @@ export function fitNeck(
 /** A dot leaves some air in its cell, unless the rows are so low that its label needs the room. */
 function dotSizeFor({ rowHeight, fretWidth }: NeckSize): number {
   const needed = Math.min(rowHeight - 1, READABLE_DOT);
-  return Math.floor(Math.min(Math.max(0.86 * rowHeight, needed), 0.78 * fretWidth));
+  return Math.floor(
+    Math.min(
+      Math.max(0.86 * rowHeight, needed),
+      Math.max(0.78 * fretWidth, Math.min(fretWidth - 4, READABLE_DOT)),
+    ),
+  );
 }
 
 export function neckGeometry(size: NeckSize): Geometry {
@@ -93,7 +121,8 @@ export function neckGeometry(size: NeckSize): Geometry {
     left: x(mirrored ? to : from) - fretWidth / 2,
     width: (to - from + 1) * fretWidth,
   });
-  const spots = opens.flatMap((_, row) => range(frets + 1).map((fret) => spotAt(opens, row, fret)));
+  const rows = opens.map((_, row) => range(frets + 1).map((fret) => spotAt(opens, row, fret))).reverse();
+  const fretAt = (at: number) => clamp(Math.floor((mirrored ? width - at : at) / fretWidth), 0, frets);
   return {
     ...size,
     width,
@@ -103,6 +132,8 @@ export function neckGeometry(size: NeckSize): Geometry {
     y: (string) => (string - 0.5) * rowHeight,
     across,
     cell: ({ string, fret }) => ({ ...across(fret, fret), top: (string - 1) * rowHeight, height: rowHeight }),
-    spots,
+    fretAt,
+    spotsOf: ({ fretMin, fretMax }) => rows.flatMap((row) => row.slice(fretMin, fretMax + 1)),
+    spotAt: (at, down) => rows[clamp(Math.floor(down / rowHeight), 0, rows.length - 1)][fretAt(at)],
   };
 }

@@ -1,8 +1,9 @@
 /** Decides what is drawn on each fret: its label, its form, and how much it stands out. */
-import type { Shape } from '@/lib/shapes/shapes';
 import type { FretRange, Spot } from '@/lib/positions/position';
+import type { Shape } from '@/lib/shapes/shapes';
 import type { Chord } from '@/lib/theory/chords';
 import { intervalLabel, labelScale, type LabelMode, type SolfegeMode } from '@/lib/theory/labels';
+import { tidyNote } from '@/lib/theory/notes';
 import { colorNotes } from '@/lib/theory/scaleFacts';
 import type { SpelledScale } from '@/lib/theory/spelling';
 
@@ -10,8 +11,10 @@ export interface Marker {
   label: string;
   /** A root is square, and a color note pointed. */
   form: 'round' | 'square' | 'pointed';
-  emphasis: 'bright' | 'dim' | 'lit';
-  /** Part of a chord's shape. */
+  /** Hollow is a chord's tone outside the scale, and soft one that its shape leaves out. */
+  emphasis: 'bright' | 'dim' | 'soft' | 'hollow' | 'lit';
+  small?: boolean;
+  /** Part of a chord's shape or arpeggio. */
   outlined?: boolean;
   /** The finger, set beside the label. */
   badge?: string;
@@ -28,26 +31,50 @@ export interface Focus extends FretRange {
   spelled?: SpelledScale;
 }
 
-export interface MarkerOptions {
+export interface ShownChord {
+  chord: Chord;
+  /** Outlined. */
+  shape?: Shape;
+  /** These frets, or all the chord's tones. They stand out, unless a shape does. */
+  arpeggio?: Spot[] | 'everywhere';
+  /** As in a chord book: the shape is fingered, the chord's root is the square one, and the scale recedes. */
+  alone?: boolean;
+}
+
+export interface MarkerOptions extends Partial<ShownChord> {
   labelMode: LabelMode;
   solfegeMode: SolfegeMode;
   /** The frets that are bright; without it, all are. */
   cells?: FingeredSpot[];
-  /** Only its tones are bright, and they are labelled from its root, which is the square one. */
-  chord?: Chord;
-  /** Outlined, and with a chord also fingered. */
-  shape?: Shape;
   /** The index of a scale note that is lit all over the neck. */
   litNote?: number;
 }
 
-const find = (spots: FingeredSpot[] | undefined, { string, fret }: Spot) =>
-  spots?.find((spot) => spot.string === string && spot.fret === fret);
+function finderOf(spots: FingeredSpot[] = []) {
+  const byFret = new Map(spots.map((spot) => [10 * spot.fret + spot.string, spot]));
+  return ({ string, fret }: Spot) => byFret.get(10 * fret + string);
+}
 
 /** A slide is written as in tablature: /4. */
 const fingerLabel = (spot?: FingeredSpot) => `${spot?.slide ? '/' : ''}${spot?.finger ?? ''}`;
 
-/** A note's label while a chord is shown. `tone` is -1 outside the chord. */
+const DEGREES = '1 b2 2 b3 3 4 b5 5 b6 6 b7 7'.split(' ');
+
+/** The scale followed by the chord's other tones, so that those are labelled by the same rules. */
+function withTones(spelled: SpelledScale, chord?: Chord): SpelledScale {
+  const { root, scale } = spelled;
+  const [intervals, degreeNames, notes] = [[...scale.intervals], [...scale.degreeNames], [...spelled.notes]];
+  chord?.pitchClasses.forEach((pitch, tone) => {
+    const step = (pitch + 12 - root) % 12;
+    if (intervals.includes(step)) return;
+    intervals.push(step);
+    degreeNames.push(DEGREES[step]);
+    notes.push(tidyNote(chord.tones[tone]));
+  });
+  return { ...spelled, notes, scale: { ...scale, intervals, degreeNames } };
+}
+
+/** A note's label beside a chord that is shown alone. `tone` is -1 outside the chord. */
 function chordLabel(chord: Chord, tone: number, mode: LabelMode, inScale: string): string {
   if (mode === 'note') return chord.tones[tone] ?? inScale;
   if (mode !== 'interval' && mode !== 'degree') return inScale;
@@ -55,40 +82,56 @@ function chordLabel(chord: Chord, tone: number, mode: LabelMode, inScale: string
   return mode === 'degree' ? chord.degreeNames[tone] : intervalLabel(chord.degreeNames[tone]);
 }
 
-/** The marker of each pitch class, wherever it is on the neck. */
-function markNotes(
-  spelled: SpelledScale,
-  { labelMode, solfegeMode, chord, litNote }: MarkerOptions,
-): Marker[] {
-  const colored = chord ? [] : colorNotes(spelled.scale);
-  const markers: Marker[] = [];
-  labelScale(spelled, labelMode, solfegeMode).forEach((name, i) => {
-    const tone = chord?.pitchClasses.indexOf((spelled.root + spelled.scale.intervals[i]) % 12) ?? i;
-    const label = chord ? chordLabel(chord, tone, labelMode, name) : name;
-    markers[(spelled.root + spelled.scale.intervals[i]) % 12] = {
-      label: labelMode === 'hidden' ? '' : label,
-      form: tone === 0 ? 'square' : colored.includes(i) ? 'pointed' : 'round',
-      emphasis: i === litNote ? 'lit' : tone < 0 ? 'dim' : 'bright',
-    };
+/** For each pitch class, its marker where it stands out and where it does not. */
+function markNotes(spelled: SpelledScale, { labelMode, solfegeMode, chord, alone, litNote }: MarkerOptions) {
+  const all = withTones(spelled, chord);
+  const colored = alone ? [] : colorNotes(spelled.scale);
+  const notes: { isTone: boolean; near: Marker; far?: Marker }[] = [];
+  labelScale(all, labelMode, solfegeMode).forEach((name, i) => {
+    const pitch = (all.root + all.scale.intervals[i]) % 12;
+    const tone = chord?.pitchClasses.indexOf(pitch) ?? -1;
+    const label = labelMode === 'hidden' ? '' : alone ? chordLabel(chord!, tone, labelMode, name) : name;
+    const form = (alone ? tone : i) === 0 ? 'square' : colored.includes(i) ? 'pointed' : 'round';
+    const inScale = i < spelled.notes.length;
+    const near: Marker = { label, form, emphasis: i === litNote ? 'lit' : inScale ? 'bright' : 'hollow' };
+    const far: Marker = i === litNote ? near : { label, form, emphasis: 'dim', small: true };
+    notes[pitch] = { isTone: tone >= 0, near, far: inScale ? far : undefined };
   });
-  return markers;
+  return notes;
 }
 
 export function markScale(spelled: SpelledScale, options: MarkerOptions): MarkerAt {
-  const { labelMode, cells, chord, shape } = options;
+  const { labelMode, cells, shape, arpeggio, alone } = options;
   const notes = markNotes(spelled, options);
-  return (spot) => {
+  const cellAt = finderOf(cells);
+  const heldAt = finderOf(shape?.spots);
+  const playedAt = arpeggio === 'everywhere' ? () => true : finderOf(arpeggio);
+  // On the whole neck there is no hand, so the notes keep their names.
+  const showsFingers = labelMode === 'finger' && (cells ?? shape) !== undefined;
+  const barre = alone ? shape?.barre : undefined;
+  const isOnBarre = ({ string, fret }: Spot) =>
+    fret === barre?.fret && string <= barre.fromString && string >= barre.toString;
+
+  function mark(spot: Spot): Marker | undefined {
     const note = notes[spot.midi % 12];
     if (!note) return undefined;
-    const [cell, held] = [find(cells, spot), find(shape?.spots, spot)];
-    const recedes = note.emphasis === 'bright' && cells && !cell && !(chord && held);
-    const showsFingers = labelMode === 'finger';
-    return {
-      label: showsFingers ? fingerLabel(chord ? held : cell) : note.label,
-      form: note.form,
-      emphasis: recedes ? 'dim' : note.emphasis,
-      outlined: held !== undefined,
-      badge: chord && held?.finger && !showsFingers ? fingerLabel(held) : undefined,
-    };
+    const { isTone, near, far } = note;
+    const held = heldAt(spot);
+    if (held) {
+      const badge = alone && held.finger && !showsFingers ? fingerLabel(held) : undefined;
+      return { ...near, outlined: true, badge };
+    }
+    if (isOnBarre(spot)) return undefined;
+    if (isTone && playedAt(spot))
+      return shape ? { ...near, emphasis: 'soft', small: true } : { ...near, outlined: !alone || !far };
+    if (!far || alone || (cells && !cellAt(spot))) return far;
+    return arpeggio ? { ...near, small: true } : near;
+  }
+  if (!showsFingers) return mark;
+  // A shape's fingers are never mixed with the scale's.
+  const fingerAt = shape ? heldAt : cellAt;
+  return (spot) => {
+    const marker = mark(spot);
+    return marker && { ...marker, label: fingerLabel(fingerAt(spot)) };
   };
 }

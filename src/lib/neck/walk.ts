@@ -1,3 +1,5 @@
+/** Walking along the neck from one place to the next. */
+import { nearestPlace } from '@/lib/positions/places';
 import type { FretRange, Position } from '@/lib/positions/position';
 
 /** Up is towards the bridge. */
@@ -16,6 +18,12 @@ export function placesAhead(
   const isBelow = (place: Position, i: number) => !hand || (at < 0 ? place.fretMax < hand.fretMax : i < at);
   const isAbove = (place: Position, i: number) => !hand || (at < 0 ? place.fretMin > hand.fretMin : i > at);
   return direction === 'up' ? places.filter(isAbove) : places.filter(isBelow).reverse();
+}
+
+/** From the whole neck, a step goes in at one end of the frets in view. */
+export function placeInView(places: Position[], view: FretRange, direction: Direction): Position | undefined {
+  const seen = places.filter(({ fretMin, fretMax }) => fretMin >= view.fretMin && fretMax <= view.fretMax);
+  return seen.at(direction === 'up' ? 0 : -1) ?? nearestPlace(places, view);
 }
 
 export const waysToGo = (places: Position[], hand?: FretRange) => ({

@@ -1,7 +1,9 @@
 /** A position stands at its lowest place, and again twelve frets higher where the neck is long enough. */
 import { minBy } from 'es-toolkit/array/minBy';
 
-import type { FretRange, Position } from './position';
+import { wrap } from '@/lib/numbers';
+
+import type { FretRange, Layout, Position } from './position';
 
 /** Kept, so that an upper place is the same object whenever it is asked for. */
 const upperPlaces = new WeakMap<Position, Position>();
@@ -36,6 +38,23 @@ export const nearestPlace = (places: Position[], hand: FretRange): Position | un
     places,
     ({ fretMin, fretMax }) => Math.abs(fretMin - hand.fretMin) + Math.abs(fretMax - hand.fretMax),
   );
+
+/**
+ * A place's frets under a scale of the same notes, as a stand-in for that scale's nearest place. A mode's positions
+ * lie round its own roots, so some are a fret from its parent's.
+ */
+export const carriedOver = (
+  { cells, fretMin, fretMax }: Position,
+  nearest: Position,
+  { root, scale }: Layout,
+): Position => ({
+  ...nearest,
+  name: `Frets ${fretMin}–${fretMax}`,
+  letter: undefined,
+  fretMin,
+  fretMax,
+  cells: cells.map((cell) => ({ ...cell, degree: scale.intervals.indexOf(wrap(cell.midi - root, 12)) + 1 })),
+});
 
 /** One place for each position, in index order: the upper one wherever the lowest would be a step back. */
 export function climb(positions: Position[], fretCount: number): Position[] {

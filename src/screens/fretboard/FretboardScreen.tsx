@@ -1,173 +1,78 @@
-/** Home. Wide, everything fits round the neck without scrolling; upright, the middle scrolls. */
-import { useRef, type ComponentProps } from 'react';
+/**
+ * Home. The neck has all the room that the bars and the head of the scale's card leave. Every layout has the neck
+ * at the same point in its tree, so that turning the phone keeps what is in view and what is open.
+ */
+import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ScreenFrame } from '@/components/Page';
-import { RunningMetronome } from '@/components/RunningMetronome';
-import { AppText } from '@/components/ui/AppText';
-import { FILL, HStack } from '@/components/ui/HStack';
+import { FILL } from '@/components/ui/HStack';
 import { Panel } from '@/components/ui/Panel';
 import { useAwakeInView } from '@/hooks/useAwakeInView';
 import { useSafeSize } from '@/hooks/useSafeSize';
 import { usePlayer } from '@/stores/playerStore';
-import { themedStyles } from '@/theme/appTheme';
+import { revealPosition, useReveals } from '@/stores/setupStore';
 import { SPACE, TOOLBAR_HEIGHT } from '@/theme/sizes';
 
+import { BottomBar, TopBar } from './bars';
+import { layoutFor, type Layout } from './layout';
 import { NeckArea } from './NeckArea';
 import { UnderPickers } from './pickers';
-import { PlayButtons } from './PlayButtons';
 import { ScaleCard } from './ScaleCard';
-import { Shortcuts } from './Shortcuts';
 import { STATUS_HEIGHT, StatusLine, useNotice } from './StatusLine';
-import { KeyTile, LabelsTile, NotesTile, PositionTile, ScaleTile, TempoTile } from './tiles';
+import { ChordTile, NotesButton } from './tiles';
 
-interface Size {
-  width: number;
-  height: number;
-}
+/** What shows of the card before scrolling: its notes and facts and the next heading, or else its notes alone. */
+const CARD_HEAD = { facts: 176, notes: 68 };
+/** With its arrows. Under this, the neck takes the room of the card's facts. */
+const LEAST_NECK = 320;
 
-/** From this height on, a wide layout has room for the scale's card too. */
-const TALL = 700;
-/** Under this width, a wide layout has no room for the row of notes, nor for every icon. */
-const COMPACT = 740;
-const NARROW = 380;
-const CARD_HEIGHT = 200;
-/** Upright, the share of the height for the neck and its arrows, and the least that they are given. */
-const NECK_SHARE = 0.5;
-const LEAST_NECK = 300;
+const CARD = { marginHorizontal: SPACE.sm, marginBottom: SPACE.sm };
 
-function Card(props: ComponentProps<typeof ScaleCard>) {
-  return (
-    <Panel style={useStyles().card}>
-      <ScaleCard {...props} />
-    </Panel>
-  );
-}
-
-/** A short screen gives the status line room only when it has news. */
-function ShortMiddle({ width, height }: Size) {
-  const soundOff = usePlayer((player) => player.soundOff);
-  const withStatus = useNotice() !== undefined || soundOff;
-  return (
-    <>
-      {withStatus && <StatusLine />}
-      <NeckArea
-        wide
-        withNotesButton={width < COMPACT}
-        width={width}
-        height={height - (withStatus ? STATUS_HEIGHT : 0)}
-      />
-    </>
-  );
-}
-
-function WideLayout({ width, height }: Size) {
-  const styles = useStyles();
-  const [tall, compact] = [height >= TALL, width < COMPACT];
-  const bar = [styles.bar, compact && styles.compact];
-  const middle = height - 2 * TOOLBAR_HEIGHT - SPACE.sm;
-  return (
-    <>
-      <UnderPickers>
-        <HStack style={[bar, styles.top]}>
-          <KeyTile compact={compact} />
-          <ScaleTile compact={compact} />
-          {!tall && !compact && <NotesTile />}
-          <LabelsTile compact={compact} />
-          <PositionTile compact={compact} />
-          <Shortcuts group="setup" />
-        </HStack>
-        <View style={styles.centred}>
-          {tall ? (
-            <>
-              <StatusLine />
-              <NeckArea wide width={width} height={middle - STATUS_HEIGHT - CARD_HEIGHT} />
-              <ScrollView style={styles.cardHolder}>
-                <Card />
-              </ScrollView>
-            </>
-          ) : (
-            <ShortMiddle width={width} height={middle} />
-          )}
-        </View>
-      </UnderPickers>
-      <HStack style={[bar, styles.bottom]}>
-        <PlayButtons compact={compact} />
-        <TempoTile compact={compact} />
-        <View style={FILL} />
-        <RunningMetronome />
-        <Shortcuts group="practice" />
-      </HStack>
-    </>
-  );
-}
-
-function UprightLayout({ width, height }: Size) {
-  const styles = useStyles();
-  const middle = useRef<ScrollView>(null);
+function Middle({ width, height, wide, small, hasCard }: Layout & { width: number; height: number }) {
+  const scroller = useRef<ScrollView>(null);
   const animated = !useReducedMotion();
-  const narrow = width < NARROW;
+  useEffect(() => useReveals.subscribe(() => scroller.current?.scrollTo({ y: 0, animated })), [animated]);
+  const factsHead = CARD_HEAD.facts;
+  // A short screen gives the status line room only when it has news.
+  const hasNews = [usePlayer(({ soundOff }) => soundOff), useNotice()].some(Boolean);
+  const room = height - (hasCard || hasNews ? STATUS_HEIGHT : 0);
+  const head = !hasCard ? 0 : room - factsHead >= LEAST_NECK ? factsHead : CARD_HEAD.notes;
   return (
-    <>
-      <UnderPickers>
-        <HStack style={[styles.bar, styles.top]}>
-          <AppText
-            role="heading"
-            aria-level={1}
-            variant={narrow ? 'heading' : 'title'}
-            singleLine
-            style={styles.title}
-          >
-            Fretboard
-          </AppText>
-          <Shortcuts group="setup" />
-        </HStack>
-        <ScrollView ref={middle} contentContainerStyle={styles.middle}>
-          <HStack style={styles.row}>
-            <KeyTile />
-            <ScaleTile />
-          </HStack>
-          <HStack style={styles.row}>
-            <LabelsTile compact={narrow} />
-            <PositionTile fills compact={narrow} />
-            <TempoTile compact={narrow} />
-          </HStack>
-          <StatusLine lines={3} />
-          <NeckArea width={width} height={Math.max(LEAST_NECK, NECK_SHARE * height)} />
-          <Card onPicked={() => middle.current?.scrollTo({ y: 0, animated })} />
-        </ScrollView>
-      </UnderPickers>
-      <View style={styles.dock}>
-        <HStack style={styles.row}>
-          <PlayButtons grow />
-        </HStack>
-        <HStack style={[styles.bar, styles.packed]}>
-          <Shortcuts group="practice" spread />
-          <RunningMetronome />
-        </HStack>
+    <ScrollView ref={scroller} scrollEnabled={hasCard}>
+      {(hasCard || hasNews) && <StatusLine />}
+      <View style={{ height: room - head, justifyContent: 'center' }}>
+        <NeckArea
+          wide={wide}
+          width={width}
+          height={room - head - SPACE.sm}
+          left={wide && small && <NotesButton />}
+          right={(!wide || small) && <ChordTile style={!wide && FILL} />}
+        />
       </View>
-    </>
+      {hasCard && (
+        <Panel style={CARD}>
+          <ScaleCard onPicked={revealPosition} />
+        </Panel>
+      )}
+    </ScrollView>
   );
 }
 
 export function FretboardScreen() {
-  const { wide, ...size } = useSafeSize();
+  const { width, height, wide } = useSafeSize();
+  const layout = layoutFor({ width, height, wide });
   useAwakeInView();
-  return <ScreenFrame>{wide ? <WideLayout {...size} /> : <UprightLayout {...size} />}</ScreenFrame>;
+  const top = (wide ? 1 : 2) * TOOLBAR_HEIGHT;
+  const bottom = wide ? top : top + SPACE.sm + (layout.small ? TOOLBAR_HEIGHT - SPACE.xs : 0);
+  return (
+    <ScreenFrame>
+      <UnderPickers top={top}>
+        <TopBar {...layout} />
+        <Middle {...layout} width={width} height={height - top - bottom} />
+      </UnderPickers>
+      <BottomBar {...layout} />
+    </ScreenFrame>
+  );
 }
-
-const useStyles = themedStyles((colors) => ({
-  bar: { height: TOOLBAR_HEIGHT, paddingHorizontal: SPACE.sm },
-  compact: { gap: SPACE.xs, paddingHorizontal: SPACE.xs },
-  top: { paddingTop: SPACE.xs },
-  bottom: { paddingBottom: SPACE.xs },
-  packed: { gap: 0, paddingBottom: SPACE.xs },
-  centred: { flex: 1, justifyContent: 'center' },
-  title: { flex: 1, paddingLeft: SPACE.xs },
-  middle: { gap: SPACE.sm, paddingVertical: SPACE.sm },
-  row: { paddingHorizontal: SPACE.sm },
-  card: { marginHorizontal: SPACE.sm },
-  cardHolder: { flexGrow: 0, height: CARD_HEIGHT - SPACE.sm, marginTop: SPACE.sm },
-  dock: { gap: SPACE.xs, paddingTop: SPACE.sm, borderTopWidth: 1, borderTopColor: colors.line },
-}));

@@ -1,18 +1,12 @@
 import { AppButton } from '@/components/ui/AppButton';
-import { playAll, playPosition } from '@/stores/runs';
-import { useSetup } from '@/stores/setupStore';
+import { playShown, useShownChord } from '@/stores/chord';
 import { stopSound, usePlayer } from '@/stores/playerStore';
+import { playAll } from '@/stores/runs';
+import { revealPosition, useSetup } from '@/stores/setupStore';
 
 const BUTTONS = [
-  {
-    activity: 'position',
-    label: 'Play position',
-    icon: 'play',
-    tone: 'main',
-    onPress: playPosition,
-    width: 144,
-  },
-  { activity: 'all', label: 'Play all', icon: 'playAll', tone: 'quiet', onPress: playAll, width: 108 },
+  { activity: 'position', label: 'Play position', icon: 'play', tone: 'main', play: playShown, width: 148 },
+  { activity: 'all', label: 'Play all', icon: 'playAll', tone: 'quiet', play: playAll, width: 108 },
 ] as const;
 
 const ICON_WIDTH = 28;
@@ -22,10 +16,17 @@ const STOP = { label: 'Stop', icon: 'stop', tone: 'warning', onPress: stopSound 
 export function PlayButtons({ grow, compact }: { grow?: boolean; compact?: boolean }) {
   const playing = usePlayer(({ activity }) => activity);
   const unplayable = useSetup(({ positions }) => positions.length === 0);
-  return BUTTONS.map(({ activity, width, ...button }) => (
+  const isArpeggio = useShownChord((shown) => shown?.arpeggio !== undefined);
+  return BUTTONS.map(({ activity, width, play, ...button }) => (
     <AppButton
       key={activity}
-      {...(playing === activity ? STOP : button)}
+      {...button}
+      {...(isArpeggio && activity === 'position' && { label: 'Play arpeggio' })}
+      onPress={() => {
+        play();
+        revealPosition();
+      }}
+      {...(playing === activity && STOP)}
       {...(compact && { icon: undefined })}
       disabled={unplayable}
       style={{ minWidth: compact ? width - ICON_WIDTH : width, flexGrow: grow ? 1 : 0 }}

@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { HStack } from '@/components/ui/HStack';
 import { Pill } from '@/components/ui/Pill';
-import { placesOf } from '@/lib/positions/places';
-import type { Position } from '@/lib/positions/position';
+import { placeIn } from '@/lib/positions/places';
+import { positionsFor } from '@/lib/positions/systems';
 import { useSettings } from '@/stores/settingsStore';
 import { choosePosition, chooseSystem, showWholeNeck, useSetup, useShownPosition } from '@/stores/setupStore';
 import { MIN_TOUCH, SPACE } from '@/theme/sizes';
@@ -15,41 +14,30 @@ export function PositionPicker({ onClose }: { onClose: () => void }) {
   const { neckScale, positions } = useSetup();
   const position = useShownPosition();
   const fretCount = useSettings((settings) => settings.fretCount);
-  const [upper, setUpper] = useState(position?.upper ?? false);
-  const [open] = neckScale.offers.find(({ system }) => system === 'open')!.positions;
-  const placeOf = (lowest: Position, higher: boolean) => placesOf([lowest], fretCount).at(higher ? 1 : 0);
+  const upper = position?.upper ?? false;
+  const [open] = positionsFor(neckScale.offers, 'open');
+  const moved = position && placeIn(positions[position.index - 1], !upper, fretCount);
 
   const closeAnd = (act: () => void) => () => {
     onClose();
     act();
   };
-  function switchOctave(): void {
-    const moved = position && placeOf(positions[position.index - 1], !upper);
-    if (moved) choosePosition(moved);
-    setUpper(!upper);
-  }
-
   return (
     <>
       <HStack wraps>
         <Pill text="All" chosen={!position} style={styles.all} onPress={closeAnd(showWholeNeck)} />
-        {open && (
+        {open?.system === 'open' && (
           <Pill text={open.name} chosen={position === open} onPress={closeAnd(() => choosePosition(open))} />
         )}
         <Pill
           role="checkbox"
           text="12 frets higher"
           chosen={upper}
+          disabled={!moved || moved.upper === upper}
           style={styles.octave}
-          onPress={switchOctave}
+          onPress={() => choosePosition(moved!)}
         />
       </HStack>
-      {upper && (
-        <AppText
-          variant="small"
-          color="muted"
-        >{`Those that would pass fret ${fretCount} are greyed out.`}</AppText>
-      )}
       {neckScale.offers
         .filter(({ system }) => system !== 'open')
         .map(({ system, name, positions: own, reason }) => (
@@ -69,19 +57,15 @@ export function PositionPicker({ onClose }: { onClose: () => void }) {
               </View>
             ) : (
               <HStack wraps style={styles.numbers}>
-                {own.map((lowest) => {
-                  const place = placeOf(lowest, upper);
-                  return (
-                    <Pill
-                      key={lowest.index}
-                      text={[lowest.index, lowest.letter].join(' ').trim()}
-                      aria-label={lowest.name}
-                      chosen={place !== undefined && place === position}
-                      disabled={!place}
-                      onPress={closeAnd(() => choosePosition(place!))}
-                    />
-                  );
-                })}
+                {own.map((lowest) => (
+                  <Pill
+                    key={lowest.index}
+                    text={[lowest.index, lowest.letter].join(' ').trim()}
+                    aria-label={lowest.name}
+                    chosen={system === position?.system && lowest.index === position.index}
+                    onPress={closeAnd(() => choosePosition(placeIn(lowest, upper, fretCount)))}
+                  />
+                ))}
               </HStack>
             )}
           </HStack>

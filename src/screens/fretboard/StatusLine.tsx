@@ -26,17 +26,11 @@ export function useNotice(): string | undefined {
 }
 
 /** One line over the neck: the tuning, unless there is something to explain. */
-export function StatusLine({ lines = 1 }: { lines?: number }) {
+export function StatusLine() {
   const [notice, tuning] = [useNotice(), useTuningTitle()];
   return (
     <HStack style={styles.line}>
-      <AppText
-        variant="small"
-        color={notice ? 'amber' : 'muted'}
-        singleLine
-        numberOfLines={lines}
-        style={FILL}
-      >
+      <AppText variant="small" color={notice ? 'amber' : 'muted'} singleLine numberOfLines={3} style={FILL}>
         {notice ?? tuning}
       </AppText>
       <SoundOffHint />

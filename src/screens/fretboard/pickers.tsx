@@ -7,21 +7,19 @@ import { AppIconButton } from '@/components/ui/AppIconButton';
 import { Choices } from '@/components/ui/Choices';
 import { FILL, HStack } from '@/components/ui/HStack';
 import { Panel } from '@/components/ui/Panel';
-import { SlidingStepper } from '@/components/ui/SlidingStepper';
-import { Toggle } from '@/components/ui/Toggle';
-import { LIMITS } from '@/constants/limits';
 import { KEYS } from '@/data/keys';
 import { useHotkey } from '@/hooks/useHotkey';
-import { useSetting } from '@/hooks/useSetting';
 import { useTapGuard } from '@/hooks/useTapGuard';
 import { LABEL_MODE_NAMES, LABEL_MODES, type LabelMode } from '@/lib/theory/labels';
 import { formatNote } from '@/lib/theory/notes';
 import { changeSettings, useSettings } from '@/stores/settingsStore';
-import { changeScale, useSetup } from '@/stores/setupStore';
+import { changeScale, shownPosition } from '@/stores/setupStore';
 import { themedStyles } from '@/theme/appTheme';
-import { MAX_WIDTH, SPACE, TOOLBAR_HEIGHT } from '@/theme/sizes';
+import { MAX_WIDTH, SPACE } from '@/theme/sizes';
 
+import { ChordPicker } from './ChordPicker';
 import { DiceSheet } from './DiceSheet';
+import { PlayOptions } from './PlayOptions';
 import { PositionPicker } from './PositionPicker';
 import { ScaleCard } from './ScaleCard';
 
@@ -51,7 +49,7 @@ function KeyPicker() {
 function LabelsPicker() {
   const pick = (labelMode: LabelMode) => {
     // Fingers belong to a position, so the whole neck asks for one.
-    if (labelMode === 'finger' && !useSetup.getState().position) openPicker('Position');
+    if (labelMode === 'finger' && !shownPosition()) openPicker('Position');
     else closePicker();
     changeSettings({ labelMode });
   };
@@ -63,28 +61,6 @@ function LabelsPicker() {
       value={useSettings.getState().labelMode}
       onChange={pick}
     />
-  );
-}
-
-function TempoPicker() {
-  const styles = useStyles();
-  return (
-    <View style={styles.columns}>
-      <View style={styles.column}>
-        <SlidingStepper
-          label="Tempo"
-          unit="BPM"
-          caption="Two notes a beat"
-          range={LIMITS.bpm}
-          {...useSetting('playBpm')}
-        />
-      </View>
-      <View style={styles.column}>
-        <Toggle label="Repeat until stopped" {...useSetting('playRepeat')} />
-        <Toggle label="Start and end on the root" {...useSetting('playFromRoot')} />
-        <Toggle label="Low root under each bar" {...useSetting('playDrone')} />
-      </View>
-    </View>
   );
 }
 
@@ -104,12 +80,13 @@ const PICKERS = {
   Key: KeyPicker,
   Labels: LabelsPicker,
   Position: () => <PositionPicker onClose={closePicker} />,
-  Tempo: TempoPicker,
+  Chord: () => <ChordPicker onClose={closePicker} />,
+  'Play options': PlayOptions,
   Notes: NotesPicker,
 };
 
-/** A picker under the header. It has no animation, since it is opened all the time. */
-function Dropdown({ name }: { name: PickerName }) {
+/** A picker that starts at `top`, so that nothing opens under its tile. It has no animation, since it is opened all the time. */
+function Dropdown({ name, top }: { name: PickerName; top: number }) {
   const styles = useStyles();
   const Picker = PICKERS[name];
   useHotkey('Escape', closePicker);
@@ -117,7 +94,7 @@ function Dropdown({ name }: { name: PickerName }) {
   return (
     <View role="dialog" aria-label={`${name} picker`} style={styles.layer}>
       <Pressable role="button" aria-label="Close" style={StyleSheet.absoluteFill} onPress={closePicker} />
-      <View style={styles.header} />
+      <View style={[styles.header, { height: top - SPACE.xs }]} />
       <ScrollView style={styles.holder} keyboardShouldPersistTaps="handled" bounces={false}>
         <Panel style={styles.panel}>
           <Picker />
@@ -128,7 +105,7 @@ function Dropdown({ name }: { name: PickerName }) {
 }
 
 /** Covers its children with the picker that is open. What lies outside it, such as Stop, stays within reach. */
-export function UnderPickers({ children }: { children: ReactNode }) {
+export function UnderPickers({ top, children }: { top: number; children: ReactNode }) {
   const { open } = usePicker();
   const dropdown = open === 'Dice' ? undefined : open;
   return (
@@ -136,7 +113,7 @@ export function UnderPickers({ children }: { children: ReactNode }) {
       <View aria-hidden={dropdown !== undefined} collapsable={false} style={FILL}>
         {children}
       </View>
-      {dropdown && <Dropdown key={dropdown} name={dropdown} />}
+      {dropdown && <Dropdown key={dropdown} name={dropdown} top={top} />}
       {open === 'Dice' && <DiceSheet onClose={closePicker} />}
     </View>
   );
@@ -149,10 +126,8 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.scrim,
   },
   // A tall picker on a short screen takes the header's room too.
-  header: { height: TOOLBAR_HEIGHT - SPACE.xs, flexShrink: 1000, pointerEvents: 'none' },
+  header: { flexShrink: 1000, pointerEvents: 'none' },
   top: { alignItems: 'flex-start' },
-  columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xl },
-  column: { flexGrow: 1, flexBasis: 0.38 * MAX_WIDTH, justifyContent: 'center' },
   holder: { flexGrow: 0, width: '100%', maxWidth: MAX_WIDTH },
   panel: { borderColor: colors.outline },
 }));

@@ -1,14 +1,15 @@
 /** The tiles that show a choice and open its picker. Each watches only its own value. */
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
-import { FILL } from '@/components/ui/HStack';
 import { Tappable } from '@/components/ui/Tappable';
-import type { IconName } from '@/constants/icons';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import type { ShownChord } from '@/lib/neck/markers';
 import { LABEL_MODE_NAMES } from '@/lib/theory/labels';
 import { formatNote } from '@/lib/theory/notes';
+import { useShownChord } from '@/stores/chord';
+import { metronomeSwing } from '@/stores/metronome';
 import { useSettings } from '@/stores/settingsStore';
 import { useSetup, useShownPosition } from '@/stores/setupStore';
 import { themedStyles } from '@/theme/appTheme';
@@ -17,111 +18,125 @@ import { CORNER, MIN_TOUCH, SPACE } from '@/theme/sizes';
 import { closePicker, openPicker } from './pickers';
 import { useNoteLabels } from './ScaleNotes';
 import { useTuningTitle } from './StatusLine';
+import { Tile, type TileProps } from './Tile';
 
-/** `compact` leaves out the arrow, where a row is short of room. */
-type Fit = { compact?: boolean };
-
-interface Props extends Fit {
-  label: string;
-  /** Shown in place of the label. */
-  caption?: string;
-  value: string;
-  icon?: IconName;
-  style?: StyleProp<ViewStyle>;
-  onPress: () => void;
-}
-
-function Tile({ label, caption, value, icon, compact, style, onPress }: Props) {
-  const styles = useStyles();
-  return (
-    <Tappable
-      aria-label={`${label}: ${value}`}
-      style={[styles.tile, compact && styles.compact, style]}
-      onPress={onPress}
-    >
-      <View style={styles.text}>
-        <AppText variant="tiny" color="muted" singleLine>
-          {caption ?? label}
-        </AppText>
-        <AppText variant="strong" singleLine>
-          {value}
-        </AppText>
-      </View>
-      {!compact && <AppIcon name={icon ?? 'unfold'} color={icon ? 'mint' : 'muted'} size={16} />}
-    </Tappable>
-  );
-}
-
-export function KeyTile({ compact }: Fit) {
+export function KeyTile({ compact }: TileProps) {
   const value = useSettings(({ keyName }) => formatNote(keyName));
-  const style = !compact && KEY_WIDTH;
+  const style = compact ? styles.narrowKey : styles.key;
   return <Tile label="Key" value={value} compact={compact} style={style} onPress={() => openPicker('Key')} />;
 }
 
-export function ScaleTile(fit: Fit) {
+export function ScaleTile(props: TileProps) {
   const navigation = useAppNavigation();
   const value = useSetup(({ neckScale }) => neckScale.scale.name);
   const open = () => {
     closePicker();
     navigation.navigate('ScalePicker');
   };
-  return <Tile {...fit} label="Scale" value={value} style={FILL} onPress={open} />;
+  return <Tile {...props} label="Scale" value={value} onPress={open} />;
 }
 
-/** The row of notes, where there is no room for the scale's card. It names the tuning too. */
-export function NotesTile() {
-  const [caption, value] = [useTuningTitle(), useNoteLabels().join(' ')];
+/** The row of notes, where there is no room for the scale's card. It names the tuning too, whose letters are at the nut. */
+export function NotesTile(props: TileProps) {
+  const [caption, value] = [useTuningTitle().replace(/ \(\S+\)$/, ''), useNoteLabels().join(' ')];
   return (
-    <Tile
-      label="Scale notes"
-      caption={caption}
-      value={value}
-      style={FILL}
-      onPress={() => openPicker('Notes')}
-    />
+    <Tile {...props} wraps label="Scale notes" {...{ caption, value }} onPress={() => openPicker('Notes')} />
   );
 }
 
-export function LabelsTile(fit: Fit) {
+export function LabelsTile(props: TileProps) {
   const value = useSettings(({ labelMode }) => LABEL_MODE_NAMES[labelMode]);
-  return <Tile {...fit} label="Labels" value={value} onPress={() => openPicker('Labels')} />;
+  return <Tile {...props} label="Labels" value={value} onPress={() => openPicker('Labels')} />;
 }
 
-export function PositionTile({ fills, compact }: Fit & { fills?: boolean }) {
+export function PositionTile(props: TileProps) {
   const position = useShownPosition();
-  const value = position ? `${position.name}${position.upper ? ' +12' : ''}` : 'All';
+  const isHigher = position?.upper && !position.name.startsWith('Frets');
+  const value = position ? `${position.name}${isHigher ? ' +12' : ''}` : 'All';
+  return <Tile {...props} label="Position" value={value} onPress={() => openPicker('Position')} />;
+}
+
+export function PlayOptionsTile(props: TileProps) {
+  const bpm = useSettings(({ playBpm }) => playBpm);
+  const repeat = useSettings(({ playRepeat }) => playRepeat);
+  const click = useSettings(({ playClick }) => playClick);
+  const swing = useSettings(metronomeSwing) !== undefined;
   return (
     <Tile
-      label="Position"
-      value={value}
-      compact={compact}
-      style={fills && FILL}
-      onPress={() => openPicker('Position')}
+      {...props}
+      label="Play options"
+      value={swing ? `${bpm} swing` : repeat || click ? `${bpm}` : `${bpm} BPM`}
+      spoken={[`${bpm} BPM`, swing && 'swing', repeat && 'repeat', click && 'click']
+        .filter(Boolean)
+        .join(', ')}
+      marks={
+        <>
+          {repeat && <AppIcon name="repeat" color="mint" size={16} />}
+          {click && <AppIcon name="metronome" color="mint" size={16} />}
+        </>
+      }
+      onPress={() => openPicker('Play options')}
     />
   );
 }
 
-export function TempoTile(fit: Fit) {
-  const value = useSettings(({ playBpm }) => String(playBpm));
-  const icon = useSettings(({ playRepeat }) => (playRepeat ? 'repeat' : undefined));
-  return <Tile {...fit} label="Tempo" value={value} icon={icon} onPress={() => openPicker('Tempo')} />;
+const chordName = (shown?: ShownChord) =>
+  shown && (shown.arpeggio ? (shown.chord.symbol ?? shown.chord.name) : (shown.shape?.name ?? 'No shape'));
+
+/** Outlined like the notes that it names. */
+export function ChordTile({ style }: TileProps) {
+  const own = useStyles();
+  const name = useShownChord(chordName);
+  const text = useSettings(({ showChord }) => (showChord ? (name ?? '–') : 'Off'));
+  return (
+    <Tappable
+      aria-label={`Chord: ${text}`}
+      style={[own.small, !!name && own.outlined, style]}
+      onPress={() => openPicker('Chord')}
+    >
+      <AppText variant="tiny" color="muted" singleLine>
+        Chord
+      </AppText>
+      <AppText
+        variant={text.length > 5 ? 'tiny' : 'strong'}
+        singleLine
+        numberOfLines={2}
+        style={styles.centred}
+      >
+        {text}
+      </AppText>
+    </Tappable>
+  );
 }
 
-const KEY_WIDTH = { width: MIN_TOUCH + SPACE.lg };
+/** The way to the scale's card, where there is no room even for its notes. */
+export function NotesButton() {
+  return (
+    <Tappable aria-label="Scale notes" style={useStyles().small} onPress={() => openPicker('Notes')}>
+      <AppIcon name="about" color="muted" />
+      <AppText variant="tiny" color="muted" singleLine>
+        Notes
+      </AppText>
+    </Tappable>
+  );
+}
+
+// A fixed width, so that a change of key moves nothing beside it.
+const styles = StyleSheet.create({
+  key: { width: MIN_TOUCH + SPACE.lg },
+  narrowKey: { width: MIN_TOUCH },
+  centred: { textAlign: 'center' },
+});
 
 const useStyles = themedStyles((colors) => ({
-  tile: {
-    height: MIN_TOUCH,
-    flexDirection: 'row',
+  small: {
+    minWidth: MIN_TOUCH + SPACE.md,
     alignItems: 'center',
-    gap: SPACE.xs,
-    paddingLeft: SPACE.md,
-    paddingRight: SPACE.xs,
+    justifyContent: 'center',
     borderRadius: CORNER.control,
-    borderWidth: 1,
+    borderWidth: 2,
     borderColor: colors.line,
     backgroundColor: colors.panel,
   },
-  compact: { paddingLeft: SPACE.sm, paddingRight: SPACE.sm },
-  text: { flexGrow: 1, flexShrink: 1 },
+  outlined: { borderColor: colors.text },
 }));

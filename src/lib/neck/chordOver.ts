@@ -1,0 +1,42 @@
+/** Which chord lies over the scale on the fretboard, and how it is shown. */
+import type { NeckScale } from '@/lib/neckScale';
+import type { Position } from '@/lib/positions/position';
+import { arpeggioIn } from '@/lib/practice/arpeggio';
+import { hasShapes, shapeIn, shapeNearNut } from '@/lib/shapes/shapes';
+import type { Chord } from '@/lib/theory/chords';
+import type { LabelMode } from '@/lib/theory/labels';
+import { chordsOver, ownChord } from '@/lib/theory/playedOver';
+
+import type { ShownChord } from './markers';
+
+export const CHORD_VIEWS = ['shape', 'arpeggio'] as const;
+
+export interface ChordSettings {
+  showChord: boolean;
+  chordChoice: string | null;
+  chordView: (typeof CHORD_VIEWS)[number];
+  labelMode: LabelMode;
+}
+
+export const choiceOf = ({ scale }: NeckScale, { id }: Chord) => `${scale.id} ${id}`;
+
+/**
+ * A chord that the user chose is always shown. Unasked, the scale's own is only outlined in a position, and not
+ * under Fingers, where the scale's fingers would read as the chord's.
+ */
+export function chordOver(
+  neckScale: NeckScale,
+  position: Position | undefined,
+  { showChord, chordChoice, chordView, labelMode }: ChordSettings,
+): ShownChord | undefined {
+  const { opens } = neckScale;
+  if (!showChord) return undefined;
+  const offered = chordChoice ? Object.values(chordsOver(neckScale)).flat() : [];
+  const chosen = offered.find((chord) => choiceOf(neckScale, chord) === chordChoice);
+  const isUnwanted = !position || labelMode === 'finger' || !hasShapes(opens);
+  const chord = chosen ?? (chordView === 'shape' && isUnwanted ? undefined : ownChord(neckScale));
+  if (!chord) return undefined;
+  if (chordView === 'arpeggio' || !hasShapes(opens))
+    return { chord, arpeggio: position ? arpeggioIn(chord, opens, position) : 'everywhere' };
+  return { chord, shape: position ? shapeIn(chord, opens, position) : shapeNearNut(chord, opens) };
+}

@@ -1,0 +1,73 @@
+import { AppText } from '@/components/ui/AppText';
+import { HStack } from '@/components/ui/HStack';
+import { Pill } from '@/components/ui/Pill';
+import { CHORD_VIEWS } from '@/lib/neck/chordOver';
+import { hasShapes } from '@/lib/shapes/shapes';
+import { chordsOver } from '@/lib/theory/playedOver';
+import { chooseChord, useShownChord } from '@/stores/chord';
+import { changeSettings, useSettings } from '@/stores/settingsStore';
+import { useSetup } from '@/stores/setupStore';
+import { MIN_TOUCH, SPACE } from '@/theme/sizes';
+
+const GROUPS = { playedOver: 'Played over', triads: 'Triads', sevenths: 'Sevenths' } as const;
+const VIEW_NAMES = { shape: 'Shape', arpeggio: 'Arpeggio' };
+
+/** Off or a chord closes it. The way to show the chord leaves it open, for the chord to be chosen next. */
+export function ChordPicker({ onClose }: { onClose: () => void }) {
+  const neckScale = useSetup((setup) => setup.neckScale);
+  const shown = useShownChord((over) => over?.chord.id);
+  const isOff = useSettings(({ showChord }) => !showChord);
+  const isBass = !hasShapes(neckScale.opens);
+  const view = useSettings(({ chordView }) => (isBass ? 'arpeggio' : chordView));
+  const chords = chordsOver(neckScale);
+  const groups = Object.entries(GROUPS)
+    .map(([group, name]) => ({ name, chords: chords[group as keyof typeof GROUPS] }))
+    .filter((group) => group.chords.length > 0);
+  const closeAnd = (act: () => void) => () => {
+    onClose();
+    act();
+  };
+  return (
+    <>
+      <HStack>
+        <Pill
+          text="Off"
+          chosen={isOff}
+          style={OFF}
+          onPress={closeAnd(() => changeSettings({ showChord: false }))}
+        />
+        <HStack role="radiogroup" aria-label="Show the chord as" style={TIGHT}>
+          {CHORD_VIEWS.map((chordView) => (
+            <Pill
+              key={chordView}
+              text={VIEW_NAMES[chordView]}
+              chosen={chordView === view}
+              disabled={isBass && chordView === 'shape'}
+              onPress={() => changeSettings({ chordView, showChord: true })}
+            />
+          ))}
+        </HStack>
+      </HStack>
+      {groups.map(({ name, chords: own }) => (
+        <HStack key={name} role="radiogroup" aria-label={name} wraps style={TIGHT}>
+          <AppText variant="small" color="muted" style={NAME}>
+            {name}
+          </AppText>
+          {own.map((chord) => (
+            <Pill
+              key={chord.id}
+              text={chord.symbol ?? chord.name}
+              chosen={chord.id === shown}
+              onPress={closeAnd(() => chooseChord(chord))}
+            />
+          ))}
+        </HStack>
+      ))}
+      {groups.length === 0 && <AppText color="muted">This scale goes with no chord above another.</AppText>}
+    </>
+  );
+}
+
+const OFF = { minWidth: 1.5 * MIN_TOUCH, marginRight: 'auto' } as const;
+const NAME = { minWidth: 1.75 * MIN_TOUCH };
+const TIGHT = { gap: SPACE.xs };

@@ -29,13 +29,7 @@ export function ScaleCard({ onPicked }: { onPicked?: () => void }) {
         </View>
       </View>
       {Object.entries(LINKS).map(([title, scalesFor]) => (
-        <ScaleLinks
-          key={title}
-          style={styles.section}
-          title={title}
-          scales={scalesFor(neckScale)}
-          onPicked={onPicked}
-        />
+        <ScaleLinks key={title} title={title} scales={scalesFor(neckScale)} onPicked={onPicked} />
       ))}
     </View>
   );

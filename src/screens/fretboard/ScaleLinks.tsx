@@ -1,4 +1,4 @@
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { HStack } from '@/components/ui/HStack';
@@ -14,16 +14,15 @@ import { CORNER, SPACE } from '@/theme/sizes';
 interface Props {
   title: string;
   scales: (RelatedScale & { change?: string })[];
-  style: StyleProp<ViewStyle>;
   onPicked?: () => void;
 }
 
 /** Other scales, each one tap away. */
-export function ScaleLinks({ title, scales, style, onPicked }: Props) {
+export function ScaleLinks({ title, scales, onPicked }: Props) {
   const styles = useStyles();
   if (scales.length === 0) return null;
   return (
-    <View style={style}>
+    <View style={styles.group}>
       <GroupName>{title}</GroupName>
       <HStack wraps style={styles.links}>
         {scales.map(({ keyName, scale, change }, i) => {
@@ -48,6 +47,8 @@ export function ScaleLinks({ title, scales, style, onPicked }: Props) {
 }
 
 const useStyles = themedStyles((colors) => ({
+  // As wide as its links, so that short groups share a row.
+  group: { flexShrink: 1, gap: SPACE.sm },
   links: { gap: SPACE.xs },
   link: {
     justifyContent: 'center',

@@ -1,6 +1,7 @@
 import { freshDevice } from '@test/app';
 import { createMemoryStorage } from '@test/memoryStorage';
 
+import v110 from '@test/stored-1.1.0.json';
 import v1 from '@test/stored-v1.json';
 
 const [tuning] = v1.tunings;
@@ -30,13 +31,22 @@ async function open(storage, ...failures) {
   };
 }
 
-test('what version 1 stored opens whole', async () => {
-  const app = await open(createMemoryStorage(v1));
-  expect(app.useSettings.getState()).toMatchObject(v1.settings);
-  expect(app.presetRecords.useItems.getState().items).toMatchObject(v1.presets);
-  expect(app.useCustomTunings.getState().items).toMatchObject(v1.tunings);
-  expect(app.useSetup.getState().neckScale.opens).toEqual([38, 45, 50, 53, 57, 62]);
+test.each([
+  ['1.0.0', v1, [38, 45, 50, 53, 57, 62], { name: '3NPS 2', upper: false }],
+  ['1.1.0', v110, [32, 40, 45, 50, 54, 59, 64], { name: 'Box 2', upper: true }],
+])('what %s stored opens whole, and a save changes nothing else', async (_, stored, opens, position) => {
+  const storage = createMemoryStorage(stored);
+  const app = await open(storage);
+  expect(app.useSettings.getState()).toMatchObject(stored.settings);
+  expect(app.presetRecords.useItems.getState().items).toMatchObject(stored.presets);
+  expect(app.useCustomTunings.getState().items).toEqual(stored.tunings);
+  expect(app.useSetup.getState()).toMatchObject({ neckScale: { opens }, position });
   expect(app.toast()).toBeUndefined();
+  app.changeSettings({ volume: 1 });
+  app.saveSetupAs('New');
+  await app.syncStorage();
+  expect(storage.json('settings')).toEqual({ ...stored.settings, volume: 1 });
+  expect(storage.json('presets').slice(0, -1)).toEqual(stored.presets);
 });
 
 test('a read that throws once gives defaults and the toast, and a later save merges with what was stored', async () => {

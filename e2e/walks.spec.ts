@@ -29,7 +29,7 @@ test.describe('upright', () => {
     }
     await press(page, /^Position: /, 'Box 3', 'Settings', 'Back');
     await expect(fret(page, 2, 13)).toBeInViewport();
-    await press(page, 'Drills', 'Pentatonic run');
+    await press(page, 'Drills', /^Drill: /, 'Pentatonic run', /^Position: /);
     await expect(choice(page, 'Box 3')).toBeChecked();
     const visits = await watchHighlight(page);
     await press(page, 'Start');

@@ -2,7 +2,7 @@
 import { partition } from 'es-toolkit/array/partition';
 
 import { KEYS } from '@/data/keys';
-import { SCALES } from '@/data/scales';
+import { EVERYDAY, SCALES } from '@/data/scales';
 import { neckScaleOf } from '@/lib/neckScale';
 
 import { DRILL_TYPES, type DrillType } from './drills';
@@ -14,11 +14,6 @@ export interface Roll {
   scaleId: string;
   drillType: DrillType;
 }
-
-/** The scales that guitarists use most. */
-const EVERYDAY = `
-  major dorian phrygian lydian mixolydian natural-minor locrian harmonic-minor melodic-minor
-  major-pentatonic minor-pentatonic major-blues minor-blues`.split(/\s+/);
 
 /** Every item, starting from a random one. */
 function fromRandom<T>(items: readonly T[], random: () => number): T[] {

@@ -34,8 +34,8 @@ export function DrillControls({ drill }: { drill: ReadyDrill }) {
         <AppText variant="small" singleLine>
           {drill.position.name}
         </AppText>
-        <AppText variant="small" color={paused ? 'mint' : 'muted'} singleLine>
-          {paused ? 'Paused' : `${bpm} BPM${swing ? ` · Swing ${swing}%` : ''}`}
+        <AppText variant="small" color={paused ? 'mint' : swing ? 'amber' : 'muted'} singleLine>
+          {paused ? 'Paused' : swing ? `Swing ${swing}%` : `${bpm} BPM`}
         </AppText>
       </View>
     </HStack>

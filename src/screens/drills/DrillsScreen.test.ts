@@ -2,6 +2,8 @@ import { launch } from '@test/app';
 import { gapsOf } from '@test/hearing';
 import { createMemoryStorage } from '@test/memoryStorage';
 
+const FOLDS = [/^Drill: /, /^Position: /, /^Notes: /];
+
 async function open(settings = {}) {
   const app = await launch({
     settings: {
@@ -12,7 +14,7 @@ async function open(settings = {}) {
       ...settings,
     },
   });
-  await app.press('Drills');
+  await app.press('Drills', ...FOLDS);
   return app;
 }
 
@@ -77,6 +79,21 @@ const clickTempos = (app) => {
   return [...new Set(gapsOf(times).map((gap) => Math.round(60 / gap)))];
 };
 
+test('folded, the options say what is chosen', async () => {
+  const app = await launch({ settings: { drillType: 'chromatic', drillPlaysNotes: false } });
+  await app.press('Drills');
+  expect(
+    app
+      .getAllByLabelText(/^(Drill|Position|Notes|Tempo ramp): /)
+      .map(({ props }) => props.accessibilityLabel),
+  ).toEqual([
+    'Drill: Chromatic warm-up',
+    'Position: CAGED 1 (C) · Frets 1–4',
+    'Notes: 4 a beat · Clicks only',
+    'Tempo ramp: Off',
+  ]);
+});
+
 test('a change of drill stops one that is running', async () => {
   const app = await open();
   await app.press('Start');
@@ -88,11 +105,11 @@ test('a change of drill stops one that is running', async () => {
 
 test('paused, it keeps its note when what is chosen is tapped, and starts over for anything else', async () => {
   const app = await open({ drillType: 'thirds' });
-  await app.press('Start', 'Pause', 'Thirds', 'Pentatonic boxes', 'Box 1', 'Frets 5–8', '2');
+  await app.press('Start', 'Pause', ...FOLDS, 'Thirds', 'Pentatonic boxes', 'Box 1', 'Frets 5–8', '2');
   expect(app.getByLabelText('Resume')).toBeTruthy();
   await app.press('Stop');
   for (const other of ['Triads', 'Frets 17–20', 'Box 3', 'CAGED', '4']) {
-    await app.press('Start', 'Pause', other);
+    await app.press('Start', 'Pause', ...FOLDS, other);
     expect([other, app.queryByLabelText('Resume')]).toEqual([other, null]);
   }
 });
@@ -108,11 +125,11 @@ test('a drill starts from the fretboard’s position, keeps its own, and changes
   expect([app.notesHeard(), app.isLit({ string: 6, fret: 17 })]).toEqual([[57], true]);
   await app.press('Back');
   expect(app.storage.json('settings')).toMatchObject(home);
-  await app.press('Drills');
+  await app.press('Drills', ...FOLDS);
   expect(isChosen(app, '3NPS 2')).toBe(true);
   await app.press('Back');
   await app.run(() => jest.requireActual('@/stores/settingsStore').changeSettings({ positionIndex: 3 }));
-  await app.press('Drills');
+  await app.press('Drills', ...FOLDS);
   expect(isChosen(app, 'CAGED 3 (G)')).toBe(true);
 });
 
@@ -222,7 +239,7 @@ test('when a failed read recovers under it, it stops and follows the stored tuni
   });
   const recover = storage.keepFailing('read settings');
   const app = await launch({}, storage);
-  await app.press('Drills', 'CAGED 4 (E)', 'Start');
+  await app.press('Drills', /^Position: /, 'CAGED 4 (E)', 'Start');
   recover();
   await app.moveTo('active');
   await app.press('Start');
@@ -235,7 +252,7 @@ test('it swings with the metronome at two or four notes a beat, and says so', as
   await app.press('3');
   expect(app.queryByText(/Swing/)).toBeNull();
   await app.press('2');
-  expect(app.getByText('120 BPM · Swing 60%')).toBeTruthy();
+  expect(app.getByText('Swing 60%')).toBeTruthy();
   await app.press('Start');
   await app.wait(2.4);
   expect(app.engine.heard().at(-1).when).toBeCloseTo(2.35);
@@ -261,7 +278,7 @@ describe('with a ramp, paused', () => {
     const app = await pausedAt(5);
     await app.enter('Tempo', '100');
     expect([app.tempo(), app.queryAllByLabelText('Resume').length]).toEqual(['100', 1]);
-    await app.press('Box 2');
+    await app.press(/^Position: /, 'Box 2');
     expect(app.tempo()).toBe('100');
   });
 

@@ -7,7 +7,7 @@ import { usePlayer } from '@/stores/playerStore';
 
 import { DrillControls } from './DrillControls';
 import { DrillPulse } from './DrillPulse';
-import { DrillOptions, PaceOptions, PositionOptions } from './options';
+import { DrillOptions, NoteOptions, PositionOptions, TempoOptions } from './options';
 
 /** Room for the tempo between its − and +. */
 const LIST_WIDTH = 284;
@@ -33,7 +33,8 @@ export function DrillsScreen() {
         <>
           <DrillOptions drill={drill} />
           <PositionOptions drill={drill} />
-          <PaceOptions drill={drill} />
+          <TempoOptions />
+          <NoteOptions drill={drill} />
           <RampPanel tempo={drillTempo} />
         </>
       )}

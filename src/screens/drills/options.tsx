@@ -1,13 +1,13 @@
-/** A drill's settings, one panel each. */
-import { useMemo } from 'react';
+/** A drill's settings. All but the tempo are folded to a line each, so that a small screen shows them together. */
 import { View } from 'react-native';
 
+import { Accordion } from '@/components/ui/Accordion';
 import { AppText } from '@/components/ui/AppText';
 import { Choices } from '@/components/ui/Choices';
 import { Panel } from '@/components/ui/Panel';
 import { SlidingStepper } from '@/components/ui/SlidingStepper';
 import { LIMITS, PER_BEAT } from '@/constants/limits';
-import type { Position } from '@/lib/positions/position';
+import type { FretRange } from '@/lib/positions/position';
 import { DRILL_TYPES, drillCaveat, drillCells, DRILLS } from '@/lib/practice/drills';
 import { drillSystems, offerDrill, type ReadyDrill } from '@/lib/practice/readyDrill';
 import {
@@ -27,22 +27,21 @@ interface Props {
   drill: ReadyDrill;
 }
 
+const useNeckScale = () => useSetup(({ neckScale }) => neckScale);
+
+const fretsOf = ({ fretMin, fretMax }: FretRange) => `Frets ${fretMin}–${fretMax}`;
+
 /** A drill that does not suit the scale is disabled, with the reason underneath. */
-export function DrillOptions({ drill }: Props) {
-  const neckScale = useSetup((setup) => setup.neckScale);
-  const { system } = drill.position;
-  const unsuited = useMemo(
-    () =>
-      DRILL_TYPES.map((type) => ({ type, reason: offerDrill(type, neckScale, system).reason })).filter(
-        ({ reason }) => reason,
-      ),
-    [neckScale, system],
-  );
-  const caveat = drillCaveat(drill.type, neckScale);
+function DrillChoices({ drill }: Props) {
+  const neckScale = useNeckScale();
+  const unsuited = DRILL_TYPES.map((type) => ({
+    type,
+    ...offerDrill(type, neckScale, drill.position.system),
+  })).filter(({ reason }) => reason);
   return (
-    <Panel>
+    <>
       <Choices
-        label={`Drill: ${DRILLS[drill.type].summary}`}
+        label={`Pattern: ${DRILLS[drill.type].summary}`}
         options={DRILL_TYPES}
         nameOf={(type) => DRILLS[type].name}
         isDisabled={(option) => unsuited.some(({ type }) => type === option)}
@@ -50,29 +49,36 @@ export function DrillOptions({ drill }: Props) {
         onChange={chooseDrill}
       />
       <View>
-        {caveat && <AppText variant="small">{caveat}</AppText>}
         {unsuited.map(({ type, reason }) => (
           <AppText key={type} variant="small" color="muted">
             {`${DRILLS[type].name}: ${reason}`}
           </AppText>
         ))}
       </View>
-    </Panel>
+    </>
   );
 }
 
-export function PositionOptions({ drill }: Props) {
-  const { type, positions, position, octaves } = drill;
-  const neckScale = useSetup((setup) => setup.neckScale);
-  const offers = drillSystems(type, neckScale);
-  function fretsOf(place: Position) {
-    const { fretMin, fretMax } = drillCells(type, place, neckScale);
-    return `Frets ${fretMin}–${fretMax}`;
-  }
+export function DrillOptions({ drill }: Props) {
+  const caveat = drillCaveat(drill.type, useNeckScale());
   return (
-    <Panel>
+    <>
+      <Accordion title="Drill" summary={DRILLS[drill.type].name}>
+        <DrillChoices drill={drill} />
+      </Accordion>
+      {caveat && <AppText variant="small">{caveat}</AppText>}
+    </>
+  );
+}
+
+function PositionChoices({ drill }: Props) {
+  const { type, positions, position, octaves } = drill;
+  const neckScale = useNeckScale();
+  const offers = drillSystems(type, neckScale);
+  return (
+    <>
       <Choices
-        label={`Position: ${position.name}`}
+        label="Number"
         options={positions.map(({ index }) => index)}
         spokenNameOf={(index) => positions[index - 1].name}
         value={position.index}
@@ -83,7 +89,7 @@ export function PositionOptions({ drill }: Props) {
           joined
           label="Octave"
           options={[0, 1]}
-          nameOf={(i) => fretsOf(octaves[i])}
+          nameOf={(i) => fretsOf(drillCells(type, octaves[i], neckScale))}
           value={octaves.indexOf(position)}
           onChange={(i) => chooseDrillPosition(drill, position.index, octaves[i].upper)}
         />
@@ -97,27 +103,45 @@ export function PositionOptions({ drill }: Props) {
           onChange={(system) => chooseDrillSystem(drill, system)}
         />
       )}
-    </Panel>
+    </>
   );
 }
 
-export function PaceOptions({ drill }: Props) {
-  const tempo = { value: drillTempo.useShown(), onChange: drillTempo.set };
+export const PositionOptions = ({ drill }: Props) => (
+  <Accordion title="Position" summary={`${drill.position.name} · ${fretsOf(drill.focus)}`}>
+    <PositionChoices drill={drill} />
+  </Accordion>
+);
+
+export const TempoOptions = () => (
+  <Panel>
+    <SlidingStepper
+      label="Tempo"
+      unit="BPM"
+      range={LIMITS.bpm}
+      value={drillTempo.useShown()}
+      onChange={drillTempo.set}
+    />
+  </Panel>
+);
+
+export function NoteOptions({ drill }: Props) {
+  const perBeat = useSettings((settings) => notesPerBeatOf(settings, drill));
+  const played = useSettings(({ drillPlaysNotes }) => drillPlaysNotes);
   const beats = useSettings(({ beatsPerBar }) => beatsPerBar);
   return (
-    <Panel>
-      <SlidingStepper label="Tempo" unit="BPM" range={LIMITS.bpm} {...tempo} />
+    <Accordion title="Notes" summary={`${perBeat} a beat · ${played ? 'Played' : 'Clicks only'}`}>
       <Choices
         joined
         label="Notes a beat"
         options={PER_BEAT}
-        value={useSettings((settings) => notesPerBeatOf(settings, drill))}
+        value={perBeat}
         onChange={(count) => chooseNotesPerBeat(drill, count)}
       />
       <PlayNotesToggle />
       <AppText variant="small" color="muted">
-        {`${beats} ${beats === 1 ? 'beat' : 'beats'} a bar, with the metronome’s accents and sound`}
+        {`${beats} ${beats === 1 ? 'beat' : 'beats'} a bar, with the metronome’s accents, sound and swing`}
       </AppText>
-    </Panel>
+    </Accordion>
   );
 }

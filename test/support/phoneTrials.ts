@@ -120,6 +120,7 @@ export const UNTOUCHED: [name: string, score: () => Score, seconds: number, hand
   ],
   ['Drill, 80 BPM', () => drill(), 110, 0],
   ['Drill, too long for one loop', () => drill({ bpm: 40, notesPerBeat: 1 }), 60, 0],
+  ['The same past four minutes', () => drill({ bpm: 40, notesPerBeat: 1 }), 250, 1],
   ['Drill ramp, 160 to 220 BPM', () => drill({ bpm: 160, ramp: { step: 20, target: 220 } }), 90, 1],
   ['Drill, resumed', () => drill({ bpm: 160 }, 41), 40, 1],
   ['Play position, repeating', playPosition, 30, 0],

@@ -138,5 +138,3 @@ export function harmonise(spelled: SpelledScale): { triads: Chord[]; sevenths: C
   const stacks = (size: number) => spelled.notes.map((_, index) => stackOn(spelled, index, size));
   return { triads: stacks(3), sevenths: spelled.notes.length === 7 ? stacks(4) : [] };
 }
-
-export { ownChord as tonicChord } from './playedOver';

@@ -1,5 +1,5 @@
 /** What the scale is: its notes, its facts, and the scales next to it. */
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { describeFormula, describeScale } from '@/lib/theory/describeScale';
@@ -12,14 +12,20 @@ import { ScaleNotes, useNoteLabels } from './ScaleNotes';
 
 const LINKS = { 'Same root': sameRoot, 'Same notes': sameNotes, 'One note away': oneNoteAway };
 
-/** `onPicked` is called when a note or a scale has been tapped. */
-export function ScaleCard({ onPicked }: { onPicked?: () => void }) {
+interface Props {
+  /** Called when a note or a scale has been tapped. */
+  onPicked?: () => void;
+  /** For the notes and facts, without the links. */
+  onFactsLayout?: ViewProps['onLayout'];
+}
+
+export function ScaleCard({ onPicked, onFactsLayout }: Props) {
   const neckScale = useSetup((setup) => setup.neckScale);
   const labels = useNoteLabels();
   const facts = describeScale(neckScale);
   return (
     <View style={styles.sections}>
-      <View style={styles.section}>
+      <View style={styles.facts} onLayout={onFactsLayout}>
         <ScaleNotes onPicked={onPicked} />
         <View>
           {facts && <AppText variant="strong">{facts}</AppText>}
@@ -38,5 +44,5 @@ export function ScaleCard({ onPicked }: { onPicked?: () => void }) {
 const styles = StyleSheet.create({
   sections: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
   // Wide enough for seven notes in a row.
-  section: { flexGrow: 1, flexShrink: 1, flexBasis: 7.7 * MIN_TOUCH, gap: SPACE.sm },
+  facts: { flexGrow: 1, flexShrink: 1, flexBasis: 7.7 * MIN_TOUCH, gap: SPACE.sm },
 });

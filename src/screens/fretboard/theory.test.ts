@@ -11,9 +11,9 @@ const outlined = (app) =>
 test('CAGED 2 of C major outlines x35553 with its name, until it is switched off', async () => {
   let app = await launch({ settings: { positionSystem: 'caged', positionIndex: 2 } });
   expect(outlined(app)).toBe('5:3 [C]*, 4:5 G*, 3:5 [C]*, 2:5 E*, 1:3 G*');
-  await app.press('Chord shape: C');
+  await app.press('Chord: C', 'Off');
   app = await app.restart();
-  expect([outlined(app), app.getByLabelText('Chord shape: Off')]).toEqual(['', expect.anything()]);
+  expect([outlined(app), app.getByLabelText('Chord: Off')]).toEqual(['', expect.anything()]);
 });
 
 test.each([
@@ -30,7 +30,7 @@ test('the card says what the scale is, and a tap goes to its neighbours with the
   const app = await launch({
     settings: { keyName: 'D', scaleId: 'dorian', positionSystem: '3nps', positionIndex: 1 },
   });
-  const chosen = () => app.getByRole('button', { selected: true }).props.accessibilityLabel;
+  const chosen = () => app.getByRole('button', { selected: true }).props['aria-label'];
   expect(app.getByText('2nd mode of C major · Play it over Dm7 or Dm6')).toBeTruthy();
   expect(app.getByText('1–2–b3–4–5–6–b7 · Colour note B · Also called Kafi')).toBeTruthy();
   await app.press('C major');

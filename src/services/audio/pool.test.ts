@@ -1,7 +1,9 @@
 /** How few players and how little memory the phone's output holds, on the simulated expo-audio. */
 import { Platform } from 'react-native';
 
-import { gapsOf, toLevels } from '@test/hearing';
+import { SAMPLE_RATE, SEAM_SILENCE, toSamples } from '@/lib/sound/sound';
+import { frequencyOf } from '@/lib/theory/notes';
+import { gapsOf, strengthAt, toLevels } from '@test/hearing';
 import { drill, playAll, POSITIONS, slowRamp, switchOn, writtenSounds } from '@test/phoneTrials';
 import { samplesOf } from '@test/plans';
 import { phone } from '@test/simulatedAudio';
@@ -62,6 +64,14 @@ test.each([0.25, 2])(
   },
 );
 
+test('over AirPlay, changes do not line up until there is no player for their last clicks', async () => {
+  const { change } = switchOn({ inFlight: 2 }).startMetronome({ bpm: 300 });
+  await run(8);
+  for (let i = 0; i < 60; i++) await run(0.25, () => change({ sound: i % 2 ? 'wood' : 'beep' }));
+  await run(8);
+  expect(Math.max(...gapsOf(phone.heard()))).toBeLessThan(0.2 + 0.03);
+});
+
 test.each([31, 58])('seven changes to a drill at %i BPM leave little behind', async (bpm) => {
   const { revise } = switchOn().play(drill({ bpm }));
   await run(3);
@@ -85,9 +95,12 @@ test('a root note rings on from one queue into the next', async () => {
   const score = playAll({ repeat: true, drone: 31, bpm: 50 });
   const { play } = switchOn({ laterStarts: [0.08, 0.08] });
   await run(250, () => play(score));
-  const from = phone.players[0].spans[0].from + 0.02 + 238;
+  const from = phone.players[0].spans[0].from + SEAM_SILENCE + 238;
   const sounds = writtenSounds(score, 248).map((sound) => ({ ...sound, when: sound.when - 238 }));
-  const energy = (levels) => levels.reduce((sum, level) => sum + level * level, 0);
   const written = toLevels(samplesOf({ sounds: sounds.filter(({ when }) => when > -4), seconds: 10 }));
-  expect(energy(phone.speaker(from, from + 10)) / energy(written)).toBeCloseTo(1, 2);
+  const rootIn = (levels, second) =>
+    strengthAt(levels.subarray(toSamples(second), toSamples(second + 1)), SAMPLE_RATE, frequencyOf(31));
+  const heard = phone.speaker(from, from + 10);
+  for (let second = 0; second < 10; second++)
+    expect(rootIn(heard, second) / rootIn(written, second)).toBeGreaterThan(0.8);
 });

@@ -1,5 +1,5 @@
 /** The Metronome and Drills screens, as a player with a guitar in hand meets them. */
-import { button, field, press } from '@e2e/controls';
+import { button, choice, enter, field, press } from '@e2e/controls';
 import { expect, test } from '@e2e/fixtures';
 
 const SIZES = [
@@ -33,6 +33,53 @@ test('the metronome’s lights, tempo, aids and Start fit at every size', async 
     expect(await aids.evaluate((text) => text.scrollWidth <= text.clientWidth)).toBe(true);
     await expect(page.getByLabel('Tempo slider')).toHaveCount(1);
   }
+});
+
+test('a refused tempo leaves Start where it was, and no feel’s name is cut', async ({ page, open }) => {
+  await open({ settings: { clicksPerBeat: 2 } });
+  await press(page, 'Metronome');
+  for (const size of SIZES) {
+    await page.setViewportSize(size);
+    await enter(page, 'Tempo', String((size.height % 200) + 40));
+    await expectInView(button(page, 'Start'));
+    const before = await button(page, 'Start').boundingBox();
+    await enter(page, 'Tempo', '999');
+    await expectInView(page.getByRole('alert'));
+    expect(await button(page, 'Start').boundingBox()).toEqual(before);
+    const name = choice(page, 'Straight').getByText('Straight');
+    expect(await name.evaluate((text) => text.scrollWidth <= text.clientWidth)).toBe(true);
+  }
+});
+
+test('the drill, its position, its tempo and Start are in view together at every size', async ({
+  page,
+  open,
+}) => {
+  await open();
+  await press(page, 'Drills');
+  for (const size of SIZES) {
+    await page.setViewportSize(size);
+    await expectInView(
+      button(page, /^Drill: /),
+      button(page, /^Position: /),
+      ...tempoControls(page),
+      button(page, 'Start'),
+    );
+  }
+});
+
+test('turning the phone keeps the roll of the dice', async ({ page, open }) => {
+  await open();
+  await press(page, 'Dice', 'Reroll');
+  const roll = await page.getByTestId('roll').textContent();
+  await page.setViewportSize({ width: 390, height: 844 });
+  await press(page, 'Use');
+  await expect(button(page, /^Drill: /)).toBeVisible();
+  const [scale, drill] = await Promise.all([
+    page.getByRole('heading', { name: 'Drills' }).locator('+ *').textContent(),
+    button(page, /^Drill: /).getAttribute('aria-label'),
+  ]);
+  expect(scale + drill.replace('Drill: ', '')).toBe(roll);
 });
 
 test('a running drill shows every string, the beat, the tempo and its position at every size', async ({

@@ -5,7 +5,7 @@ import { distinct, dots, expect, test, watchHighlight } from '@e2e/fixtures';
 const fret = (page, string, number) => button(page, new RegExp(`^String ${string}, fret ${number},`));
 
 async function setPlayTempo(page, bpm) {
-  await press(page, /^Tempo: /);
+  await press(page, /^Play options: /);
   await enter(page, 'Tempo', bpm);
   await page.keyboard.press('Escape');
 }

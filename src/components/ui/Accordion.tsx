@@ -1,12 +1,14 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { List } from 'react-native-paper';
 
-import { useColors } from '@/theme/appTheme';
-import { SPACE, TEXT_STYLES } from '@/theme/sizes';
+import { guardLastTouch } from '@/stores/tapGuardStore';
+import { SPACE } from '@/theme/sizes';
 
 import { AppIcon } from './AppIcon';
+import { AppText } from './AppText';
+import { FILL } from './HStack';
 import { Panel } from './Panel';
+import { Tappable } from './Tappable';
 
 interface Props {
   title: string;
@@ -17,30 +19,32 @@ interface Props {
 
 /** A panel that stays folded away until it is wanted. */
 export function Accordion({ title, summary, children }: Props) {
-  const colors = useColors();
+  const [open, setOpen] = useState(false);
   return (
     <Panel>
-      <List.Accordion
-        title={title}
-        description={summary ?? 'Off'}
-        accessibilityLabel={`${title}: ${summary ?? 'Off'}`}
-        titleNumberOfLines={2}
-        titleStyle={[TEXT_STYLES.strong, { color: colors.text }]}
-        descriptionStyle={[TEXT_STYLES.small, { color: summary ? colors.mint : colors.muted }]}
-        right={({ isExpanded }) => <AppIcon name={isExpanded ? 'fold' : 'unfold'} color="muted" />}
+      <Tappable
+        aria-label={`${title}: ${summary ?? 'Off'}`}
+        aria-expanded={open}
         style={styles.header}
-        containerStyle={styles.row}
-        contentStyle={styles.text}
+        onPress={() => {
+          guardLastTouch();
+          setOpen(!open);
+        }}
       >
-        <View style={styles.body}>{children}</View>
-      </List.Accordion>
+        <View style={FILL}>
+          <AppText variant="strong">{title}</AppText>
+          <AppText variant="small" color={summary ? 'mint' : 'muted'}>
+            {summary ?? 'Off'}
+          </AppText>
+        </View>
+        <AppIcon name={open ? 'fold' : 'unfold'} color="muted" />
+      </Tappable>
+      {open && children}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingVertical: 0, paddingRight: 0 },
-  row: { marginVertical: -SPACE.xs },
-  text: { paddingLeft: 0 },
-  body: { paddingTop: SPACE.md, gap: SPACE.md },
+  // It reaches over the panel's padding, so that all of a folded panel can be tapped.
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, margin: -SPACE.md, padding: SPACE.md },
 });

@@ -1,4 +1,5 @@
 import { clamp } from 'es-toolkit/math/clamp';
+import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { useHoldRepeat } from '@/hooks/useHoldRepeat';
@@ -16,10 +17,12 @@ export interface StepperProps extends NumberField {
   step?: number;
   /** The number alone, large enough to read from across a room. */
   giant?: boolean;
+  /** Shown underneath, except while an error takes its room. */
+  children?: ReactNode;
 }
 
 /** A whole number that can be typed, or stepped with − and +, which repeat when held. */
-export function Stepper({ unit, step = 1, giant, ...field }: StepperProps) {
+export function Stepper({ unit, step = 1, giant, children, ...field }: StepperProps) {
   const { label, range } = field;
   const styles = useStyles();
   const { current, commit, error, inputProps } = useNumberDraft(field);
@@ -57,6 +60,7 @@ export function Stepper({ unit, step = 1, giant, ...field }: StepperProps) {
         />
       </HStack>
       <FieldError>{error}</FieldError>
+      {!error && children}
     </View>
   );
 }

@@ -36,19 +36,18 @@ function Tempo() {
   const pass = usePlayer(({ cue }) => (cue?.kind === 'drill' ? cue.pass : 0));
   const bpm = drillTempo.useShown();
   return (
-    <View>
-      <Stepper
-        giant
-        changesByItself={target > 0}
-        label="Tempo"
-        range={LIMITS.bpm}
-        value={bpm}
-        onChange={drillTempo.set}
-      />
+    <Stepper
+      giant
+      changesByItself={target > 0}
+      label="Tempo"
+      range={LIMITS.bpm}
+      value={bpm}
+      onChange={drillTempo.set}
+    >
       <AppText variant="small" color="muted" singleLine style={styles.caption}>
         {`BPM · Pass ${pass + 1}${bpm < target ? ` · Ramp to ${target}` : ''}`}
       </AppText>
-    </View>
+    </Stepper>
   );
 }
 

@@ -282,6 +282,13 @@ describe('with a ramp, paused', () => {
     expect(app.tempo()).toBe('100');
   });
 
+  test('so does one that is still being typed', async () => {
+    const app = await pausedAt(5);
+    await app.run(() => app.fireEvent.changeText(app.getByLabelText('Tempo'), '100'));
+    await app.press(/^Position: /, 'Box 2');
+    expect([app.tempo(), app.storage.json('settings').drillBpm]).toEqual(['100', 100]);
+  });
+
   test('after a pass’s last note, it lights the first note and resumes with the next pass', async () => {
     const app = await pausedAt(4.6, { beatsPerBar: 5 });
     expect([app.isLit({ string: 6, fret: 5 }), app.tempo()]).toEqual([true, '260']);

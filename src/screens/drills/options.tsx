@@ -27,6 +27,9 @@ interface Props {
   drill: ReadyDrill;
 }
 
+/** As many as fit side by side in the narrowest list. */
+const MOST_JOINED = 5;
+
 const useNeckScale = () => useSetup(({ neckScale }) => neckScale);
 
 const fretsOf = ({ fretMin, fretMax }: FretRange) => `Frets ${fretMin}–${fretMax}`;
@@ -78,6 +81,7 @@ function PositionChoices({ drill }: Props) {
   return (
     <>
       <Choices
+        joined={positions.length <= MOST_JOINED}
         label="Number"
         options={positions.map(({ index }) => index)}
         spokenNameOf={(index) => positions[index - 1].name}

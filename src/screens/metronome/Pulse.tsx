@@ -21,8 +21,11 @@ import { TapButton } from './TapButton';
 
 const LINE_HEIGHT = SPACE.lg + 2;
 
-/** The height of everything but the lights and the slider: the tempo, two lines of text, and the buttons. */
-export const UNDER_LIGHTS = MIN_TOUCH + SPACE.xl + 2 * LINE_HEIGHT + MIN_TOUCH + 3 * SPACE.xs;
+/** The number and two lines of text. */
+const TEMPO_HEIGHT = MIN_TOUCH + SPACE.xl + 2 * LINE_HEIGHT;
+
+/** The height of everything but the lights and the slider: the tempo and the buttons. */
+export const UNDER_LIGHTS = TEMPO_HEIGHT + MIN_TOUCH + 3 * SPACE.xs;
 
 const cycleLevel = (beat: number, level: BeatLevel) => setBeatLevel(beat, levelAfter(level));
 
@@ -65,19 +68,20 @@ function Tempo() {
   const rampOn = useSettings(({ trainerOn }) => trainerOn);
   const ramping = usePlayer(({ activity }) => rampOn && activity === 'metronome');
   return (
-    <View>
-      <Stepper giant changesByItself={ramping} {...tempo} />
-      <HStack style={styles.line}>
-        <AppText variant="small" color="muted" singleLine>
-          {`BPM · ${tempoMarking(tempo.value)}`}
-        </AppText>
-        <Count />
-      </HStack>
-      <HStack style={styles.line}>
-        <AppText variant="small" color="amber" singleLine>
-          {useSettings(aidsOn)}
-        </AppText>
-      </HStack>
+    <View style={styles.tempo}>
+      <Stepper giant changesByItself={ramping} {...tempo}>
+        <HStack style={styles.line}>
+          <AppText variant="small" color="muted" singleLine>
+            {`BPM · ${tempoMarking(tempo.value)}`}
+          </AppText>
+          <Count />
+        </HStack>
+        <HStack style={styles.line}>
+          <AppText variant="small" color="amber" singleLine>
+            {useSettings(aidsOn)}
+          </AppText>
+        </HStack>
+      </Stepper>
     </View>
   );
 }
@@ -110,5 +114,6 @@ export const Pulse = ({ lightsHeight, withSlider }: { lightsHeight: number; with
 
 const styles = StyleSheet.create({
   pulse: { gap: SPACE.xs },
+  tempo: { minHeight: TEMPO_HEIGHT },
   line: { minHeight: LINE_HEIGHT, justifyContent: 'center', gap: SPACE.md },
 });

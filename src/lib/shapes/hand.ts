@@ -54,6 +54,6 @@ export function handFor(frets: Frets): Hand | undefined {
   // A bass on a higher fret slants the hand, so the first finger falls on the far side: Gmaj7 is 3 2 0 0 0 1.
   if (frets[from - 1] && to - from > 3 && notes[1].row === to) [notes[0], notes[1]] = [notes[1], notes[0]];
   // With fingers to spare, an open chord keeps the first for fret 1: Em is 0 2 3 0 0 0.
-  const first = frets.includes(0) && low === 2 && notes.length < 3 ? 2 : 1;
+  const first = frets.includes(0) && low === 2 && notes.length < 3 && notes.at(-1)!.fret <= FINGERS ? 2 : 1;
   return placeFingers(notes, first) ? { presses: notes } : barred();
 }

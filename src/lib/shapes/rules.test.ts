@@ -4,6 +4,7 @@ import * as fc from 'fast-check';
 import { KEYS } from '@/data/keys';
 import { SCALES } from '@/data/scales';
 import { BUILT_IN_TUNINGS } from '@/data/tunings';
+import { neckScaleOf } from '@/lib/neckScale';
 import { spellScale } from '@/lib/theory/spelling';
 import { anyNeckScale, opensOf } from '@test/music';
 import { bassOf, everyChordOf, fretFaults, notesOf, setupShapeFaults, shapeFaults } from '@test/shapeRules';
@@ -28,6 +29,22 @@ test('in any tuning, every stack near the nut keeps the rules', () => {
         const shape = shapeNearNut(chord, neckScale.opens);
         if (shape)
           expect(shapeFaults(shape, chord, neckScale.opens, { fretMin: 0, fretMax: 15 })).toEqual([]);
+      }
+    }),
+    { seed: 11, numRuns: 100 },
+  );
+});
+
+test('whatever lies under five standard strings, a shape in a position has the right tones', () => {
+  const lowStrings = fc.array(fc.integer({ min: 28, max: 47 }), { minLength: 1, maxLength: 3 });
+  fc.assert(
+    fc.property(fc.constantFrom(...KEYS), fc.constantFrom(...SCALES), lowStrings, (key, scale, low) => {
+      const setup = neckScaleOf(key, scale, [...low, 45, 50, 55, 59, 64]);
+      for (const position of setup.offers.flatMap(({ positions }) => positions)) {
+        for (const chord of everyChordOf(setup).filter(({ degree }) => degree === 1)) {
+          const shape = shapeIn(chord, setup.opens, position);
+          if (shape) expect(shapeFaults(shape, chord, setup.opens, { fretMin: 0, fretMax: 24 })).toEqual([]);
+        }
       }
     }),
     { seed: 11, numRuns: 100 },

@@ -86,6 +86,7 @@ test.each([
   ['guitar-drop-d', 'D', 'Em 222000 123000'],
   ['guitar-drop-d', 'D', 'Bm x24432 x13421'],
   ['guitar-dadgad', 'D', 'D 000204 000204'],
+  ['guitar-dadgad', 'D', 'G 5x0020 4x0010'],
   ['guitar-dadgad', 'D', 'A x02242 x01243'],
   ['guitar-open-g', 'G', 'G x00000 x00000'],
   ['guitar-open-g', 'G', 'C x55555 x11111'],

@@ -45,14 +45,12 @@ export function findChord(text: string): { root?: string; quality: Quality; rest
   return undefined;
 }
 
-/** Where one of these goes with a chord, it is the first that a player would reach for. */
-const SYMMETRIC = ['whole-tone', 'whole-half-diminished', 'half-whole-diminished'];
-
-/** Those that are played over it, and then those that are played over it in a blues. */
+/** Those that are played over it. Pentatonic and blues scales suit many chords, so they come after the chord's own. */
 export function matchChord({ id }: Quality): Hit[] {
   const chord = `1:${id}`;
   return SCALES.flatMap((scale) => {
-    if (scale.playedOver.includes(chord)) return { scale, rank: SYMMETRIC.includes(scale.id) ? 0 : 1 };
-    return scale.playedOver.includes('blues') && BLUES.includes(chord) ? { scale, rank: 2 } : [];
+    if (scale.playedOver.includes(chord))
+      return { scale, rank: scale.pentatonicBoxes || scale.family === 'blues' ? 1 : 0 };
+    return scale.playedOver.includes('blues') && BLUES.includes(chord) ? { scale, rank: 1 } : [];
   });
 }

@@ -198,7 +198,7 @@ describe('chords', () =>
     B m7b5 → B: Locrian
     Bø → B: Locrian
     C°7 → C: Whole-half diminished
-    E7b9 → E: Half-whole diminished
+    E7b9 → E: Phrygian dominant
     C+7 → C: Whole tone
     Cmaj7 pentatonic → C: Major pentatonic
     Am7 pentatonic → A: Minor pentatonic
@@ -264,7 +264,7 @@ test('part of a name comes before part of another name', () =>
   ));
 
 test('a lone letter is a key, and then the start of a name', () => {
-  expect(found('d').slice(0, 4)).toEqual(['D: Major', 'D: Natural minor', 'Mixolydian', 'Dorian']);
+  expect(found('d').slice(0, 4)).toEqual(['D: Major', 'D: Natural minor', 'Dorian', 'Mixolydian']);
   expect(found('F#')).toEqual(['F#: Major', 'F#: Natural minor']);
 });
 

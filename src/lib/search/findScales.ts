@@ -2,7 +2,7 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { LIMITS } from '@/constants/limits';
-import { SCALES, scaleById, type Scale } from '@/data/scales';
+import { byFame, SCALES, scaleById, type Scale } from '@/data/scales';
 import { formatNote } from '@/lib/theory/notes';
 import { plainText } from '@/lib/typedText';
 
@@ -23,14 +23,6 @@ export interface ScaleMatch {
 
 const MAJOR_AND_MINOR = ['major', 'natural-minor'].map(scaleById);
 
-/** These win a tie, and then the library's order does: "harmonic" is harmonic minor before harmonic major. */
-const BEST_KNOWN = [
-  ...MAJOR_AND_MINOR,
-  ...['minor-pentatonic', 'minor-blues', 'harmonic-minor'].map(scaleById),
-];
-
-const scoreOf = ({ rank, scale }: Hit) => rank + (BEST_KNOWN.includes(scale) ? 0 : 0.5);
-
 function matchWords(words: string[]): Hit[] {
   const byFormula = matchFormula(words);
   return byFormula.length > 0 ? byFormula : matchNames(words);
@@ -46,7 +38,7 @@ function matchesFor({ keyName, quality, words }: Reading): ScaleMatch[] {
       : matchWords(words).filter(({ scale }) => over?.some((hit) => hit.scale === scale) ?? true);
   const chord = quality && formatNote(keyName ?? '') + quality.symbol;
   return hits
-    .sort((a, b) => scoreOf(a) - scoreOf(b))
+    .sort((a, b) => a.rank - b.rank || byFame(a.scale, b.scale))
     .map(({ scale, otherName }) => ({ scale, keyName, otherName, chord }));
 }
 

@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { CrashGuard } from '@/components/CrashGuard';
 import { useSoundOffAnnouncement } from '@/components/SoundOffHint';
 import { Toast } from '@/components/Toast';
+import { loadIconFont } from '@/components/ui/AppIcon';
 import { TapGuard } from '@/components/ui/TapGuard';
 import { AppStack } from '@/navigation/AppStack';
 import { makeSubscriptions, syncStorage } from '@/stores/lifecycle';
@@ -16,6 +17,7 @@ function Startup() {
   const [ready, setReady] = useState(false);
   useEffect(() => {
     const unsubscribe = makeSubscriptions();
+    void loadIconFont();
     void syncStorage().then(() => setReady(true));
     return unsubscribe;
   }, []);

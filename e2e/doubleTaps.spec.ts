@@ -80,7 +80,7 @@ for (const [screen, name, next] of [
   });
 }
 
-for (const tile of ['Tempo', 'Labels']) {
+for (const tile of ['Play options', 'Labels']) {
   test(`two taps on the ${tile} tile, high or low, only open its picker`, async ({ page, open }) => {
     await open({ settings: { labelMode: 'degree' } });
     const { x, y, width, height } = await button(page, new RegExp(`^${tile}: `)).boundingBox();

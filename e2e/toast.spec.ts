@@ -60,7 +60,7 @@ for (const presses of [
 
 test('a tempo that is refused as its picker closes is explained', async ({ page, open }) => {
   await open();
-  await press(page, /^Tempo: /);
+  await press(page, /^Play options: /);
   await field(page, 'Tempo').fill('96.5');
   await page.keyboard.press('Escape');
   await expect(page.getByText('Tempo stays at 100. Enter a whole number from 30 to 300.')).toBeVisible();

@@ -4,7 +4,6 @@ import { Text } from 'react-native';
 import { CrashGuard } from './CrashGuard';
 
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
-jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => 'Icon');
 
 test('a screen that fails gives a readable page and a way back', () => {
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});

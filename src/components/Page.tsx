@@ -24,9 +24,13 @@ export function ScreenFrame({ children }: { children: ReactNode }) {
   return (
     <SafeAreaView role="main" style={FILL}>
       {/* On iOS the scroll views make room for the keyboard themselves. */}
-      <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={FILL}>
-        {children}
-      </KeyboardAvoidingView>
+      {Platform.OS === 'android' ? (
+        <KeyboardAvoidingView behavior="padding" style={FILL}>
+          {children}
+        </KeyboardAvoidingView>
+      ) : (
+        children
+      )}
     </SafeAreaView>
   );
 }

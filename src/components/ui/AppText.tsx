@@ -33,4 +33,6 @@ export function FieldError({ color = 'red', children }: { color?: ColorName; chi
 
 // A style from a sheet is worked out once. Any other is worked out again for each element.
 const styles = StyleSheet.create({ ...TEXT_STYLES, error: { paddingVertical: SPACE.xs } });
-const useInks = themedStyles((colors) => mapValues(colors, (color) => ({ color })));
+
+/** A text style for each colour. */
+export const useInks = themedStyles((colors) => mapValues(colors, (color) => ({ color })));

@@ -17,6 +17,9 @@ interface Props extends Omit<TextInputProps, 'error' | 'style' | 'ref'> {
   ref?: Ref<NativeInput>;
 }
 
+/** Paper would animate a floating label, even with none. */
+const STILL = { animation: { scale: 0 } };
+
 /** A text field with its label before it and its error under it. */
 export function Field({ label, caption = label, placeholder, error, style, ...rest }: Props) {
   const { muted } = useColors();
@@ -28,6 +31,7 @@ export function Field({ label, caption = label, placeholder, error, style, ...re
         </AppText>
         <TextInput
           mode="outlined"
+          theme={STILL}
           aria-label={label}
           error={error !== undefined}
           autoCorrect={false}

@@ -1,9 +1,8 @@
 /**
  * A list that renders only the rows in view.
  *
- * FlashList throws when it is asked about a row past the end of data that has shrunk, and has two ways to ask: a
- * row's size that arrives late, and a recycled row that followed its key. So a late size is dropped, and rows have
- * no keys but their indexes.
+ * FlashList throws when it looks up a row past the end of data that has shrunk. It does so when a row's size arrives
+ * late, so that is dropped. Its recycler can also keep such a row if rows have keys, so they go by their indexes.
  */
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
@@ -41,11 +40,12 @@ function Row({ index, onLayout, ...rest }: ComponentPropsWithRef<typeof View> & 
 const TOP_STAYS_PUT = { disabled: true };
 /** FlashList would fill the screen two rows at a time, laying it out after each. */
 const ALL_AT_ONCE = { initialDrawBatchSize: 20 };
-/** Drawn beyond each end of the view. While it scrolls, FlashList moves most of this ahead. */
-const SPARE_HEIGHT = 100;
+/** Points drawn beyond each end of the view: a row for a screen reader to go on to, and more to stay ahead of a fling. */
+const SPARE = { still: 60, dragged: 250 };
 
 export function LongList<Item>({ chosenIndex = -1, revealKey, ...rest }: Props<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
+  const [spare, setSpare] = useState(SPARE.still);
   // A row that must be off the screen is opened at, without drawing the top first.
   const { height } = useWindowDimensions();
   const [opening] = useState({
@@ -80,7 +80,8 @@ export function LongList<Item>({ chosenIndex = -1, revealKey, ...rest }: Props<I
             contentContainerStyle={columnStyles.padded}
             maintainVisibleContentPosition={TOP_STAYS_PUT}
             overrideProps={ALL_AT_ONCE}
-            drawDistance={SPARE_HEIGHT}
+            drawDistance={spare}
+            onScrollBeginDrag={() => setSpare(SPARE.dragged)}
             initialScrollIndex={revealKey === opening.revealKey ? opening.index : undefined}
             CellRendererComponent={Row}
             onLoad={reveal}

@@ -104,7 +104,7 @@ export function InstrumentScreen() {
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row', maxWidth: 1.5 * MAX_WIDTH },
   beside: { flexGrow: 0, width: '40%', marginRight: -SPACE.md },
-  above: { flexGrow: 0, maxHeight: '50%' },
+  above: { flexGrow: 0, marginBottom: SPACE.xs, maxHeight: '50%' },
   controls: { padding: SPACE.md, paddingBottom: SPACE.xs, gap: SPACE.md },
   head: { gap: SPACE.md, paddingBottom: SPACE.sm },
 });

@@ -14,7 +14,8 @@ const overlaps = (page) =>
     return [...document.querySelectorAll('[role=button]')]
       .filter(
         (control) =>
-          control.checkVisibility() && /^(Stop|Start|Pause|Resume|Play |Back)/.test(control.ariaLabel),
+          control.checkVisibility() &&
+          /^(Stop|Start|Pause|Resume|Play (all|position)|Back)/.test(control.ariaLabel),
       )
       .map((control) => {
         const { left, right, top, bottom } = control.getBoundingClientRect();

@@ -11,7 +11,6 @@ import { perform, type TimedCue } from '@/services/audio/perform';
 import { useSettings } from './settingsStore';
 
 export type Activity = 'metronome' | 'position' | 'all' | 'chord' | 'drill';
-export type { TimedCue };
 
 export interface PlayerState {
   activity?: Activity;

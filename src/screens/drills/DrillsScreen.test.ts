@@ -145,7 +145,7 @@ test('choosing a drill sets the notes a beat that suit it, and says when thirds 
 
 test('while it runs, the beat and the tempo replace the options, and the first note is lit at once', async () => {
   const app = await open({ beatLevels: ['silent', 'normal', 'silent'] });
-  const glows = () => [0, 1, 2, 3].map((beat) => app.animatedStyle(`glow-${beat}`).opacity);
+  const glows = () => [0, 1, 2, 3].map((beat) => app.getByTestId(`glow-${beat}`).props.style.at(-1).opacity);
   expect(app.getByText(/^4 beats a bar/)).toBeTruthy();
   await app.press('Start');
   await app.wait(0.04);

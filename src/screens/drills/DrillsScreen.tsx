@@ -12,7 +12,7 @@ import { DrillOptions, NoteOptions, PositionOptions, TempoOptions } from './opti
 /** Room for the tempo between its − and +. */
 const LIST_WIDTH = 284;
 
-/** While a drill runs, its beat and tempo take the place of the options. */
+/** While a drill runs, its beat and tempo replace the options. */
 export function DrillsScreen() {
   const drill = useDrill();
   const running = usePlayer(({ activity }) => activity === 'drill');

@@ -48,7 +48,9 @@ test('lights cycle, follow the beat, and everything is remembered', async () => 
     [1.55, false],
     [2.55, false],
   ]);
-  expect([0, 1, 2, 3].map((beat) => app.animatedStyle(`glow-${beat}`).opacity)).toEqual([0, 1, 0, 0]);
+  expect([0, 1, 2, 3].map((beat) => app.getByTestId(`glow-${beat}`).props.style.at(-1).opacity)).toEqual([
+    0, 1, 0, 0,
+  ]);
   expect(app.getByText('Bar 2 · 0:02')).toBeTruthy();
   const again = await app.restart();
   await again.press('Metronome');
@@ -116,7 +118,7 @@ test('silent bars switch on while it plays', async () => {
 
 test('the lights trail the clicks by the light delay', async () => {
   const app = await open({ lightDelayMs: 400 });
-  const lit = () => [0, 1].map((beat) => app.animatedStyle(`glow-${beat}`).opacity > 0);
+  const lit = () => [0, 1].map((beat) => app.getByTestId(`glow-${beat}`).props.style.at(-1).opacity > 0);
   await app.press('Start');
   await app.wait(0.9);
   expect([clickTimes(app), lit()]).toEqual([

@@ -129,3 +129,59 @@ test('tap tempo goes by when the finger landed, however late the page hears of i
   }
   await expect(field(page, 'Tempo')).toHaveValue('80');
 });
+
+test.describe('two taps, 150 ms apart,', () => {
+  test.use({ viewport: { width: 390, height: 844 }, hasTouch: true });
+
+  // The page's timers move only when told to, so that a busy machine cannot stretch the gap.
+  async function tapTwice(page, name) {
+    await page.waitForTimeout(700);
+    const { x, y, width, height } = await button(page, name).boundingBox();
+    await page.clock.pauseAt(Date.now() + 2000);
+    for (const stray of [0, 5]) {
+      await page.touchscreen.tap(x + width / 2 + stray, y + height / 2);
+      await page.clock.runFor(150);
+    }
+  }
+
+  for (const [before, name, after] of [
+    [['Metronome'], 'Start', 'Stop'],
+    [['Drills', 'Start', 'Pause'], 'Resume', 'Pause'],
+    [['Drills', 'Start'], 'Stop', 'Start'],
+    [['Drills'], /^Drill: /, 'Thirds'],
+  ]) {
+    test(`count once on ${[...before, name].join(' > ')}`, async ({ page, open }) => {
+      await open();
+      await press(page, ...before);
+      await tapTwice(page, name);
+      await expect(button(page, after).or(choice(page, after))).toBeVisible();
+    });
+  }
+
+  for (const viewport of SIZES) {
+    test(`only stop the running metronome at ${viewport.width}×${viewport.height}`, async ({
+      page,
+      open,
+    }) => {
+      await page.setViewportSize(viewport);
+      await open();
+      await press(page, 'Metronome', 'Start', 'Back');
+      await tapTwice(page, /^Stop metronome/);
+      await expect(button(page, /^Stop/).or(page.getByRole('dialog')).or(button(page, 'Back'))).toHaveCount(
+        0,
+      );
+    });
+  }
+
+  for (const [name, tempo] of [
+    ['Increase tempo', '122'],
+    ['Decrease tempo', '118'],
+  ]) {
+    test(`both count on ${name}`, async ({ page, open }) => {
+      await open();
+      await press(page, 'Metronome');
+      await tapTwice(page, name);
+      await expect(field(page, 'Tempo')).toHaveValue(tempo);
+    });
+  }
+});

@@ -1,6 +1,6 @@
 import { levelsOf, withLevel } from './beatLevels';
 
-test('the first beat’s accent is stored in one place', () => {
+test('the first beat’s accent is stored once', () => {
   expect(['accent', 'normal', 'silent'].map((level) => withLevel({}, 0, level))).toEqual([
     { accent: true, beatLevels: ['normal'] },
     { accent: false, beatLevels: ['normal'] },

@@ -35,7 +35,7 @@ test('the first note is lit through the count-in, and lights again when it sound
   expect([counting.spot === ready.spot, sounding.spot === counting.spot]).toEqual([true, false]);
 });
 
-test('resumed, it counts 1 2 3 4 and the note keeps its place in the next beat', () => {
+test('resumed, it counts 1 2 3 4 and the note falls on the same part of the next beat', () => {
   const score = drill({ levels: bar('Annn') }, { step: 3, pass: 2 });
   expect(written(score, 14)).toBe('A n n n A4 n5 n n A n n n A12 n34');
   expect([0, 1, 2, 3].map((beat) => score.cueAt(beat).beatInBar)).toEqual([0, 1, 2, 3]);

@@ -40,7 +40,7 @@ test('a ramp steps every M bars, up or down, and holds at its target', () => {
   expect(training(80, 100).repeat.from).toBe(6);
 });
 
-test('a change keeps the place in the bar, and a bar that has become too short ends', () => {
+test('a change keeps the count, and a bar that has become too short ends', () => {
   const score = metronomeScore(plan());
   expect(written(score.changedAt(6, plan({ levels: bar('Annnn') })), 6, 6)).toBe('nnnAnn');
   expect(score.changedAt(7, plan({ levels: bar('Ann') })).cueAt(7)).toMatchObject({ bar: 2, beatInBar: 0 });

@@ -32,7 +32,7 @@ test('notes are 60/bpm/notesPerBeat apart, and a repeat is one loop', () => {
   expect(score.repeat).toEqual({ from: 0, beats: 3 });
 });
 
-test('a change keeps the place; with repeat switched off the pass is finished, and a new order starts again', () => {
+test('a change goes on from the same note; with repeat switched off the pass is finished, and a new order starts again', () => {
   const score = runScore(plan({ repeat: true }));
   expect(written(score.changedAt(7, plan()), 7, 3)).toBe('32 1 |');
   expect(written(score.changedAt(7, plan({ repeat: true, drone: 0 })), 7, 4)).toBe('32 1 - 012');

@@ -1,10 +1,10 @@
 import type { WatchSpot } from '@/components/neck/Highlight';
-import { Neck } from '@/components/neck/Neck';
+import { Marks } from '@/components/neck/Marks';
+import { Neck, type Stretch } from '@/components/neck/Neck';
 import type { ScrollOptions } from '@/components/neck/useNeckScroll';
-import { markScale, type Focus, type MarkerOptions, type ShownChord } from '@/lib/neck/markers';
+import { markScale, type Focus, type ShownChord } from '@/lib/neck/markers';
 import { fingersOf } from '@/lib/positions/fingers';
-import type { FretRange, Position, Spot } from '@/lib/positions/position';
-import { arpeggioIn } from '@/lib/practice/arpeggio';
+import { fretsIn, type FretRange, type Position, type Spot } from '@/lib/positions/position';
 import { litSpot } from '@/lib/rhythm/score';
 import { pitchClassNames } from '@/lib/theory/spelling';
 import { tapNote, usePlayer } from '@/stores/playerStore';
@@ -12,18 +12,21 @@ import { useSettings } from '@/stores/settingsStore';
 import { useSetup } from '@/stores/setupStore';
 import { guardLastTouch } from '@/stores/tapGuardStore';
 
-interface Props
-  extends Pick<MarkerOptions, 'chord' | 'shape' | 'litNote'>, Pick<ScrollOptions, 'revealKey' | 'onView'> {
-  width: number;
-  height: number;
+interface Marked {
   /** Undefined for the whole neck. */
   position?: Position;
   /** Shown in place of a position. */
   focus?: Focus;
-  /** A chord over the scale. `chord` and `shape` are shown alone. */
-  over?: ShownChord;
+  chord?: ShownChord;
+  /** The index of a scale note that is lit all over the neck. */
+  litNote?: number;
   /** Without it, there are no brackets. */
   onPressBracket?(place: Position): void;
+}
+
+interface Props extends Marked, Pick<ScrollOptions, 'revealKey' | 'onView'> {
+  width: number;
+  height: number;
 }
 
 const playFret = ({ midi }: Spot) => tapNote(midi);
@@ -43,37 +46,20 @@ function widened(frets: FretRange, { shape, arpeggio }: Partial<ShownChord> = {}
   return { fretMin: Math.min(frets.fretMin, ...reached), fretMax: Math.max(frets.fretMax, ...reached) };
 }
 
-/** The neck with the current scale, the current tuning and the playing note on it. */
-export function ScaleNeck({ position, focus, chord, shape, over, litNote, onPressBracket, ...rest }: Props) {
-  const { tuning, neckScale, places } = useSetup();
+function ScaleMarks({ position, focus, chord, litNote, onPressBracket, ...stretch }: Marked & Stretch) {
+  const { neckScale, places } = useSetup();
   const labelMode = useSettings((settings) => settings.labelMode);
   const solfegeMode = useSettings((settings) => settings.solfegeMode);
   const spelled = focus?.spelled ?? neckScale;
   const cells = focus?.cells ?? (position && labelMode === 'finger' ? fingersOf(position) : position?.cells);
-  const shown: ShownChord | undefined = chord
-    ? {
-        chord,
-        shape,
-        alone: true,
-        arpeggio: position ? arpeggioIn(chord, neckScale.opens, position) : 'everywhere',
-      }
-    : over;
-  const enlarged = focus ?? position ?? shape;
   return (
-    <Neck
-      {...rest}
-      strings={tuning.strings}
-      fretCount={useSettings((settings) => settings.fretCount)}
-      mirrored={useSettings((settings) => settings.leftHanded)}
-      markerAt={markScale(spelled, { labelMode, solfegeMode, cells, litNote, ...shown })}
+    <Marks
+      {...stretch}
+      markerAt={markScale(spelled, { labelMode, solfegeMode, cells, litNote, ...chord })}
+      barre={chord?.alone ? chord.shape?.barre : undefined}
       noteNames={pitchClassNames(spelled)}
       places={onPressBracket ? places : []}
       chosen={position}
-      focus={enlarged && widened(enlarged, shown)}
-      shape={shown?.alone ? shown.shape : undefined}
-      // What is about to sound has to be in view by its first note.
-      jumps={usePlayer(({ activity }) => activity !== undefined && activity !== 'metronome')}
-      watchSpot={watchSpot}
       onPressFret={playFret}
       onPressBracket={(place) => {
         // The brackets move under the finger.
@@ -81,5 +67,30 @@ export function ScaleNeck({ position, focus, chord, shape, over, litNote, onPres
         onPressBracket?.(place);
       }}
     />
+  );
+}
+
+/** The neck with the current scale, the current tuning and the playing note on it. */
+export function ScaleNeck({ width, height, revealKey, onView, ...marked }: Props) {
+  const { position, focus, chord, onPressBracket } = marked;
+  const shape = chord?.alone ? chord.shape : undefined;
+  const enlarged = focus ?? position ?? shape;
+  return (
+    <Neck
+      {...{ width, height, revealKey, onView, shape, watchSpot }}
+      strings={useSetup(({ tuning }) => tuning.strings)}
+      fretCount={useSettings((settings) => settings.fretCount)}
+      mirrored={useSettings((settings) => settings.leftHanded)}
+      withBrackets={useSetup(({ places }) => !!onPressBracket && places.length > 0)}
+      focus={enlarged && widened(enlarged, chord)}
+      // Sized for the widest position, so that the neck keeps its scale from one to the next.
+      span={useSetup(
+        ({ places }) => enlarged && Math.max(...[enlarged, ...(onPressBracket ? places : [])].map(fretsIn)),
+      )}
+      // What is about to sound has to be in view by its first note.
+      jumps={usePlayer(({ activity }) => activity !== undefined && activity !== 'metronome')}
+    >
+      {(stretch) => <ScaleMarks {...marked} {...stretch} />}
+    </Neck>
   );
 }

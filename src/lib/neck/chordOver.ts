@@ -20,6 +20,9 @@ export interface ChordSettings {
 
 export const choiceOf = ({ scale }: NeckScale, { id }: Chord) => `${scale.id} ${id}`;
 
+export const tonesIn = (chord: Chord, { opens }: NeckScale, position?: Position) =>
+  position ? arpeggioIn(chord, opens, position) : ('everywhere' as const);
+
 /**
  * A chord that the user chose is always shown. Unasked, the scale's own is only outlined in a position, and not
  * under Fingers, where the scale's fingers would read as the chord's.
@@ -37,6 +40,6 @@ export function chordOver(
   const chord = chosen ?? (chordView === 'shape' && isUnwanted ? undefined : ownChord(neckScale));
   if (!chord) return undefined;
   if (chordView === 'arpeggio' || !hasShapes(opens))
-    return { chord, arpeggio: position ? arpeggioIn(chord, opens, position) : 'everywhere' };
+    return { chord, arpeggio: tonesIn(chord, neckScale, position) };
   return { chord, shape: position ? shapeIn(chord, opens, position) : shapeNearNut(chord, opens) };
 }

@@ -27,6 +27,8 @@ export interface FretRange {
   fretMax: number;
 }
 
+export const fretsIn = ({ fretMin, fretMax }: FretRange) => fretMax - fretMin + 1;
+
 export interface Position extends FretRange {
   system: PositionSystem;
   index: number;

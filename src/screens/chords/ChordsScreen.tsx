@@ -9,6 +9,7 @@ import { GroupName } from '@/components/ui/Panel';
 import { useAwakeInView } from '@/hooks/useAwakeInView';
 import { shapeIn, shapeNearNut } from '@/lib/shapes/shapes';
 import { nearestPlace } from '@/lib/positions/places';
+import { tonesIn } from '@/lib/neck/chordOver';
 import type { FretRange, Position } from '@/lib/positions/position';
 import { harmonise, type Chord } from '@/lib/theory/chords';
 import { playedOver } from '@/lib/theory/playedOver';
@@ -87,8 +88,12 @@ export function ChordsScreen() {
       icon="chords"
       neck={{
         position,
-        chord: chosen,
-        shape,
+        chord: chosen && {
+          chord: chosen,
+          shape,
+          alone: true,
+          arpeggio: tonesIn(chosen, neckScale, position),
+        },
         onPressBracket: (place) => move(place === position ? undefined : place),
       }}
       listWidth={LIST_WIDTH}

@@ -9,11 +9,13 @@ import { changeSettings, useSettings } from '@/stores/settingsStore';
 import { useSetup } from '@/stores/setupStore';
 import { MIN_TOUCH, SPACE } from '@/theme/sizes';
 
+import { closeAnd } from './pickerStore';
+
 const GROUPS = { playedOver: 'Played over', triads: 'Triads', sevenths: 'Sevenths' } as const;
 const VIEW_NAMES = { shape: 'Shape', arpeggio: 'Arpeggio' };
 
 /** Off or a chord closes it. The way to show the chord leaves it open, for the chord to be chosen next. */
-export function ChordPicker({ onClose }: { onClose: () => void }) {
+export function ChordPicker() {
   const neckScale = useSetup((setup) => setup.neckScale);
   const shown = useShownChord((over) => over?.chord.id);
   const isOff = useSettings(({ showChord }) => !showChord);
@@ -23,10 +25,6 @@ export function ChordPicker({ onClose }: { onClose: () => void }) {
   const groups = Object.entries(GROUPS)
     .map(([group, name]) => ({ name, chords: chords[group as keyof typeof GROUPS] }))
     .filter((group) => group.chords.length > 0);
-  const closeAnd = (act: () => void) => () => {
-    onClose();
-    act();
-  };
   return (
     <>
       <HStack>
@@ -53,14 +51,16 @@ export function ChordPicker({ onClose }: { onClose: () => void }) {
           <AppText variant="small" color="muted" style={NAME}>
             {name}
           </AppText>
-          {own.map((chord) => (
-            <Pill
-              key={chord.id}
-              text={chord.symbol ?? chord.name}
-              chosen={chord.id === shown}
-              onPress={closeAnd(() => chooseChord(chord))}
-            />
-          ))}
+          <HStack wraps style={PILLS}>
+            {own.map((chord) => (
+              <Pill
+                key={chord.id}
+                text={chord.symbol ?? chord.name}
+                chosen={chord.id === shown}
+                onPress={closeAnd(() => chooseChord(chord))}
+              />
+            ))}
+          </HStack>
         </HStack>
       ))}
       {groups.length === 0 && <AppText color="muted">This scale goes with no chord above another.</AppText>}
@@ -69,5 +69,6 @@ export function ChordPicker({ onClose }: { onClose: () => void }) {
 }
 
 const OFF = { minWidth: 1.5 * MIN_TOUCH, marginRight: 'auto' } as const;
-const NAME = { minWidth: 1.75 * MIN_TOUCH };
+const PILLS = { gap: SPACE.xs, flexShrink: 1 };
+const NAME = { width: 1.75 * MIN_TOUCH };
 const TIGHT = { gap: SPACE.xs };

@@ -2,7 +2,7 @@
  * Home. The neck has all the room that the bars and the head of the scale's card leave. Every layout has the neck
  * at the same point in its tree, so that turning the phone keeps what is in view and what is open.
  */
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -12,33 +12,29 @@ import { Panel } from '@/components/ui/Panel';
 import { useAwakeInView } from '@/hooks/useAwakeInView';
 import { useSafeSize } from '@/hooks/useSafeSize';
 import { usePlayer } from '@/stores/playerStore';
-import { revealPosition, useReveals } from '@/stores/setupStore';
+import { revealPosition, useReveals, useSetup } from '@/stores/setupStore';
 import { SPACE, TOOLBAR_HEIGHT } from '@/theme/sizes';
 
 import { BottomBar, TopBar } from './bars';
-import { layoutFor, type Layout } from './layout';
+import { cardHead, layoutFor, type Layout } from './layout';
 import { NeckArea } from './NeckArea';
-import { UnderPickers } from './pickers';
-import { ScaleCard } from './ScaleCard';
+import { UnderPickers } from './UnderPickers';
+import { LEAST_FACTS, ScaleCard } from './ScaleCard';
 import { STATUS_HEIGHT, StatusLine, useNotice } from './StatusLine';
 import { ChordTile, NotesButton } from './tiles';
 
-/** What shows of the card before scrolling: its notes and facts and the next heading, or else its notes alone. */
-const CARD_HEAD = { facts: 176, notes: 68 };
-/** With its arrows. Under this, the neck takes the room of the card's facts. */
-const LEAST_NECK = 320;
-
-const CARD = { marginHorizontal: SPACE.sm, marginBottom: SPACE.sm };
+const CARD = { marginHorizontal: SPACE.sm, marginBottom: SPACE.sm, paddingHorizontal: SPACE.sm };
 
 function Middle({ width, height, wide, small, hasCard }: Layout & { width: number; height: number }) {
   const scroller = useRef<ScrollView>(null);
   const animated = !useReducedMotion();
   useEffect(() => useReveals.subscribe(() => scroller.current?.scrollTo({ y: 0, animated })), [animated]);
-  const factsHead = CARD_HEAD.facts;
+  const [facts, setFacts] = useState(LEAST_FACTS);
   // A short screen gives the status line room only when it has news.
   const hasNews = [usePlayer(({ soundOff }) => soundOff), useNotice()].some(Boolean);
   const room = height - (hasCard || hasNews ? STATUS_HEIGHT : 0);
-  const head = !hasCard ? 0 : room - factsHead >= LEAST_NECK ? factsHead : CARD_HEAD.notes;
+  const notes = useSetup(({ neckScale }) => neckScale.notes.length);
+  const head = hasCard ? cardHead({ width, height: room }, facts, notes) : 0;
   return (
     <ScrollView ref={scroller} scrollEnabled={hasCard}>
       {(hasCard || hasNews) && <StatusLine />}
@@ -53,7 +49,12 @@ function Middle({ width, height, wide, small, hasCard }: Layout & { width: numbe
       </View>
       {hasCard && (
         <Panel style={CARD}>
-          <ScaleCard onPicked={revealPosition} />
+          <ScaleCard
+            onPicked={revealPosition}
+            onFactsLayout={({ nativeEvent }) =>
+              setFacts(Math.max(LEAST_FACTS, Math.round(nativeEvent.layout.height)))
+            }
+          />
         </Panel>
       )}
     </ScrollView>

@@ -1,6 +1,7 @@
 /** The neck with its two arrows: either side of it on a wide screen, and else in a row under it. */
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/shallow';
 
 import { openStringsWidth } from '@/components/neck/OpenStrings';
 import { ScaleNeck } from '@/components/ScaleNeck';
@@ -35,14 +36,13 @@ interface Props {
 }
 
 export function NeckArea({ width, height, wide, left, right }: Props) {
-  const setup = useSetup();
   const position = useShownPosition();
   const fretCount = useSettings((settings) => settings.fretCount);
   const between = width - 2 * (COLUMN + SPACE.sm);
   const isCramped = between < openStringsWidth() + (fretCount + 1) * FRET_WIDTH.readable;
   // The whole neck shows every bracket, so it can do without the arrows.
   const hasColumns = wide && (!isCramped || !!position || !!right);
-  const ways = waysToGo(position ? stopsOf(setup) : setup.places, position);
+  const ways = useSetup(useShallow((setup) => waysToGo(position ? stopsOf(setup) : setup.places, position)));
   const arrow = (side: 'left' | 'right') => (
     <StepButton side={side} noun="position" {...ways} style={FILL} onStep={stepPosition} />
   );
@@ -62,7 +62,7 @@ export function NeckArea({ width, height, wide, left, right }: Props) {
             width={hasColumns ? between : width}
             height={wide ? height : height - TOOLBAR_HEIGHT - SPACE.xs}
             position={position}
-            over={useShownChord((shown) => shown)}
+            chord={useShownChord((shown) => shown)}
             litNote={useLitNote()}
             revealKey={useReveals()}
             onView={setFretsInView}

@@ -9,8 +9,10 @@ import { useSettings } from '@/stores/settingsStore';
 import { choosePosition, chooseSystem, showWholeNeck, useSetup, useShownPosition } from '@/stores/setupStore';
 import { MIN_TOUCH, SPACE } from '@/theme/sizes';
 
+import { closeAnd } from './pickerStore';
+
 /** All, a system with all its brackets, or one position in either octave. A system that does not apply says why. */
-export function PositionPicker({ onClose }: { onClose: () => void }) {
+export function PositionPicker() {
   const { neckScale, positions } = useSetup();
   const position = useShownPosition();
   const fretCount = useSettings((settings) => settings.fretCount);
@@ -18,10 +20,6 @@ export function PositionPicker({ onClose }: { onClose: () => void }) {
   const [open] = positionsFor(neckScale.offers, 'open');
   const moved = position && placeIn(positions[position.index - 1], !upper, fretCount);
 
-  const closeAnd = (act: () => void) => () => {
-    onClose();
-    act();
-  };
   return (
     <>
       <HStack wraps>

@@ -12,6 +12,9 @@ import { ScaleNotes, useNoteLabels } from './ScaleNotes';
 
 const LINKS = { 'Same root': sameRoot, 'Same notes': sameNotes, 'One note away': oneNoteAway };
 
+/** The notes and three lines, so that the neck keeps its size through most changes of scale. */
+export const LEAST_FACTS = 104;
+
 interface Props {
   /** Called when a note or a scale has been tapped. */
   onPicked?: () => void;
@@ -25,7 +28,7 @@ export function ScaleCard({ onPicked, onFactsLayout }: Props) {
   const facts = describeScale(neckScale);
   return (
     <View style={styles.sections}>
-      <View style={styles.facts} onLayout={onFactsLayout}>
+      <View style={[styles.facts, onFactsLayout && styles.steady]} onLayout={onFactsLayout}>
         <ScaleNotes onPicked={onPicked} />
         <View>
           {facts && <AppText variant="strong">{facts}</AppText>}
@@ -45,4 +48,5 @@ const styles = StyleSheet.create({
   sections: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
   // Wide enough for seven notes in a row.
   facts: { flexGrow: 1, flexShrink: 1, flexBasis: 7.7 * MIN_TOUCH, gap: SPACE.sm },
+  steady: { minHeight: LEAST_FACTS },
 });

@@ -70,7 +70,7 @@ export function ScaleNotes({ onPicked }: { onPicked?: () => void }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  notes: { gap: SPACE.xs },
+  notes: { columnGap: SPACE.xs / 2, rowGap: SPACE.xs },
   note: {
     alignItems: 'center',
     justifyContent: 'center',

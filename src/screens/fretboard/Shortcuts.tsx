@@ -8,7 +8,7 @@ import type { IconName } from '@/constants/icons';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { SPACE } from '@/theme/sizes';
 
-import { closePicker, openPicker } from './pickers';
+import { closePicker, openPicker } from './pickerStore';
 
 const PRACTICE = ['Chords', 'Drills', 'Metronome', 'Dice'] as const;
 const SETUP = ['Instrument', 'Presets', 'Settings'] as const;

@@ -55,8 +55,11 @@ export function BottomBar({ wide, small, compact }: Layout) {
           <RunningMetronome />
         </HStack>
         <HStack wraps style={styles.shortcuts}>
-          <Shortcuts group="practice" spread />
-          <Shortcuts group="setup" spread />
+          {(['practice', 'setup'] as const).map((group) => (
+            <View key={group} style={styles.group}>
+              <Shortcuts group={group} spread />
+            </View>
+          ))}
         </HStack>
       </View>
     );
@@ -83,5 +86,6 @@ const useStyles = themedStyles((colors) => ({
   shrinks: { flexShrink: 1 },
   chord: { paddingHorizontal: SPACE.sm },
   dock: { paddingTop: SPACE.sm - 1, borderTopWidth: 1, borderTopColor: colors.line },
+  group: { flexGrow: 1, flexDirection: 'row' },
   shortcuts: { gap: 0, paddingBottom: SPACE.xs },
 }));

@@ -1,4 +1,6 @@
 /** How the home screen shares out its room. */
+import { MIN_TOUCH, SPACE } from '@/theme/sizes';
+
 export interface Layout {
   /** The bars are one row each, and the arrows stand beside the neck. */
   wide: boolean;
@@ -16,4 +18,22 @@ const UPRIGHT = { compact: 380, small: 340 };
 export function layoutFor({ width, height, wide }: { width: number; height: number; wide: boolean }): Layout {
   const { compact, small } = wide ? WIDE : UPRIGHT;
   return { wide, compact: width < compact, small: width < small, hasCard: !wide || height >= WIDE.tall };
+}
+
+const HEADING = 16;
+
+/**
+ * How much of the card shows before scrolling, given the height of its notes and facts. It always ends between
+ * lines: after a row of links, after their heading, or after the notes, whichever leaves the neck enough.
+ */
+export function cardHead(room: { width: number; height: number }, facts: number, notes: number): number {
+  const row = MIN_TOUCH + SPACE.xs;
+  const notesInRow = Math.floor((room.width - 4 * SPACE.sm) / (MIN_TOUCH + SPACE.xs / 2));
+  const withFacts = SPACE.md + facts + SPACE.md + HEADING + SPACE.sm;
+  const heads = [
+    { head: withFacts + row, neck: 410 },
+    { head: withFacts, neck: 320 },
+    { head: SPACE.md + Math.ceil(notes / notesInRow) * row, neck: 270 },
+  ];
+  return heads.find(({ head, neck }) => head + neck <= room.height)?.head ?? 0;
 }

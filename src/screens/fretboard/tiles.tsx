@@ -15,7 +15,7 @@ import { useSetup, useShownPosition } from '@/stores/setupStore';
 import { themedStyles } from '@/theme/appTheme';
 import { CORNER, MIN_TOUCH, SPACE } from '@/theme/sizes';
 
-import { closePicker, openPicker } from './pickers';
+import { closePicker, openPicker } from './pickerStore';
 import { useNoteLabels } from './ScaleNotes';
 import { useTuningTitle } from './StatusLine';
 import { Tile, type TileProps } from './Tile';
@@ -51,9 +51,17 @@ export function LabelsTile(props: TileProps) {
 
 export function PositionTile(props: TileProps) {
   const position = useShownPosition();
-  const isHigher = position?.upper && !position.name.startsWith('Frets');
-  const value = position ? `${position.name}${isHigher ? ' +12' : ''}` : 'All';
-  return <Tile {...props} label="Position" value={value} onPress={() => openPicker('Position')} />;
+  const [value, octave] = [position?.name ?? 'All', position?.upper ? ' +12' : ''];
+  return (
+    <Tile
+      {...props}
+      label="Position"
+      caption={`Position${octave}`}
+      value={value}
+      spoken={value + octave}
+      onPress={() => openPicker('Position')}
+    />
+  );
 }
 
 export function PlayOptionsTile(props: TileProps) {

@@ -7,10 +7,10 @@ import type { AddressInfo } from 'node:net';
 import type { Page } from '@playwright/test';
 import sirv from 'sirv';
 
-export async function serveBuild() {
-  if (!existsSync('dist/index.html'))
-    throw new Error('There is no web build. Run `npm run build:web` first.');
-  const server = createServer(sirv('dist')).listen(0, '127.0.0.1');
+export async function serveBuild(folder = 'dist') {
+  if (!existsSync(`${folder}/index.html`))
+    throw new Error(`There is no web build in ${folder}. Run \`npm run build:web\` first.`);
+  const server = createServer(sirv(folder)).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}/`;
   return {

@@ -9,7 +9,8 @@ import type { Chord } from '@/lib/theory/chords';
 import { usePlayer } from './playerStore';
 import { playPosition } from './runs';
 import { changeSettings, useSettings } from './settingsStore';
-import { shownPosition, useSetup } from './setupStore';
+import { shownPosition } from './positionStore';
+import { useSetup } from './setupStore';
 
 let latest: { from?: unknown[]; shown?: ShownChord } = {};
 

@@ -1,23 +1,13 @@
-/** The dice keep their roll while the sheet is open, and remember it after, so that reopening cannot repeat it. */
+/** The dice remember their last roll, so that reopening the sheet cannot repeat it either. */
 import { rollDice, type Roll } from '@/lib/practice/dice';
 
 import { changeSettings } from './settingsStore';
-import { changeScale, useSetup } from './setupStore';
+import { changeScale } from './positionStore';
+import { useSetup } from './setupStore';
 
 let lastRoll: Roll | undefined;
-let isOpen = false;
 
-export function reroll(): Roll | undefined {
-  isOpen = true;
-  return (lastRoll = rollDice(useSetup.getState().neckScale.opens, lastRoll));
-}
-
-/** The same roll until the dice are closed, however often the sheet is built, as when the phone is turned. */
-export const openDice = () => (isOpen ? lastRoll : reroll());
-
-export function closeDice(): void {
-  isOpen = false;
-}
+export const nextRoll = () => (lastRoll = rollDice(useSetup.getState().neckScale.opens, lastRoll));
 
 export function applyRoll({ drillType, ...scale }: Roll): void {
   changeScale(scale);

@@ -9,7 +9,8 @@ import type { Chord } from '@/lib/theory/chords';
 import { metronomeClick, metronomeSwing } from './metronome';
 import { startSound, type Activity } from './playerStore';
 import { useSettings } from './settingsStore';
-import { shownPosition, useSetup } from './setupStore';
+import { shownPosition } from './positionStore';
+import { useSetup } from './setupStore';
 
 const readPace = () => ({ bpm: useSettings.getState().playBpm, notesPerBeat: 2 });
 

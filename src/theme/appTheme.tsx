@@ -33,8 +33,6 @@ const paperTheme = (colors: Colors) => ({
     onSurfaceDisabled: colors.outline,
     primary: colors.action,
     onPrimary: colors.onFill,
-    secondaryContainer: colors.action,
-    onSecondaryContainer: colors.onFill,
     background: colors.panel,
     surface: colors.panel,
     onSurface: colors.text,

@@ -9,22 +9,18 @@ import { scaleById } from '@/data/scales';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { DRILLS } from '@/lib/practice/drills';
 import { scaleTitle } from '@/lib/theory/spelling';
-import { applyRoll, closeDice, openDice, reroll } from '@/stores/dice';
+import { applyRoll, nextRoll } from '@/stores/dice';
 
 export function DiceSheet({ onClose }: { onClose: () => void }) {
   const navigation = useAppNavigation();
-  const [roll, setRoll] = useState(openDice);
-  const close = () => {
-    closeDice();
-    onClose();
-  };
+  const [roll, setRoll] = useState(nextRoll);
   const use = () => {
-    close();
+    onClose();
     applyRoll(roll!);
     navigation.navigate('Drills');
   };
   return (
-    <Sheet title="Dice" onClose={close}>
+    <Sheet title="Dice" onClose={onClose}>
       {roll ? (
         <View testID="roll" aria-live="polite">
           <AppText variant="title">{scaleTitle(roll.keyName, scaleById(roll.scaleId))}</AppText>
@@ -36,14 +32,14 @@ export function DiceSheet({ onClose }: { onClose: () => void }) {
         <AppText>No drill fits this tuning. Choose another on the Instrument screen.</AppText>
       )}
       <HStack>
-        <AppButton label="Cancel" tone="quiet" onPress={close} />
+        <AppButton label="Cancel" tone="quiet" onPress={onClose} />
         <AppButton
           quick
           label="Reroll"
           tone="quiet"
           style={FILL}
           disabled={!roll}
-          onPress={() => setRoll(reroll())}
+          onPress={() => setRoll(nextRoll())}
         />
         <AppButton label="Use" style={FILL} disabled={!roll} onPress={use} />
       </HStack>

@@ -12,7 +12,8 @@ import { Panel } from '@/components/ui/Panel';
 import { useAwakeInView } from '@/hooks/useAwakeInView';
 import { useSafeSize } from '@/hooks/useSafeSize';
 import { usePlayer } from '@/stores/playerStore';
-import { revealPosition, useReveals, useSetup } from '@/stores/setupStore';
+import { revealPosition, useReveals } from '@/stores/positionStore';
+import { useSetup } from '@/stores/setupStore';
 import { SPACE, TOOLBAR_HEIGHT } from '@/theme/sizes';
 
 import { BottomBar, TopBar } from './bars';

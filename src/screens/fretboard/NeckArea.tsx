@@ -17,9 +17,9 @@ import {
   stopsOf,
   togglePosition,
   useReveals,
-  useSetup,
   useShownPosition,
-} from '@/stores/setupStore';
+} from '@/stores/positionStore';
+import { useSetup } from '@/stores/setupStore';
 import { MIN_TOUCH, SPACE, TOOLBAR_HEIGHT } from '@/theme/sizes';
 
 import { useLitNote } from './ScaleNotes';

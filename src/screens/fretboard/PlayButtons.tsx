@@ -2,7 +2,8 @@ import { AppButton } from '@/components/ui/AppButton';
 import { playShown, useShownChord } from '@/stores/chord';
 import { stopSound, usePlayer } from '@/stores/playerStore';
 import { playAll } from '@/stores/runs';
-import { revealPosition, useSetup } from '@/stores/setupStore';
+import { revealPosition } from '@/stores/positionStore';
+import { useSetup } from '@/stores/setupStore';
 
 const BUTTONS = [
   { activity: 'position', label: 'Play position', icon: 'play', tone: 'main', play: playShown, width: 148 },

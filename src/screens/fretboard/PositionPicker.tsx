@@ -6,7 +6,8 @@ import { Pill } from '@/components/ui/Pill';
 import { placeIn } from '@/lib/positions/places';
 import { positionsFor } from '@/lib/positions/systems';
 import { useSettings } from '@/stores/settingsStore';
-import { choosePosition, chooseSystem, showWholeNeck, useSetup, useShownPosition } from '@/stores/setupStore';
+import { choosePosition, chooseSystem, showWholeNeck, useShownPosition } from '@/stores/positionStore';
+import { useSetup } from '@/stores/setupStore';
 import { MIN_TOUCH, SPACE } from '@/theme/sizes';
 
 import { closeAnd } from './pickerStore';

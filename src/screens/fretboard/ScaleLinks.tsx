@@ -6,7 +6,7 @@ import { GroupName } from '@/components/ui/Panel';
 import { Tappable } from '@/components/ui/Tappable';
 import type { RelatedScale } from '@/lib/theory/relatedScales';
 import { writtenTitle } from '@/lib/theory/spelling';
-import { changeScale } from '@/stores/setupStore';
+import { changeScale } from '@/stores/positionStore';
 import { guardLastTouch } from '@/stores/tapGuardStore';
 import { themedStyles } from '@/theme/appTheme';
 import { CORNER, SPACE } from '@/theme/sizes';

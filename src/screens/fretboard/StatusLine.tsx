@@ -7,7 +7,8 @@ import { instrumentById } from '@/data/instruments';
 import { NO_FIT } from '@/lib/positions/systems';
 import { twinNotice } from '@/lib/theory/spelling';
 import { useSettings } from '@/stores/settingsStore';
-import { useSetup, useShownPosition } from '@/stores/setupStore';
+import { useShownPosition } from '@/stores/positionStore';
+import { useSetup } from '@/stores/setupStore';
 import { SPACE } from '@/theme/sizes';
 
 export const STATUS_HEIGHT = 20;

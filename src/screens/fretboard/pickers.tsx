@@ -8,7 +8,7 @@ import { KEYS } from '@/data/keys';
 import { LABEL_MODE_NAMES, LABEL_MODES, type LabelMode } from '@/lib/theory/labels';
 import { formatNote } from '@/lib/theory/notes';
 import { changeSettings, useSettings } from '@/stores/settingsStore';
-import { changeScale, shownPosition } from '@/stores/setupStore';
+import { changeScale, shownPosition } from '@/stores/positionStore';
 
 import { ChordPicker } from './ChordPicker';
 import { closePicker, openPicker } from './pickerStore';

@@ -11,7 +11,8 @@ import { formatNote } from '@/lib/theory/notes';
 import { useShownChord } from '@/stores/chord';
 import { metronomeSwing } from '@/stores/metronome';
 import { useSettings } from '@/stores/settingsStore';
-import { useSetup, useShownPosition } from '@/stores/setupStore';
+import { useShownPosition } from '@/stores/positionStore';
+import { useSetup } from '@/stores/setupStore';
 import { themedStyles } from '@/theme/appTheme';
 import { CORNER, MIN_TOUCH, SPACE } from '@/theme/sizes';
 

@@ -16,7 +16,7 @@ import { findScales, type ScaleMatch } from '@/lib/search/findScales';
 import { writeFormula } from '@/lib/theory/notes';
 import { scaleTitle } from '@/lib/theory/spelling';
 import { useSettings } from '@/stores/settingsStore';
-import { changeScale } from '@/stores/setupStore';
+import { changeScale } from '@/stores/positionStore';
 import { SPACE } from '@/theme/sizes';
 
 /** A scale, or the name of the family that follows. */

@@ -9,8 +9,7 @@ const BOX_1 = { keyName: 'A', scaleId: 'minor-pentatonic', positionSystem: 'pent
 
 const fret = (page, number, string = 3) => button(page, new RegExp(`^String ${string}, fret ${number},`));
 async function swipe(page, by) {
-  const { x, y } = await page.getByTestId('neck').boundingBox();
-  await page.mouse.move(x + 150, y + 50);
+  await page.getByTestId('neck').hover();
   await page.mouse.wheel(by, 0);
 }
 
@@ -96,6 +95,8 @@ test.describe('upright', () => {
       await expect(page.getByText('E4', { exact: true })).not.toBeInViewport();
       await press(page, ...presses);
       for (const number of [5, 8]) await expect(fret(page, number, 1)).toBeInViewport(WHOLE);
+      // A wheel that turns during a glide is lost.
+      await page.waitForTimeout(600);
     }
   });
 

@@ -27,7 +27,7 @@ const withLeftToRight: ConfigPlugin = (config) =>
 const config: ExpoConfig = {
   name: 'Guitar Scale Trainer',
   slug: 'guitar-scale-trainer',
-  version: '1.1.0',
+  version: '1.2.0',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

@@ -65,7 +65,7 @@ export function drawDots(geometry: Geometry, spots: Spot[], markerAt: MarkerAt) 
   function addBadge(finger: string, { fret, string }: Spot, width: number): void {
     const size = Math.max(SMALLEST_BADGE, Math.round(0.56 * dotSize));
     const isRoomy = fretWidth - width > 1.5 * size;
-    const aside = width / 2 + (isRoomy ? size / 2 : 0.2 * size);
+    const aside = width / 2 + (isRoomy ? size / 2 : 0.3 * size);
     const pen = `M${x(fret) + aside} ${y(string) - (isRoomy ? 0 : (rowHeight - size) / 2)}`;
     add('badge', pen, boxAroundPen(size, size, size / 2), textAroundPen(finger, Math.round(0.78 * size)));
   }

@@ -50,8 +50,8 @@ export const FRET_WIDTH = { least: 22, readable: 27, enlarged: 32 };
 const OCTAVE_FRETS = 13.25;
 /** Frets, rows and brackets go under a finger's size only to keep what matters in view. */
 const LOWEST = { row: 16, brackets: 36 };
-/** It holds a 20-point label. */
-const READABLE_DOT = 28;
+/** They hold labels of 15 and 20 points. */
+const DOT_SIZE = { whole: 20, enlarged: 28 };
 /** A fret is no wider than this many rows, so that a shape keeps its look. */
 const WIDEST_FRET = 2.6;
 
@@ -102,15 +102,12 @@ export function fitNeck(
   };
 }
 
-/** A dot leaves some air in its cell, unless the rows are so low that its label needs the room. */
+/** A dot leaves some air in its cell, unless its label needs the room. */
 function dotSizeFor({ rowHeight, fretWidth }: NeckSize): number {
-  const needed = Math.min(rowHeight - 1, READABLE_DOT);
-  return Math.floor(
-    Math.min(
-      Math.max(0.86 * rowHeight, needed),
-      Math.max(0.78 * fretWidth, Math.min(fretWidth - 4, READABLE_DOT)),
-    ),
-  );
+  const needed = fretWidth < FRET_WIDTH.enlarged ? DOT_SIZE.whole : DOT_SIZE.enlarged;
+  const high = Math.max(0.86 * rowHeight, Math.min(rowHeight - 1, needed));
+  const wide = Math.max(0.78 * fretWidth, Math.min(fretWidth - 4, DOT_SIZE.enlarged));
+  return Math.floor(Math.min(high, wide));
 }
 
 export function neckGeometry(size: NeckSize): Geometry {

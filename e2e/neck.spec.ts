@@ -87,7 +87,12 @@ test.describe('upright', () => {
 
   test('choosing the chosen position again, or playing, brings it back into view', async ({ page, open }) => {
     await open({ settings: BOX_1 });
-    for (const presses of [[/^Position: /, 'Box 1'], ['Play position']]) {
+    for (const presses of [
+      [/^Position: /, 'Box 1'],
+      [/^Labels: /, 'Degrees'],
+      [/^Key: /, 'A'],
+      ['Play position'],
+    ]) {
       await swipe(page, 700);
       await expect(fret(page, 15)).toBeInViewport();
       await page.getByText(/Play it over/).hover();
@@ -114,6 +119,20 @@ test.describe('upright', () => {
     await expect(fret(page, 23)).toBeInViewport(WHOLE);
     await press(page, 'Next position');
     await expect(button(page, 'Box 4, frets 12 to 15')).toHaveAttribute('aria-pressed', 'true');
+  });
+
+  test('a chord on the whole neck brings the nut into view, and a preset keeps the first octave there', async ({
+    page,
+    open,
+  }) => {
+    await open({ presets: [{ id: 'a', name: 'Plain', keyName: 'G' }] });
+    await swipe(page, 700);
+    await expect(fret(page, 24)).toBeInViewport(WHOLE);
+    await press(page, /^Chord: /, 'Dm');
+    await expect(fret(page, 0)).toBeInViewport(WHOLE);
+    await press(page, /^Position: /, 'CAGED 4 (E)', 'Presets', /^Plain, /);
+    await page.waitForTimeout(300);
+    await expect(fret(page, 0)).toBeInViewport(WHOLE);
   });
 
   test('a second tap on Play options only closes it', async ({ page, open }) => {

@@ -16,6 +16,7 @@ async function open(storage, ...failures) {
     'presetStore',
     'tuningStore',
     'setupStore',
+    'positionStore',
     'toastStore',
     'beatLevels',
     'instrument',

@@ -83,6 +83,7 @@ export function ScaleNeck({ width, height, revealKey, onView, ...marked }: Props
       mirrored={useSettings((settings) => settings.leftHanded)}
       withBrackets={useSetup(({ places }) => !!onPressBracket && places.length > 0)}
       focus={enlarged && widened(enlarged, chord)}
+      target={chord?.shape}
       // Sized for the widest position, so that the neck keeps its scale from one to the next.
       span={useSetup(
         ({ places }) => enlarged && Math.max(...[enlarged, ...(onPressBracket ? places : [])].map(fretsIn)),

@@ -19,6 +19,6 @@ export const markBox = (stored: Stored): Stored =>
 export function renumberOldBox(stored: Stored): Stored {
   if (!isUnmarkedBox(stored)) return stored;
   const extraStrings = Math.max(0, instrumentById(stored.instrumentId as string).stringCount - 6);
-  const place = (stored.positionIndex as number) - 1 + NOTES_PER_STRING * extraStrings;
-  return markBox({ ...stored, positionIndex: BOXES[place % BOXES.length] });
+  const index = (stored.positionIndex as number) - 1 + NOTES_PER_STRING * extraStrings;
+  return markBox({ ...stored, positionIndex: BOXES[index % BOXES.length] });
 }

@@ -1,15 +1,18 @@
 /** The chord over the scale on the fretboard. */
 import { shallow } from 'zustand/shallow';
 
-import { choiceOf, chordOver } from '@/lib/neck/chordOver';
+import { choiceOf, chordOver, type ChordSettings } from '@/lib/neck/chordOver';
 import type { ShownChord } from '@/lib/neck/markers';
 import { arpeggio, positionRun } from '@/lib/practice/runs';
+import { playingPosition } from '@/lib/rhythm/score';
 import type { Chord } from '@/lib/theory/chords';
+import type { LabelMode } from '@/lib/theory/labels';
+import { ownChord } from '@/lib/theory/playedOver';
 
 import { usePlayer } from './playerStore';
 import { playPosition } from './runs';
 import { changeSettings, useSettings } from './settingsStore';
-import { shownPosition } from './positionStore';
+import { revealPosition, shownPosition } from './positionStore';
 import { useSetup } from './setupStore';
 
 let latest: { from?: unknown[]; shown?: ShownChord } = {};
@@ -18,8 +21,13 @@ let latest: { from?: unknown[]; shown?: ShownChord } = {};
 function shownChord(): ShownChord | undefined {
   const [settings, { neckScale }, position] = [useSettings.getState(), useSetup.getState(), shownPosition()];
   const { showChord, chordChoice, chordView, labelMode } = settings;
-  const from = [neckScale, position, showChord, chordChoice, chordView, labelMode];
-  if (!shallow(from, latest.from)) latest = { from, shown: chordOver(neckScale, position, settings) };
+  // While the scale plays, Fingers are the scale's.
+  const hidesShape = labelMode === 'finger' && !!playingPosition(usePlayer.getState().cue);
+  const from = [neckScale, position, showChord, chordChoice, chordView, labelMode, hidesShape];
+  if (!shallow(from, latest.from)) {
+    const shown = chordOver(neckScale, position, settings);
+    latest = { from, shown: hidesShape && shown?.shape ? undefined : shown };
+  }
   return latest.shown;
 }
 
@@ -30,8 +38,23 @@ export function useShownChord<Part>(read: (shown?: ShownChord) => Part): Part {
   return usePlayer(select);
 }
 
-export const chooseChord = (chord: Chord) =>
+export function chooseChord(chord: Chord): void {
   changeSettings({ showChord: true, chordChoice: choiceOf(useSetup.getState().neckScale, chord) });
+  revealPosition();
+}
+
+/** Where no chord would show, it is the scale's own. */
+export function chooseChordView(chordView: ChordSettings['chordView']): void {
+  changeSettings({ showChord: true, chordView });
+  const chord = shownChord()?.chord ?? ownChord(useSetup.getState().neckScale);
+  if (chord) chooseChord(chord);
+}
+
+/** Fingers are the scale's, until a chord is chosen to see its own. */
+export function chooseLabels(labelMode: LabelMode): void {
+  changeSettings({ labelMode, ...(labelMode === 'finger' && shownChord()?.shape && { chordChoice: null }) });
+  revealPosition();
+}
 
 /** Plays the arpeggio where one is shown, and follows a change of chord. */
 export const playShown = () =>

@@ -1,4 +1,4 @@
-/** Owns where the hand is on the fretboard. Every choice of position, key or scale goes through `show`. */
+/** Owns where the hand is on the fretboard. Every choice of position, key or scale is made here. */
 import { union } from 'es-toolkit/array/union';
 import { create } from 'zustand';
 
@@ -11,8 +11,10 @@ import { positionsFor } from '@/lib/positions/systems';
 import { playingPosition } from '@/lib/rhythm/score';
 import { pitchSet } from '@/lib/theory/pitchSet';
 
+import { chooseInstrument, switchingTo } from './instrument';
 import { stopNotes, usePlayer } from './playerStore';
-import { changeSettings, useSettings, type Settings } from './settingsStore';
+import { setupOf, type Preset } from './presetStore';
+import { changeSettings, editSettings, useSettings, type Settings } from './settingsStore';
 import { carried, neckScaleFor, refreshSetup, useSetup, type Setup } from './setupStore';
 
 /** The position that is playing, or else the one chosen. Every action starts from this one. */
@@ -67,7 +69,7 @@ function show(
     ...(keptSystem !== settings.keptSystem && { keptSystem }),
   });
   refreshSetup();
-  if (!change) revealPosition();
+  revealPosition();
 }
 
 export const choosePosition = (place: Position) => show(place);
@@ -94,6 +96,9 @@ export function stepPosition(direction: Direction): void {
   if (place) show(place);
 }
 
+const nearestIn = ({ offers }: NeckScale, system: PositionSystem | null, hand: FretRange) =>
+  nearestPlace(placesOf(positionsFor(offers, system), useSettings.getState().fretCount), hand);
+
 const pitchesOf = ({ root, scale }: NeckScale) => pitchSet(scale.intervals, -root);
 
 /** Changes the key, the scale or both, and keeps the hand on its frets. */
@@ -103,8 +108,7 @@ export function changeScale(change: Partial<Pick<Settings, 'keyName' | 'scaleId'
   const hand = shownPosition();
   const system = hand?.system === 'open' ? 'open' : wantedSystem();
   const neckScale = neckScaleFor({ ...settings, ...change }, tuning);
-  const nearest =
-    hand && nearestPlace(placesOf(positionsFor(neckScale.offers, system), settings.fretCount), hand);
+  const nearest = hand && nearestIn(neckScale, system, hand);
   const strays =
     nearest?.system === hand?.system &&
     (nearest?.fretMin !== hand?.fretMin || nearest?.fretMax !== hand?.fretMax) &&
@@ -115,4 +119,21 @@ export function changeScale(change: Partial<Pick<Settings, 'keyName' | 'scaleId'
     { ...change, ...(forgetsChord && { chordChoice: null }) },
     strays ? { nearest: nearest!, place: carriedOver(hand!, nearest!, neckScale) } : undefined,
   );
+}
+
+/** Another instrument may lack the system, so the hand goes to the nearest place that it has. */
+export function changeInstrument(instrumentId: string): void {
+  const [hand, wanted, { tuning }] = [shownPosition(), wantedSystem(), useSetup.getState()];
+  chooseInstrument(instrumentId);
+  const { neckScale, position } = useSetup.getState();
+  if (!hand || instrumentId === tuning.instrumentId || position?.system === 'open') return;
+  show(nearestIn(neckScale, wanted, hand) ?? wanted);
+}
+
+/** A preset keeps nothing of where the hand has been. */
+export function applyPreset(preset: Preset): void {
+  carried.current = undefined;
+  editSettings(switchingTo({ ...setupOf(preset), keptSystem: null, chordChoice: null }));
+  refreshSetup();
+  revealPosition();
 }

@@ -4,9 +4,8 @@ import { pick } from 'es-toolkit/object/pick';
 import { presetFields, presetsFormat, type Preset } from '@/repositories/presetsFormat';
 import { removeById, renameUniquely } from '@/repositories/records';
 
-import { switchingTo } from './instrument';
 import { createRecordStore } from './recordStore';
-import { editSettings, useSettings } from './settingsStore';
+import { useSettings, type Settings } from './settingsStore';
 
 export type { Preset };
 
@@ -14,12 +13,13 @@ export const presetRecords = createRecordStore(presetsFormat);
 
 const FIELDS = Object.keys(presetFields) as (keyof typeof presetFields)[];
 
-export const applyPreset = (preset: Preset) => editSettings(switchingTo(pick(preset, FIELDS)));
+/** The settings that a preset stands for. */
+export const setupOf = (source: Preset | Settings) => pick(source, FIELDS);
 
 export const renamePreset = (id: string, name: string) => presetRecords.edit(renameUniquely(id, name));
 
 export function saveSetupAs(name: string): Preset | undefined {
-  const preset = presetRecords.add({ name, ...pick(useSettings.getState(), FIELDS) });
+  const preset = presetRecords.add({ name, ...setupOf(useSettings.getState()) });
   // The name could not be checked against a list that is unread.
   if (preset && presetRecords.useItems.getState().status === 'unread') void renamePreset(preset.id, name);
   return preset;

@@ -15,7 +15,7 @@ import { Picture } from './Picture';
 const NUT_WIDTH = 6;
 const isMarked = (fret: number) => fret > 0 && [0, 3, 5, 7, 9].includes(fret % 12);
 
-/** The bare neck: wood, nut, frets, inlays, strings and fret numbers. A change of key never redraws it. */
+/** The bare neck: wood, nut, frets, inlays, strings and fret numbers. */
 export const Board = memo(function Board({ geometry, fretMin, fretMax }: FretRange & { geometry: Geometry }) {
   const colors = useColors();
   const { opens, frets, width, boardHeight, rowHeight, dotSize, across, x, y } = geometry;

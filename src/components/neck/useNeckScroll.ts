@@ -11,7 +11,9 @@ import type { WatchSpot } from './Highlight';
 export interface ScrollOptions {
   /** The frets to enlarge and bring into view. */
   focus?: FretRange;
-  /** When it changes, the focus is brought into view again. */
+  /** Without a focus, the frets to bring into view. */
+  target?: FretRange;
+  /** When it changes, the focus or the target is brought into view again. */
   revealKey?: unknown;
   /** It goes to a new focus at once, rather than gliding. */
   jumps?: boolean;
@@ -28,10 +30,11 @@ const OCTAVE = { fretMin: 0, fretMax: 12 };
  * either side too, so that the finger seldom outruns the picture.
  */
 export function useNeckScroll(geometry: Geometry, viewWidth: number, options: ScrollOptions) {
-  const { focus, revealKey, jumps, watchSpot, onView } = options;
+  const { focus, target = focus, revealKey, jumps, watchSpot, onView } = options;
   const ref = useRef<ScrollView>(null);
   const offset = useRef(0);
   const seen = useRef<FretRange>(OCTAVE);
+  const laidOutWidth = useRef(0);
   const smooth = !useReducedMotion();
   const furthest = Math.max(0, geometry.width - viewWidth);
 
@@ -70,7 +73,7 @@ export function useNeckScroll(geometry: Geometry, viewWidth: number, options: Sc
 
   // A glide across a change of size, or over frets that are not drawn, would show nothing useful.
   const settle = useEffectEvent(() => {
-    if (focus) seen.current = focus;
+    if (target) seen.current = focus ?? target;
     scrollTo(resting(), smooth && !jumps && !!focus && area.margin > 0 && isDrawn(offset.current));
   });
   useEffect(() => settle(), [home, geometry, revealKey, jumps]);
@@ -87,6 +90,7 @@ export function useNeckScroll(geometry: Geometry, viewWidth: number, options: Sc
     scrollEventThrottle: 16,
     // The first scroll has to wait for something to scroll. A browser also reports a screen being hidden and shown.
     onContentSizeChange(width: number) {
+      laidOutWidth.current = width;
       if (width === 0) return;
       const x = resting();
       scrollTo(x, false);
@@ -96,7 +100,9 @@ export function useNeckScroll(geometry: Geometry, viewWidth: number, options: Sc
     onScroll({ nativeEvent: { contentOffset, layoutMeasurement } }: NativeSyntheticEvent<NativeScrollEvent>) {
       if (layoutMeasurement.width === 0 || furthest === 0) return;
       moveTo(contentOffset.x);
-      if (!focus) seen.current = fretsAt(offset.current);
+      // A neck that has just shrunk is scrolled by the system, and not by the user.
+      if (!focus && Math.abs(laidOutWidth.current - geometry.width) <= 1)
+        seen.current = fretsAt(offset.current);
       if (!isDrawn(offset.current)) setArea({ geometry, home, at: offset.current, margin: viewWidth / 2 });
     },
   };

@@ -38,12 +38,18 @@ export function ChoiceRow({ title, detail, badge, chosen, onPress, children }: P
           </AppText>
         )}
         <View style={FILL}>
-          <AppText variant="strong">{title}</AppText>
+          <AppText variant="strong" style={styles.title}>
+            {title}
+          </AppText>
           <AppText variant="small" color="muted">
             {detail}
           </AppText>
         </View>
-        {chosen && <AppIcon name="chosen" color="action" />}
+        {chosen && (
+          <View style={styles.tick}>
+            <AppIcon name="chosen" color="action" size={SPACE.xl - SPACE.xs} />
+          </View>
+        )}
       </Tappable>
       {children}
     </View>
@@ -69,5 +75,8 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
   },
+  // The tick lies beside the title, so that choosing a row never rewraps it.
+  title: { paddingRight: SPACE.lg },
+  tick: { position: 'absolute', top: SPACE.sm, right: SPACE.sm },
   badge: { minWidth: 2.5 * SPACE.xl },
 }));

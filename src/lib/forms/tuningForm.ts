@@ -38,7 +38,7 @@ export const tuningForm = (takenNames: string[]) =>
 
 /** A string below the one before it is usually a slip of the octave, but re-entrant tunings have them. */
 export function lowerStringNotice(typed: string[], index: number): string | undefined {
-  const [before, pitch] = [index - 1, index].map((place) => pitchField.safeParse(typed[place]).data);
+  const [before, pitch] = [index - 1, index].map((row) => pitchField.safeParse(typed[row]).data);
   if (!before || !pitch || pitchMidi(pitch) >= pitchMidi(before)) return undefined;
   return `Lower than string ${typed.length - index + 1} (${pitchName(before)}). Check the octave.`;
 }

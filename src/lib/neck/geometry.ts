@@ -52,7 +52,7 @@ const OCTAVE_FRETS = 13.25;
 const LOWEST = { row: 16, brackets: 36 };
 /** They hold labels of 15 and 20 points. */
 const DOT_SIZE = { whole: 20, enlarged: 28 };
-/** A fret is no wider than this many rows, so that a shape keeps its look. */
+/** A fret is no wider than this many rows, so that a pattern keeps its look. */
 const WIDEST_FRET = 2.6;
 
 interface Contents {

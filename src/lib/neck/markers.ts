@@ -132,6 +132,10 @@ export function markScale(spelled: SpelledScale, options: MarkerOptions): Marker
   const fingerAt = shape ? heldAt : cellAt;
   return (spot) => {
     const marker = mark(spot);
-    return marker && { ...marker, label: fingerLabel(fingerAt(spot)) };
+    const held = fingerAt(spot);
+    // A tone outside the scale has no finger in the position, so it keeps its name.
+    return (
+      marker && (held || marker.emphasis !== 'hollow' ? { ...marker, label: fingerLabel(held) } : marker)
+    );
   };
 }

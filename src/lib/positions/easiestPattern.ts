@@ -53,7 +53,7 @@ export function easiestPattern(
           Math.max(0, frets[last] - frets[first] + 1 - HAND_FRETS) * EFFORT.stretchedFret +
           (last - first + 1) ** 2 * EFFORT.notesSquared +
           Math.abs(frets[first] + frets[last] - low - high) * EFFORT.offCentre;
-        // Nothing follows the top string, so all its endings compete for one place.
+        // Nothing follows the top string, so all its endings compete for one entry.
         const next = isTop ? 0 : opens[row] + frets[last + 1];
         if (effort < (extended.get(next)?.effort ?? Infinity)) {
           extended.set(next, { effort, frets, first, last, below });

@@ -105,7 +105,7 @@ test('the neck shows a drill’s own notes, with their fingers', () => {
   expect([focusOf('chromatic').spelled.notes.length, focusOf('thirds').spelled]).toEqual([12, undefined]);
 });
 
-test('in Nashville tuning a drill follows the shape, and a repeated note is a new one', () => {
+test('in Nashville tuning a drill follows the pattern, and a repeated note is a new one', () => {
   const nashville = neckScaleOf('A', scaleById('minor-pentatonic'), [52, 57, 62, 67, 59, 64]);
   const { spots } = readyDrill('penta2nps', nashville, {}, 24);
   expect(tab({ cells: spots })).toBe('5 8/5 7/5 7/5 7/5 8/5 8 8 5/8 5/7 5/7 5/7 5/8 5');

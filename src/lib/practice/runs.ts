@@ -13,7 +13,7 @@ import { arpeggioIn, closeVoicing } from './arpeggio';
  * By pitch: up, then down without repeating the top note. Given a pitch class, it starts on the lowest such
  * note, takes in everything above and below, and ends where it began.
  */
-export function upAndDown(spots: Spot[], from?: number): Spot[] {
+function upAndDown(spots: Spot[], from?: number): Spot[] {
   const up = [...spots].sort((a, b) => a.midi - b.midi);
   const first = Math.max(
     0,

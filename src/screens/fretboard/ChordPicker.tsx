@@ -4,7 +4,7 @@ import { Pill } from '@/components/ui/Pill';
 import { CHORD_VIEWS } from '@/lib/neck/chordOver';
 import { hasShapes } from '@/lib/shapes/shapes';
 import { chordsOver } from '@/lib/theory/playedOver';
-import { chooseChord, useShownChord } from '@/stores/chord';
+import { chooseChord, chooseChordView, useShownChord } from '@/stores/chord';
 import { changeSettings, useSettings } from '@/stores/settingsStore';
 import { useSetup } from '@/stores/setupStore';
 import { MIN_TOUCH, SPACE } from '@/theme/sizes';
@@ -20,7 +20,7 @@ export function ChordPicker() {
   const shown = useShownChord((over) => over?.chord.id);
   const isOff = useSettings(({ showChord }) => !showChord);
   const isBass = !hasShapes(neckScale.opens);
-  const view = useSettings(({ chordView }) => (isBass ? 'arpeggio' : chordView));
+  const view = useShownChord((over) => over && (over.arpeggio ? 'arpeggio' : 'shape'));
   const chords = chordsOver(neckScale);
   const groups = Object.entries(GROUPS)
     .map(([group, name]) => ({ name, chords: chords[group as keyof typeof GROUPS] }))
@@ -41,7 +41,7 @@ export function ChordPicker() {
               text={VIEW_NAMES[chordView]}
               chosen={chordView === view}
               disabled={isBass && chordView === 'shape'}
-              onPress={() => changeSettings({ chordView, showChord: true })}
+              onPress={() => chooseChordView(chordView)}
             />
           ))}
         </HStack>

@@ -29,7 +29,11 @@ const CARD = { marginHorizontal: SPACE.sm, marginBottom: SPACE.sm, paddingHorizo
 function Middle({ width, height, wide, small, hasCard }: Layout & { width: number; height: number }) {
   const scroller = useRef<ScrollView>(null);
   const animated = !useReducedMotion();
-  useEffect(() => useReveals.subscribe(() => scroller.current?.scrollTo({ y: 0, animated })), [animated]);
+  const isScrolled = useRef(false);
+  useEffect(
+    () => useReveals.subscribe(() => isScrolled.current && scroller.current?.scrollTo({ y: 0, animated })),
+    [animated],
+  );
   const [facts, setFacts] = useState(LEAST_FACTS);
   // A short screen gives the status line room only when it has news.
   const hasNews = [usePlayer(({ soundOff }) => soundOff), useNotice()].some(Boolean);
@@ -37,7 +41,12 @@ function Middle({ width, height, wide, small, hasCard }: Layout & { width: numbe
   const notes = useSetup(({ neckScale }) => neckScale.notes.length);
   const head = hasCard ? cardHead({ width, height: room }, facts, notes) : 0;
   return (
-    <ScrollView ref={scroller} scrollEnabled={hasCard}>
+    <ScrollView
+      ref={scroller}
+      scrollEnabled={hasCard}
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
+    >
       {(hasCard || hasNews) && <StatusLine />}
       <View style={{ height: room - head, justifyContent: 'center' }}>
         <NeckArea

@@ -30,13 +30,14 @@ interface Props {
   width: number;
   height: number;
   wide: boolean;
-  /** Tiles that go with the arrows: under each in its column, or between them in their row. */
+  /** Tiles that go with the arrows: over each in its column, or between them in their row. */
   left?: ReactNode;
   right?: ReactNode;
 }
 
 export function NeckArea({ width, height, wide, left, right }: Props) {
   const position = useShownPosition();
+  const chord = useShownChord((shown) => shown);
   const fretCount = useSettings((settings) => settings.fretCount);
   const between = width - 2 * (COLUMN + SPACE.sm);
   const isCramped = between < openStringsWidth() + (fretCount + 1) * FRET_WIDTH.readable;
@@ -49,8 +50,8 @@ export function NeckArea({ width, height, wide, left, right }: Props) {
   const column = (side: 'left' | 'right', tile: ReactNode) =>
     hasColumns && (
       <View style={styles.column}>
-        {arrow(side)}
         {tile}
+        {arrow(side)}
       </View>
     );
   return (
@@ -62,9 +63,9 @@ export function NeckArea({ width, height, wide, left, right }: Props) {
             width={hasColumns ? between : width}
             height={wide ? height : height - TOOLBAR_HEIGHT - SPACE.xs}
             position={position}
-            chord={useShownChord((shown) => shown)}
+            chord={chord}
             litNote={useLitNote()}
-            revealKey={useReveals()}
+            revealKey={useReveals((count) => (position ?? chord?.shape) && count)}
             onView={setFretsInView}
             onPressBracket={togglePosition}
           />

@@ -8,6 +8,7 @@ import { positionsFor } from '@/lib/positions/systems';
 import { useSettings } from '@/stores/settingsStore';
 import { choosePosition, chooseSystem, showWholeNeck, useShownPosition } from '@/stores/positionStore';
 import { useSetup } from '@/stores/setupStore';
+import { guardLastTouch } from '@/stores/tapGuardStore';
 import { MIN_TOUCH, SPACE } from '@/theme/sizes';
 
 import { closeAnd } from './pickerStore';
@@ -34,7 +35,10 @@ export function PositionPicker() {
           chosen={upper}
           disabled={!moved || moved.upper === upper}
           style={styles.octave}
-          onPress={() => choosePosition(moved!)}
+          onPress={() => {
+            guardLastTouch();
+            choosePosition(moved!);
+          }}
         />
       </HStack>
       {neckScale.offers

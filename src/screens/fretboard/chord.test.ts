@@ -86,6 +86,28 @@ test('with Fingers, an outline holds only the fingers of a chord that was chosen
   expect([outlined(app), app.dots().length]).toEqual(['6:5 [1], 5:7 3, 4:7 [4], 3:5 1, 2:5 1, 1:5 [1]', 6]);
 });
 
+test('Fingers are the scale’s when it is chosen, and while the scale plays', async () => {
+  const app = await start();
+  await app.press(/^Chord: /, 'D7', /^Labels: /, 'Fingers');
+  expect([outlined(app), app.dots().length]).toEqual(['', 12]);
+  await app.press(/^Chord: /, 'D7');
+  expect(app.getByText('Fingers of')).toBeTruthy();
+  await app.press('Play position');
+  expect([outlined(app), app.dots().length]).toEqual(['', 12]);
+});
+
+test('Shape and Arpeggio are lit only while they show, and pressing one shows the scale’s own chord', async () => {
+  const app = await launch();
+  const lit = () =>
+    ['Shape', 'Arpeggio'].filter((name) => app.getByLabelText(name).props.accessibilityState.checked);
+  await app.press(/^Chord: /);
+  expect(lit()).toEqual([]);
+  await app.press('Shape');
+  expect(lit()).toEqual(['Shape']);
+  await app.press('Close');
+  expect(outlined(app)).toBe('5:3 [C], 4:2 E, 3:0 G, 2:1 [C], 1:0 E');
+});
+
 test('a bass plays its scale until a chord is chosen, which is then an arpeggio', async () => {
   const app = await start({ instrumentId: 'bass' });
   expect([outlined(app), app.getByLabelText('Play position')]).toEqual(['', expect.anything()]);

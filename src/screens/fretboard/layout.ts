@@ -13,7 +13,7 @@ export interface Layout {
 }
 
 const WIDE = { compact: 840, small: 740, tall: 700 };
-const UPRIGHT = { compact: 380, small: 340 };
+const UPRIGHT = { compact: 400, small: 340 };
 
 export function layoutFor({ width, height, wide }: { width: number; height: number; wide: boolean }): Layout {
   const { compact, small } = wide ? WIDE : UPRIGHT;

@@ -7,7 +7,8 @@ import { FILL, HStack } from '@/components/ui/HStack';
 import { KEYS } from '@/data/keys';
 import { LABEL_MODE_NAMES, LABEL_MODES, type LabelMode } from '@/lib/theory/labels';
 import { formatNote } from '@/lib/theory/notes';
-import { changeSettings, useSettings } from '@/stores/settingsStore';
+import { chooseLabels } from '@/stores/chord';
+import { useSettings } from '@/stores/settingsStore';
 import { changeScale, shownPosition } from '@/stores/positionStore';
 
 import { ChordPicker } from './ChordPicker';
@@ -37,7 +38,7 @@ function LabelsPicker() {
     // Fingers belong to a position, so the whole neck asks for one.
     if (labelMode === 'finger' && !shownPosition()) openPicker('Position');
     else closePicker();
-    changeSettings({ labelMode });
+    chooseLabels(labelMode);
   };
   return (
     <Choices

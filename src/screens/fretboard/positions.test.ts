@@ -263,3 +263,41 @@ test('the same notes keep the same frets, even where the mode has no position on
   await app.press('E Phrygian dominant', /^Position: /, 'CAGED 2 (A)');
   expect(chosen(app)).toBe('CAGED 2 (A), frets 6 to 10');
 });
+
+test('a preset opens as it was saved, whatever frets or system came before', async () => {
+  const preset = (name, keyName, scaleId, positionSystem, positionIndex) => ({
+    id: name,
+    name,
+    keyName,
+    scaleId,
+    positionSystem,
+    positionIndex,
+  });
+  const app = await launch({
+    ...inPosition('A', 'harmonic-minor', 'caged', 5),
+    presets: [
+      preset('Spanish', 'E', 'phrygian-dominant', 'caged', 2),
+      preset('Rock', 'A', 'minor-pentatonic', 'penta', 1),
+    ],
+  });
+  await app.press('E Phrygian dominant', 'Presets', /^Spanish, /);
+  expect(chosen(app)).toBe('CAGED 2 (A), frets 6 to 10');
+  await app.press(/^Position: /, '3NPS 1', /^Position: /, 'CAGED 2 (A)', 'Presets', /^Rock, .*Box 1/);
+  await pickScale(app, 'Dorian');
+  expect(chosen(app)).toMatch(/^CAGED/);
+});
+
+test('another instrument keeps the hand where it is, and the guitar gets CAGED back', async () => {
+  const app = await launch(inPosition('C', 'major', 'caged', 4));
+  await app.press('Instrument', 'Bass', 'Back');
+  expect(chosen(app)).toBe('3NPS 7, frets 7 to 10');
+  await app.press('Instrument', 'Guitar', 'Back');
+  expect(chosen(app)).toBe('CAGED 4 (E), frets 7 to 10');
+});
+
+test('the count-in is counted on the tile', async () => {
+  const app = await launch({ settings: { playClick: true, playBpm: 60 } });
+  await app.press('Play position');
+  await app.wait(2.5);
+  expect(app.getByText('… 3')).toBeTruthy();
+});

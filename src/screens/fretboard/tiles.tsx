@@ -10,6 +10,7 @@ import { LABEL_MODE_NAMES } from '@/lib/theory/labels';
 import { formatNote } from '@/lib/theory/notes';
 import { useShownChord } from '@/stores/chord';
 import { metronomeSwing } from '@/stores/metronome';
+import { usePlayer } from '@/stores/playerStore';
 import { useSettings } from '@/stores/settingsStore';
 import { useShownPosition } from '@/stores/positionStore';
 import { useSetup } from '@/stores/setupStore';
@@ -52,7 +53,7 @@ export function LabelsTile(props: TileProps) {
 
 export function PositionTile(props: TileProps) {
   const position = useShownPosition();
-  const [value, octave] = [position?.name ?? 'All', position?.upper ? ' +12' : ''];
+  const [value, octave] = [position?.name ?? 'All', position?.upper && position.fretMin >= 12 ? ' +12' : ''];
   return (
     <Tile
       {...props}
@@ -65,7 +66,8 @@ export function PositionTile(props: TileProps) {
   );
 }
 
-export function PlayOptionsTile(props: TileProps) {
+export function PlayOptionsTile({ caption, ...props }: TileProps & { caption?: string }) {
+  const countIn = usePlayer(({ cue }) => cue?.kind === 'run' && cue.countIn);
   const bpm = useSettings(({ playBpm }) => playBpm);
   const repeat = useSettings(({ playRepeat }) => playRepeat);
   const click = useSettings(({ playClick }) => playClick);
@@ -74,7 +76,8 @@ export function PlayOptionsTile(props: TileProps) {
     <Tile
       {...props}
       label="Play options"
-      value={swing ? `${bpm} swing` : repeat || click ? `${bpm}` : `${bpm} BPM`}
+      caption={caption}
+      value={countIn ? `… ${countIn}` : swing ? `${bpm} swing` : repeat || click ? `${bpm}` : `${bpm} BPM`}
       spoken={[`${bpm} BPM`, swing && 'swing', repeat && 'repeat', click && 'click']
         .filter(Boolean)
         .join(', ')}
@@ -96,6 +99,8 @@ const chordName = (shown?: ShownChord) =>
 export function ChordTile({ style }: TileProps) {
   const own = useStyles();
   const name = useShownChord(chordName);
+  const hasShape = useShownChord((shown) => !!shown?.shape);
+  const isFingered = useSettings(({ labelMode }) => hasShape && labelMode === 'finger');
   const text = useSettings(({ showChord }) => (showChord ? (name ?? '–') : 'Off'));
   return (
     <Tappable
@@ -104,7 +109,7 @@ export function ChordTile({ style }: TileProps) {
       onPress={() => openPicker('Chord')}
     >
       <AppText variant="tiny" color="muted" singleLine>
-        Chord
+        {isFingered ? 'Fingers of' : 'Chord'}
       </AppText>
       <AppText
         variant={text.length > 5 ? 'tiny' : 'strong'}

@@ -17,7 +17,8 @@ import { useRecords } from '@/hooks/useRecords';
 import { useSafeSize } from '@/hooks/useSafeSize';
 import { pitchName } from '@/lib/theory/notes';
 import { tuningsFor } from '@/lib/tunings';
-import { chooseInstrument, chooseTuning } from '@/stores/instrument';
+import { chooseTuning } from '@/stores/instrument';
+import { changeInstrument } from '@/stores/positionStore';
 import { useSetup } from '@/stores/setupStore';
 import { tuningRecords, useCustomTunings } from '@/stores/tuningStore';
 import { MAX_WIDTH, SPACE } from '@/theme/sizes';
@@ -52,7 +53,7 @@ export function InstrumentScreen() {
               options={INSTRUMENTS.map(({ id }) => id)}
               nameOf={(id) => instrumentById(id).name}
               value={instrumentId}
-              onChange={chooseInstrument}
+              onChange={changeInstrument}
             />
           </Panel>
           <AppButton

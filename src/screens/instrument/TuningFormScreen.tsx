@@ -110,7 +110,7 @@ export function TuningFormScreen({ navigation, route }: NativeStackScreenProps<R
               onChange={(typed) =>
                 setDraft({
                   ...draft,
-                  strings: draft.strings.map((old, place) => (place === i ? typed : old)),
+                  strings: draft.strings.map((old, row) => (row === i ? typed : old)),
                 })
               }
             />

@@ -66,7 +66,7 @@ test('a preset keeps its position, so one saved with Fingers opens with them', a
   const fingers = app.markers();
   expect(fingers).toHaveLength(12);
   await app.press('Presets', 'Save current setup', 'Save', /^Bass blues, /);
-  await app.press('Presets', /^E minor pentatonic, .* · Fingers · Position 1$/);
+  await app.press('Presets', /^E minor pentatonic, .* · Fingers · Box 1$/);
   expect(app.storage.json('settings')).toMatchObject(position);
   expect(app.markers()).toEqual(fingers);
 });

@@ -19,14 +19,8 @@ import { unusedName } from '@/lib/forms/name';
 import { LABEL_MODE_NAMES } from '@/lib/theory/labels';
 import { writtenTitle } from '@/lib/theory/spelling';
 import { resolveTuning } from '@/lib/tunings';
-import {
-  applyPreset,
-  deletePreset,
-  presetRecords,
-  renamePreset,
-  saveSetupAs,
-  type Preset,
-} from '@/stores/presetStore';
+import { applyPreset } from '@/stores/positionStore';
+import { deletePreset, presetRecords, renamePreset, saveSetupAs, type Preset } from '@/stores/presetStore';
 import type { ReadStatus } from '@/stores/recordStore';
 import { useSettings } from '@/stores/settingsStore';
 import { tuningRecords } from '@/stores/tuningStore';
@@ -39,10 +33,12 @@ type Dialog = { kind: 'save'; suggestion: string } | { kind: 'rename' | 'delete'
 const titleOf = ({ keyName, scaleId }: Pick<Preset, 'keyName' | 'scaleId'>) =>
   writtenTitle(keyName, scaleById(scaleId));
 
-/** By its number alone: its full name would need the positions of every row worked out. */
+const SYSTEM_WORDS = { penta: 'Box', box: 'Box', '3nps': '3NPS', caged: 'Position' };
+
+/** Without its CAGED letter, which would need the positions of every row worked out. */
 function positionOf({ positionSystem, positionIndex }: Preset): string[] {
-  if (positionIndex === 0) return [];
-  return [positionSystem === 'open' ? 'Open position' : `Position ${positionIndex}`];
+  if (!positionSystem || positionIndex === 0) return [];
+  return [positionSystem === 'open' ? 'Open position' : `${SYSTEM_WORDS[positionSystem]} ${positionIndex}`];
 }
 
 function describe(preset: Preset, custom: { items: Tuning[]; status: ReadStatus }): string {

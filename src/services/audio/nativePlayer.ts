@@ -1,5 +1,5 @@
 /**
- * Gives expo-audio's two kinds of player one shape. Android always gets a playlist, which has no media session for
+ * Gives expo-audio's two kinds of player one interface. Android always gets a playlist, which has no media session for
  * a headset's Play button to reach. iOS gets one only for links, since its playlist cannot loop without a gap.
  */
 import { attempt } from 'es-toolkit/util/attempt';

@@ -62,8 +62,14 @@ export function readyDrill(
   if (!type) return undefined;
   const { positions } = offerDrill(type, neckScale, system);
   const places = placesOf(positions, fretCount);
-  const position = !hand ? positions[0] : places.includes(hand) ? hand : nearestPlace(places, hand)!;
-  const octaves = places.filter(({ index }) => index === position.index);
+  const position = !hand
+    ? positions[0]
+    : hand.system === positions[0].system
+      ? hand
+      : nearestPlace(places, hand)!;
+  const octaves = places
+    .filter(({ index }) => index === position.index)
+    .map((place) => (place.upper === position.upper ? position : place));
   const { spots, ...used } = drillNotes(type, position, neckScale);
   const spelled = type === 'chromatic' ? spellScale(neckScale.tonic, scaleById('chromatic')) : undefined;
   return { type, positions, position, octaves, spots, focus: { ...used, spelled } };

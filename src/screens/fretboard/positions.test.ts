@@ -258,6 +258,9 @@ test('the same notes keep the same frets, even where the mode has no position on
   await app.press('E Phrygian dominant');
   expect([chosen(app), frets()]).toEqual(['Frets 7–11, frets 7 to 11', before]);
   expect(app.markers()).toContain('5:7 [E]');
+  await app.press('Drills');
+  expect(frets()).toEqual(before);
+  await app.press('Back');
   await app.press('A harmonic minor');
   expect([chosen(app), frets()]).toEqual(['CAGED 5 (D), frets 7 to 11', before]);
   await app.press('E Phrygian dominant', /^Position: /, 'CAGED 2 (A)');

@@ -82,6 +82,16 @@ for (const [scaleId, more] of [
   });
 }
 
+test('beside a running metronome, the play options are whole at every size', async ({ page, open }) => {
+  await open({ settings: { playRepeat: true, playClick: true, clicksPerBeat: 2, swing: 67 } });
+  await press(page, 'Metronome', 'Start', 'Back');
+  for (const size of [SIDEWAYS, UPRIGHT, { width: 592, height: 336 }]) {
+    await page.setViewportSize(size);
+    await page.waitForTimeout(300);
+    expect(await cutTexts(page)).toEqual([]);
+  }
+});
+
 test.describe('upright', () => {
   test.use({ viewport: UPRIGHT, hasTouch: true });
 

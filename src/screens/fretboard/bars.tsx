@@ -67,11 +67,7 @@ export function BottomBar({ wide, small, compact }: Layout) {
   return (
     <HStack style={bar}>
       <PlayButtons compact={small || isCrowded} />
-      <PlayOptionsTile
-        compact={compact}
-        caption={small && isCrowded ? 'Options' : undefined}
-        style={styles.shrinks}
-      />
+      <PlayOptionsTile compact={compact} tight={small && isCrowded} style={styles.shrinks} />
       {!small && <ChordTile style={styles.chord} />}
       <View style={FILL} />
       <RunningMetronome />

@@ -66,25 +66,27 @@ export function PositionTile(props: TileProps) {
   );
 }
 
-export function PlayOptionsTile({ caption, ...props }: TileProps & { caption?: string }) {
+/** `tight` leaves it the tempo and Repeat, beside a running metronome on a small screen. */
+export function PlayOptionsTile({ tight, ...props }: TileProps & { tight?: boolean }) {
   const countIn = usePlayer(({ cue }) => cue?.kind === 'run' && cue.countIn);
   const bpm = useSettings(({ playBpm }) => playBpm);
   const repeat = useSettings(({ playRepeat }) => playRepeat);
   const click = useSettings(({ playClick }) => playClick);
   const swing = useSettings(metronomeSwing) !== undefined;
+  const word = swing ? ' swing' : repeat || click ? '' : ' BPM';
   return (
     <Tile
       {...props}
       label="Play options"
-      caption={caption}
-      value={countIn ? `… ${countIn}` : swing ? `${bpm} swing` : repeat || click ? `${bpm}` : `${bpm} BPM`}
+      caption={tight ? 'Options' : undefined}
+      value={countIn ? `… ${countIn}` : `${bpm}${tight ? '' : word}`}
       spoken={[`${bpm} BPM`, swing && 'swing', repeat && 'repeat', click && 'click']
         .filter(Boolean)
         .join(', ')}
       marks={
         <>
           {repeat && <AppIcon name="repeat" color="mint" size={16} />}
-          {click && <AppIcon name="metronome" color="mint" size={16} />}
+          {click && !tight && <AppIcon name="metronome" color="mint" size={16} />}
         </>
       }
       onPress={() => openPicker('Play options')}

@@ -40,7 +40,7 @@ export function ChordPicker() {
               key={chordView}
               text={VIEW_NAMES[chordView]}
               chosen={chordView === view}
-              disabled={isBass && chordView === 'shape'}
+              disabled={groups.length === 0 || (isBass && chordView === 'shape')}
               onPress={() => chooseChordView(chordView)}
             />
           ))}

@@ -21,13 +21,10 @@ let latest: { from?: unknown[]; shown?: ShownChord } = {};
 function shownChord(): ShownChord | undefined {
   const [settings, { neckScale }, position] = [useSettings.getState(), useSetup.getState(), shownPosition()];
   const { showChord, chordChoice, chordView, labelMode } = settings;
-  // While the scale plays, Fingers are the scale's.
-  const hidesShape = labelMode === 'finger' && !!playingPosition(usePlayer.getState().cue);
-  const from = [neckScale, position, showChord, chordChoice, chordView, labelMode, hidesShape];
-  if (!shallow(from, latest.from)) {
-    const shown = chordOver(neckScale, position, settings);
-    latest = { from, shown: hidesShape && shown?.shape ? undefined : shown };
-  }
+  const isPlaying = playingPosition(usePlayer.getState().cue) !== undefined;
+  const from = [neckScale, position, showChord, chordChoice, chordView, labelMode, isPlaying];
+  if (!shallow(from, latest.from))
+    latest = { from, shown: chordOver(neckScale, position, settings, isPlaying) };
   return latest.shown;
 }
 

@@ -62,13 +62,15 @@ function show(
   // With a change of scale, what stays as it is is not written: after a failed read, what is stored may differ.
   const isSame = change && !place && system === settings.positionSystem && !settings.positionIndex;
   stopNotes();
-  if (place !== carried.current?.place) carried.current = carries;
+  const wasCarried = carried.current;
+  if (place !== wasCarried?.place) carried.current = carries;
   changeSettings({
     ...change,
     ...(!isSame && position),
     ...(keptSystem !== settings.keptSystem && { keptSystem }),
   });
-  refreshSetup();
+  // The setup follows the settings by itself, but not the carried frets.
+  if (carried.current !== wasCarried) refreshSetup();
   revealPosition();
 }
 

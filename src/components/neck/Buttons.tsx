@@ -10,7 +10,7 @@ import { useColors } from '@/theme/appTheme';
 import { CORNER, MIN_TOUCH } from '@/theme/sizes';
 
 import { BracketButtons } from './Brackets';
-import { Frets, pitchAt, type PlayFret } from './Frets';
+import { Frets, pitchAt } from './Frets';
 import { TouchSurface } from './TouchSurface';
 
 const NAME_SHOWN_MS = 1200;
@@ -48,11 +48,12 @@ export function Buttons({
   onPressFret,
   onPressBracket,
 }: Props) {
-  const [played, setPlayed] = useState<{ spot: Spot; pitch: string }>();
-  const play: PlayFret = useCallback(
-    (spot, pitch) => {
+  const [played, setPlayed] = useState<Spot>();
+  const play = useCallback(
+    (spot: Spot) => {
       onPressFret(spot);
-      setPlayed({ spot, pitch });
+      // A copy, so that playing it again shows its name afresh.
+      setPlayed({ ...spot });
     },
     [onPressFret],
   );
@@ -63,8 +64,7 @@ export function Buttons({
   }, [played]);
 
   function onLand(x: number, y: number): void {
-    const spot = geometry.spotAt(x, y);
-    if (y < geometry.boardHeight) play(spot, pitchAt(noteNames[spot.midi % 12], spot.midi));
+    if (y < geometry.boardHeight) play(geometry.spotAt(x, y));
   }
   function onLift(x: number, y: number): void {
     const hit = brackets.find(
@@ -76,7 +76,13 @@ export function Buttons({
     <TouchSurface onLand={onLand} onLift={onLift}>
       <Frets geometry={geometry} spots={spots} noteNames={noteNames} onPlay={play} />
       <BracketButtons brackets={brackets} chosen={chosen} onPress={onPressBracket} />
-      {played && <NameTag geometry={geometry} {...played} />}
+      {played && (
+        <NameTag
+          geometry={geometry}
+          spot={played}
+          pitch={pitchAt(noteNames[played.midi % 12], played.midi)}
+        />
+      )}
     </TouchSurface>
   );
 }

@@ -8,19 +8,17 @@ import { formatNote, octaveOf } from '@/lib/theory/notes';
 
 import { SpokenButton } from './SpokenButton';
 
-/** Told the fret, and its pitch as the scale spells it. */
-export type PlayFret = (spot: Spot, pitch: string) => void;
+type PlayFret = (spot: Spot) => void;
 
 export const pitchAt = (note: string, midi: number) => `${formatNote(note)}${octaveOf(note, midi)}`;
 
 /** It has no size of its own, so it is not rendered again when the neck is enlarged. */
 const Fret = memo(function Fret({ note, onPlay, ...spot }: Spot & { note: string; onPlay: PlayFret }) {
-  const pitch = pitchAt(note, spot.midi);
   return (
     <SpokenButton
-      label={`String ${spot.string}, fret ${spot.fret}, ${pitch}`}
+      label={`String ${spot.string}, fret ${spot.fret}, ${pitchAt(note, spot.midi)}`}
       style={styles.cell}
-      onPress={() => onPlay(spot, pitch)}
+      onPress={() => onPlay(spot)}
     />
   );
 });

@@ -30,7 +30,7 @@ const OCTAVE = { fretMin: 0, fretMax: 12 };
  * either side too, so that the finger seldom outruns the picture.
  */
 export function useNeckScroll(geometry: Geometry, viewWidth: number, options: ScrollOptions) {
-  const { focus, target = focus, revealKey, jumps, watchSpot, onView } = options;
+  const { focus, target, revealKey, jumps, watchSpot, onView } = options;
   const ref = useRef<ScrollView>(null);
   const offset = useRef(0);
   const seen = useRef<FretRange>(OCTAVE);
@@ -73,7 +73,7 @@ export function useNeckScroll(geometry: Geometry, viewWidth: number, options: Sc
 
   // A glide across a change of size, or over frets that are not drawn, would show nothing useful.
   const settle = useEffectEvent(() => {
-    if (target) seen.current = focus ?? target;
+    seen.current = focus ?? target ?? seen.current;
     scrollTo(resting(), smooth && !jumps && !!focus && area.margin > 0 && isDrawn(offset.current));
   });
   useEffect(() => settle(), [home, geometry, revealKey, jumps]);

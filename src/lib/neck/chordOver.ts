@@ -2,7 +2,7 @@
 import type { NeckScale } from '@/lib/neckScale';
 import type { Position } from '@/lib/positions/position';
 import { arpeggioIn } from '@/lib/practice/arpeggio';
-import { hasShapes, shapeIn, shapeNearNut } from '@/lib/shapes/shapes';
+import { hasShapes, shapeFor } from '@/lib/shapes/shapes';
 import type { Chord } from '@/lib/theory/chords';
 import type { LabelMode } from '@/lib/theory/labels';
 import { chordsOver, ownChord } from '@/lib/theory/playedOver';
@@ -24,13 +24,14 @@ export const tonesIn = (chord: Chord, { opens }: NeckScale, position?: Position)
   position ? arpeggioIn(chord, opens, position) : ('everywhere' as const);
 
 /**
- * A chord that the user chose is always shown. Unasked, the scale's own is only outlined in a position, and not
+ * A chord that the user chose is shown anywhere. Unasked, the scale's own is only outlined in a position, and not
  * under Fingers, where the scale's fingers would read as the chord's.
  */
 export function chordOver(
   neckScale: NeckScale,
   position: Position | undefined,
   { showChord, chordChoice, chordView, labelMode }: ChordSettings,
+  isPlaying: boolean,
 ): ShownChord | undefined {
   const { opens } = neckScale;
   if (!showChord) return undefined;
@@ -41,5 +42,6 @@ export function chordOver(
   if (!chord) return undefined;
   if (chordView === 'arpeggio' || !hasShapes(opens))
     return { chord, arpeggio: tonesIn(chord, neckScale, position) };
-  return { chord, shape: position ? shapeIn(chord, opens, position) : shapeNearNut(chord, opens) };
+  // While the scale plays, Fingers are the scale's.
+  return isPlaying && labelMode === 'finger' ? undefined : { chord, shape: shapeFor(chord, opens, position) };
 }

@@ -107,3 +107,7 @@ export const shapeNearNut = (chord: Chord, opens: number[]): Shape | undefined =
       fretsNearNut(chord, folded) ??
       cheapestShape(chord.pitchClasses, folded, { fretMin: 0, fretMax: ANYWHERE }),
   );
+
+/** In a position, or with none near the nut. */
+export const shapeFor = (chord: Chord, opens: number[], position?: Position): Shape | undefined =>
+  position ? shapeIn(chord, opens, position) : shapeNearNut(chord, opens);

@@ -7,7 +7,7 @@ import { NeckPage } from '@/components/NeckPage';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { GroupName } from '@/components/ui/Panel';
 import { useAwakeInView } from '@/hooks/useAwakeInView';
-import { shapeIn, shapeNearNut } from '@/lib/shapes/shapes';
+import { shapeFor } from '@/lib/shapes/shapes';
 import { nearestPlace } from '@/lib/positions/places';
 import { tonesIn } from '@/lib/neck/chordOver';
 import type { FretRange, Position } from '@/lib/positions/position';
@@ -58,12 +58,10 @@ export function ChordsScreen() {
   const groups = useMemo(() => groupsOf(neckScale), [neckScale]);
   const [chosenId, setChosenId] = useState<string>();
   const chosen = groups.flatMap(([, chords]) => chords).find(({ id }) => id === chosenId);
-  const shapeOf = useMemo(() => {
-    const { opens } = neckScale;
-    return memoize((chord: Chord) =>
-      position ? shapeIn(chord, opens, position) : shapeNearNut(chord, opens),
-    );
-  }, [neckScale, position]);
+  const shapeOf = useMemo(
+    () => memoize((chord: Chord) => shapeFor(chord, neckScale.opens, position)),
+    [neckScale, position],
+  );
   const shape = chosen && shapeOf(chosen);
 
   const choose = useCallback(
